@@ -1,0 +1,45 @@
+"""Subject and topic identifiers shared by the solver, the language model and the bank."""
+
+from enum import StrEnum
+
+
+class Subject(StrEnum):
+    MATH = "math"
+    PHYSICS = "physics"
+    CHEMISTRY = "chemistry"
+    BIOLOGY = "biology"
+    LANGUAGES = "languages"
+    HUMANITIES = "humanities"
+    OTHER = "other"
+
+
+class TopicId(StrEnum):
+    ARITHMETIC = "arithmetic"
+    FRACTIONS = "fractions"
+    DECIMALS = "decimals"
+    PERCENTAGES = "percentages"
+    RATIO = "ratio"
+    EXPONENTS = "exponents"
+    RADICALS = "radicals"
+    SIMPLIFYING = "simplifying"
+    SUBSTITUTION = "substitution"
+    EXPANDING = "expanding"
+    FACTORING = "factoring"
+    RATIONAL_EXPRESSIONS = "rational-expressions"
+    LINEAR_EQUATIONS = "linear-equations"
+    INEQUALITIES = "inequalities"
+    SIMULTANEOUS_EQUATIONS = "simultaneous-equations"
+    QUADRATIC_EQUATIONS = "quadratic-equations"
+    LOGARITHMS = "logarithms"
+    LINES = "lines"
+    DERIVATIVES = "derivatives"
+    INTEGRALS = "integrals"
+    STATISTICS = "statistics"
+    PYTHAGORAS = "pythagoras"
+    TRIGONOMETRY = "trigonometry"
+    AREA_AND_PERIMETER = "area-and-perimeter"
+    MOTION = "motion"
+    FORCES = "forces"
+    ELECTRICITY = "electricity"
+    MOLES = "moles"
+    CONCENTRATION = "concentration"
