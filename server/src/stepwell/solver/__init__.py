@@ -1,0 +1,1 @@
+"""Deterministic step-by-step solver. The public surface is `stepwell.solver.api`."""

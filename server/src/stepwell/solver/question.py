@@ -1,0 +1,88 @@
+"""A question as the solver reads it: instruction concepts and statements, in their order."""
+
+import re
+from dataclasses import dataclass
+from functools import cached_property
+
+from stepwell.solver import tree
+from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.limits import MAX_QUESTION_LENGTH
+from stepwell.solver.reading.normalization import normalize_text, remove_labels
+from stepwell.solver.reading.parser import parse_statement
+from stepwell.solver.reading.segments import split_segments
+from stepwell.solver.reading.separators import remove_thousands_separators
+from stepwell.solver.reading.vocabulary import find_concepts
+from stepwell.solver.tree import Node
+
+CONNECTIVES = frozenset({"and", "or", "of", "to", "from", "by", "for", "is", "when", "what", "as"})
+ANSWER_BLANK = re.compile(r"= ?(?:\?|_+|\( *\)|□)?(?=\$*[ .。?]*$)")
+
+
+@dataclass(frozen=True)
+class Question:
+    parts: tuple[str | Node, ...]
+    """Concept names and statements in reading order, without fillers and punctuation."""
+
+    @cached_property
+    def statements(self) -> tuple[Node, ...]:
+        return tuple(part for part in self.parts if isinstance(part, Node))
+
+    @cached_property
+    def concepts(self) -> frozenset[str]:
+        """The concepts that define the task. CONNECTIVES appear only in `parts` and `outline`."""
+        return frozenset(part for part in self.parts if isinstance(part, str)) - CONNECTIVES
+
+    @cached_property
+    def outline(self) -> str:
+        """`parts` with `#` for each statement, such as "subtract # from #"."""
+        return " ".join(part if isinstance(part, str) else "#" for part in self.parts)
+
+
+def read_question(text: str) -> Question:
+    """Read all of `text`, or raise UnsupportedQuestionError."""
+    if len(text) > MAX_QUESTION_LENGTH:
+        raise UnsupportedQuestionError(f"Question length exceeds {MAX_QUESTION_LENGTH}")
+    text = ANSWER_BLANK.sub("", remove_labels(normalize_text(text)))
+    parts: list[str | Node] = []
+    for segment in split_segments(remove_thousands_separators(text)):
+        parts += (
+            [parse_statement(segment.text)] if segment.is_maths else find_concepts(segment.text)
+        )
+    renames = resolve_letters(Question(tuple(parts)).statements)
+    if renames:
+        parts = [
+            tree.substitute_nodes(part, renames) if isinstance(part, Node) else part
+            for part in parts
+        ]
+    return Question(tuple(parts))
+
+
+def parse_maths(text: str) -> Node:
+    """Read text that is exactly one statement, or raise UnsupportedQuestionError."""
+    match read_question(text).parts:
+        case (Node() as statement,):
+            return statement
+    raise UnsupportedQuestionError("The text is not exactly one statement")
+
+
+def resolve_letters(statements: tuple[Node, ...]) -> dict[Node, Node]:
+    """Return replacements for the letters whose meaning depends on the whole question."""
+    nodes = [node for statement in statements for node in tree.walk_tree(statement)]
+    letters = {node for node in nodes if isinstance(node, tree.Variable | tree.Constant)}
+    # Phone keyboards capitalise the first letter. Pairs such as R and r are distinct by convention.
+    renames: dict[Node, Node] = {
+        tree.Variable(name.upper()): tree.Variable(name)
+        for name in "xyz"
+        if {tree.Variable(name), tree.Variable(name.upper())} <= letters
+    }
+    if any(isinstance(node, tree.Relation) for node in nodes):
+        if tree.IMAGINARY_UNIT in letters:
+            renames[tree.IMAGINARY_UNIT] = tree.Variable("i")
+        if tree.EULER_NUMBER in letters and not any(map(implies_euler_number, nodes)):
+            renames[tree.EULER_NUMBER] = tree.Variable("e")
+    return renames
+
+
+def implies_euler_number(node: Node) -> bool:
+    is_exponential = isinstance(node, tree.Power) and node.base == tree.EULER_NUMBER
+    return is_exponential or isinstance(node, tree.Logarithm | tree.Integral | tree.Application)

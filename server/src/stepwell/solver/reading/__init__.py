@@ -1,0 +1,1 @@
+"""Conversion of question text to instruction concepts and expression trees."""
