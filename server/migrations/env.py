@@ -5,7 +5,9 @@ from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import NullPool, TypeDecorator, create_engine
 from sqlmodel import SQLModel
 
-import stepwell.api  # noqa: F401 - Importing the routers registers every table.
+# Importing the routers and tasks registers every table.
+import stepwell.api
+import stepwell.jobs  # noqa: F401
 from stepwell.config import DatabaseSettings
 from stepwell.database import build_driver_url
 

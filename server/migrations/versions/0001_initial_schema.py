@@ -9,6 +9,13 @@ down_revision: str | None = None
 
 def upgrade() -> None:
     op.create_table(
+        "rate_limit_windows",
+        sa.Column("key_hash", sa.String(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_windows")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
@@ -104,6 +111,29 @@ def upgrade() -> None:
         sa.UniqueConstraint("store_order_id", name=op.f("uq_entitlements_store_order_id")),
     )
     op.create_table(
+        "record_changes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "collection",
+            sa.Enum("questions", "cards", name="collection", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_record_changes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "collection", "record_id", name=op.f("pk_record_changes")
+        ),
+        sa.UniqueConstraint(
+            "user_id",
+            "collection",
+            "version",
+            name=op.f("uq_record_changes_user_id_collection_version"),
+        ),
+    )
+    op.create_table(
         "sync_receipts",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("entry_id", sa.Uuid(), nullable=False),
@@ -116,6 +146,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("sync_receipts")
+    op.drop_table("record_changes")
     op.drop_table("entitlements")
     op.drop_table("daily_usage")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
@@ -126,3 +157,4 @@ def downgrade() -> None:
         postgresql_where=sa.text("deletion_requested_at IS NULL"),
     )
     op.drop_table("users")
+    op.drop_table("rate_limit_windows")
