@@ -1,10 +1,12 @@
 """Base class and field types shared by every request and response body."""
 
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from typing import Annotated
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
+from pydantic_core import ErrorDetails
 
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9000, 1, 1, tzinfo=UTC)
@@ -21,6 +23,13 @@ class ApiModel(BaseModel):
         allow_inf_nan=False,
         # A response always contains its defaulted fields, so generated types mark them required.
         json_schema_serialization_defaults_required=True,
+    )
+
+
+def describe_validation_errors(errors: Sequence[ErrorDetails]) -> str:
+    """Name each invalid field and its constraint, without the submitted value."""
+    return "; ".join(
+        f"{'.'.join(map(str, error['loc'])) or 'input'}: {error['msg']}" for error in errors
     )
 
 

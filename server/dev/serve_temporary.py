@@ -1,0 +1,20 @@
+"""`python -m dev.serve_temporary PORT`: the dev entry on a temporary database, for browser tests."""
+
+import os
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import typer
+
+from dev.databases import create_temporary_database
+from dev.serve import serve_dev_app
+
+
+def main(port: int) -> None:
+    with create_temporary_database() as database_url, TemporaryDirectory() as media_directory:
+        os.environ["DATABASE_URL"] = database_url
+        serve_dev_app("127.0.0.1", port, Path(media_directory))
+
+
+if __name__ == "__main__":
+    typer.run(main)

@@ -1,0 +1,3 @@
+from stepwell.periodic import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []

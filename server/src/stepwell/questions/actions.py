@@ -1,0 +1,3 @@
+from stepwell.sync.context import ActionHandlers
+
+ACTION_HANDLERS: ActionHandlers = {}
