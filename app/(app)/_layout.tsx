@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+
+import { AccountProvider } from '@/lib/account/AccountProvider';
+import { BackgroundSync } from '@/lib/sync/BackgroundSync';
+import { useSessionStore } from '@/state/session';
+
+// A deep link opens above the tabs, so that Back has a destination.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout() {
+  const { account, token } = useSessionStore();
+  if (account === null || token === null) return null;
+
+  return (
+    <AccountProvider key={token} accountId={account.id} token={token}>
+      <BackgroundSync />
+      <Stack screenOptions={{ headerShown: false }} />
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,16 @@
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { ThemeProvider } from '@/lib/theme/ThemeProvider';
+
+/** The providers that the design system's components need above them. */
+export function UiProviders({ children }: PropsWithChildren) {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider>{children}</ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

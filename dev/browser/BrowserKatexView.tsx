@@ -1,0 +1,5 @@
+import type { KatexViewProps } from '@/lib/services/KatexView';
+
+export function BrowserKatexView(_props: KatexViewProps) {
+  return null;
+}

@@ -1,0 +1,16 @@
+import type { DeviceServices } from '@/lib/services/services';
+
+import { BrowserKatexView } from './BrowserKatexView';
+import { browserLocalFiles } from './browserLocalFiles';
+import { TOKEN_KEY } from './storageKeys';
+
+export const browserServices: DeviceServices = {
+  KatexView: BrowserKatexView,
+  localFiles: browserLocalFiles,
+  openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+  tokenStorage: {
+    readToken: async () => localStorage.getItem(TOKEN_KEY),
+    writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+};

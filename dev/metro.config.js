@@ -1,0 +1,15 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.resolve(__dirname, '..')];
+// Watching server/.venv and the Python tools' caches would slow start-up.
+config.resolver.blockList.push(/[\\/]server[\\/]\.[^\\/]+[\\/]/);
+
+module.exports = withNativeWind(config, {
+  input: '../global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

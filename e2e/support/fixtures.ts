@@ -1,0 +1,91 @@
+import { test as base, type WebSocketRoute } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { API_URL_KEY } from '@/dev/browser/storageKeys';
+import type { Locale } from '@/lib/api/generated';
+import { i18n } from '@/lib/i18n/i18n';
+
+import { API_URL } from './environment';
+import { createStudent, storeSession, type Student, type StudentOptions } from './student';
+
+const SCREENSHOT_VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const REPAINT_DELAY_MS = 600;
+
+export interface AppOptions {
+  appLocale: Locale;
+}
+
+interface AppFixtures {
+  /** The app's strings in `appLocale`. */
+  t: TFunction;
+  /** Creates a student whose session the next `page.goto` opens with. */
+  signIn: (options?: StudentOptions) => Promise<Student>;
+  /** Makes the API unreachable. The bundle still loads, so `page.reload` is an offline cold start. */
+  setOffline: (isOffline: boolean) => Promise<void>;
+  /** Saves the screen in both themes and both sizes. */
+  captureScreen: (name: string) => Promise<void>;
+}
+
+export const test = base.extend<AppOptions & AppFixtures>({
+  appLocale: ['en', { option: true }],
+
+  locale: ({ appLocale }, provide) => provide(appLocale),
+
+  context: async ({ context }, provide) => {
+    await context.addInitScript(
+      ([key, url]) => {
+        if (window === window.top) localStorage.setItem(key, url);
+      },
+      [API_URL_KEY, API_URL] as const,
+    );
+    // A running preview's Fast Refresh must not reload the page during a test.
+    await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+    await provide(context);
+  },
+
+  t: ({ appLocale }, provide) => provide(i18n.getFixedT(appLocale)),
+
+  signIn: ({ page, appLocale }, provide) =>
+    provide(async (options) => {
+      const student = await createStudent({ locale: appLocale, ...options });
+      await storeSession(page, student);
+      return student;
+    }),
+
+  setOffline: async ({ context }, provide) => {
+    let isOffline = false;
+    const sockets: WebSocketRoute[] = [];
+    await context.route(`${API_URL}/**`, (route) => (isOffline ? route.abort() : route.fallback()));
+    await context.routeWebSocket(/\/live$/, (socket) => {
+      if (isOffline) return socket.close();
+      sockets.push(socket.connectToServer());
+    });
+    await provide(async (nextIsOffline) => {
+      isOffline = nextIsOffline;
+      await Promise.all(sockets.splice(0).map((socket) => socket.close()));
+      // A phone reports a lost or regained network, which makes NetInfo check the server again.
+      for (const page of context.pages()) {
+        await page.evaluate('navigator.connection.dispatchEvent(new Event("change"))');
+      }
+    });
+  },
+
+  captureScreen: ({ page, appLocale }, provide) =>
+    provide(async (name) => {
+      for (const viewport of SCREENSHOT_VIEWPORTS) {
+        await page.setViewportSize(viewport);
+        for (const colorScheme of ['dark', 'light'] as const) {
+          await page.emulateMedia({ colorScheme });
+          await page.waitForTimeout(REPAINT_DELAY_MS);
+          await page.screenshot({
+            path: `screenshots/${appLocale}-${colorScheme}-${viewport.width}/${name}.png`,
+          });
+        }
+      }
+    }),
+});
+
+export { expect } from '@playwright/test';

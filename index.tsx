@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { z } from 'zod';
+
+import { Root } from '@/lib/Root';
+import { createSessionApi } from '@/lib/api/sessionApi';
+import { nativeServices } from '@/lib/services/nativeServices';
+import type { Services } from '@/lib/services/services';
+
+const apiUrl = z.url({ protocol: /^https$/ }).parse(process.env.EXPO_PUBLIC_API_URL);
+
+const services: Services = {
+  ...nativeServices,
+  apiUrl,
+  api: createSessionApi(apiUrl, nativeServices.tokenStorage),
+};
+
+registerRootComponent(() => <Root services={services} />);

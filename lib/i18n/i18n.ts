@@ -1,0 +1,30 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from '@/locales/en';
+import { zhHans } from '@/locales/zh-Hans';
+import { zhHant } from '@/locales/zh-Hant';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: {
+    en: { translation: en },
+    'zh-Hans': { translation: zhHans },
+    'zh-Hant': { translation: zhHant },
+  },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would be visible.
+  interpolation: { escapeValue: false },
+});
