@@ -2,12 +2,73 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision: str = "0001"
 down_revision: str | None = None
 
 
 def upgrade() -> None:
+    op.create_table(
+        "bank_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic_id",
+            sa.Enum(
+                "arithmetic",
+                "fractions",
+                "decimals",
+                "percentages",
+                "ratio",
+                "exponents",
+                "radicals",
+                "simplifying",
+                "substitution",
+                "expanding",
+                "factoring",
+                "rational-expressions",
+                "linear-equations",
+                "inequalities",
+                "simultaneous-equations",
+                "quadratic-equations",
+                "logarithms",
+                "lines",
+                "derivatives",
+                "integrals",
+                "statistics",
+                "pythagoras",
+                "trigonometry",
+                "area-and-perimeter",
+                "motion",
+                "forces",
+                "electricity",
+                "moles",
+                "concentration",
+                name="topicid",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pattern", sa.String(), nullable=False),
+        sa.Column("variant_number", sa.Integer(), nullable=False),
+        sa.Column("difficulty", sa.Integer(), nullable=False),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("stated_math", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("content_hash", sa.String(), nullable=False),
+        sa.Column(
+            "verification_method",
+            sa.Enum(
+                "automatic", "reviewer", name="verificationmethod", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("reviewer_name", sa.String(), nullable=True),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_items")),
+    )
+    op.create_index(op.f("ix_bank_items_topic_id"), "bank_items", ["topic_id"], unique=False)
     op.create_table(
         "rate_limit_windows",
         sa.Column("key_hash", sa.String(), nullable=False),
@@ -158,3 +219,5 @@ def downgrade() -> None:
     )
     op.drop_table("users")
     op.drop_table("rate_limit_windows")
+    op.drop_index(op.f("ix_bank_items_topic_id"), table_name="bank_items")
+    op.drop_table("bank_items")
