@@ -1,0 +1,1 @@
+"""Sample output of the fake language model, one module per feature."""

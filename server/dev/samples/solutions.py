@@ -1,0 +1,3 @@
+from dev.samples.common import SampleBuilders
+
+SAMPLE_BUILDERS: SampleBuilders = {}
