@@ -1,5 +1,5 @@
 """Equations, inequalities, systems and lines."""
 
-from stepwell.solver.solution import Family
+from stepwell.solver.equations.family import EQUATION_FAMILY
 
-FAMILIES: tuple[Family, ...] = ()
+FAMILIES = (EQUATION_FAMILY,)

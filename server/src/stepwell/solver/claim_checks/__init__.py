@@ -1,0 +1,1 @@
+"""Parts of the checks in stepwell.solver.claims."""

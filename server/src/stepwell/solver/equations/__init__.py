@@ -1,0 +1,1 @@
+"""Equations in one unknown, and the rewriting engine that inequalities and systems share."""

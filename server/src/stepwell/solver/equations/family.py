@@ -1,0 +1,165 @@
+"""Reads a question about one equation: the unknown, given values, the method and the rounding."""
+
+from dataclasses import replace
+from itertools import pairwise, takewhile
+
+from stepwell.solver import tree
+from stepwell.solver.equations.engine import Context, Method, map_sides
+from stepwell.solver.equations.solving import rearrange_formula, solve_equation
+from stepwell.solver.equations.structure import has_decimals, is_algebraic
+from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.limits import check_magnitude
+from stepwell.solver.question import Question
+from stepwell.solver.solution import Family, Solution, SolverStep
+from stepwell.solver.tree import Node, Relation, Variable
+
+MAX_PLACE_COUNT = 10
+PLACE_COUNTS = {"tenths": 1, "hundredths": 2, "thousandths": 3}
+METHODS = {
+    "completing_the_square": Method.COMPLETING_THE_SQUARE,
+    "quadratic_formula": Method.QUADRATIC_FORMULA,
+    "formula": Method.QUADRATIC_FORMULA,
+    "square_root_method": Method.SQUARE_ROOT,
+    "factor": Method.FACTORING,
+    "zero_product": Method.FACTORING,
+}
+# A question that names a method is declined unless one of these rules is shown.
+METHOD_RULE_KEYS = {
+    Method.COMPLETING_THE_SQUARE: {"equations.take_root", "equations.never_negative"},
+    Method.SQUARE_ROOT: {"equations.take_root", "equations.never_negative"},
+    Method.FACTORING: {"quadratic.split_zero_product", "quadratic.use_repeated_factor"},
+}
+OPERATION_CONCEPTS = frozenset({"add", "subtract", "multiply", "divide"})
+# Without "solve", these ask for something other than the roots.
+DEPENDENT_CONCEPTS = frozenset(
+    {"equation_detail", "factor", "simplify", "fraction", "decimal", "clearing"}
+)
+CONCEPTS = frozenset(
+    {"solve", "zeros", "equation", "calculate", "subject", "in_terms_of", "balance_property"}
+    | {"rounding", "decimal_places", *PLACE_COUNTS, *METHODS}
+    | OPERATION_CONCEPTS
+    | DEPENDENT_CONCEPTS
+)
+
+
+def solve_equation_question(question: Question) -> Solution | None:
+    if not asks_for_solutions(question):
+        return None
+    question, place_count = extract_place_count(question)
+    equations = list_equations(question)
+    values = dict(filter(None, map(read_assignment, equations))) if len(equations) > 1 else {}
+    unsolved = [item for item in equations if not values or not read_assignment(item)]
+    if len(unsolved) != 1 or len(equations) != len(values) + 1:
+        return None
+    variable = choose_variable(question, unsolved[0], values)
+    if variable is None:
+        return None
+    steps, equation = substitute_values(unsolved[0], values)
+    context = build_context(question, equation, variable)
+    if tree.get_variables(equation) == [variable]:
+        solution = solve_equation(equation, context, place_count)
+    else:
+        solution = rearrange_formula(equation, context)
+    check_named_method(solution, context)
+    return replace(solution, steps=[*steps, *solution.steps]) if steps or solution.steps else None
+
+
+def asks_for_solutions(question: Question) -> bool:
+    concepts = question.concepts
+    if concepts & OPERATION_CONCEPTS and "balance_property" not in concepts:
+        return False
+    return "solve" in concepts or not concepts & DEPENDENT_CONCEPTS
+
+
+def extract_place_count(question: Question) -> tuple[Question, int | None]:
+    """Return the number of decimal places that `question` asks for, and `question` without it."""
+    for number, concept in pairwise(question.parts):
+        is_count = isinstance(number, tree.Number) and concept == "decimal_places"
+        if is_count and (count := tree.get_number_value(number)) in range(MAX_PLACE_COUNT):
+            return Question(tuple(part for part in question.parts if part is not number)), int(
+                count
+            )
+    counts = [count for concept, count in PLACE_COUNTS.items() if concept in question.concepts]
+    if not counts and question.concepts & {"rounding", "decimal_places"}:
+        raise UnsupportedQuestionError("The rounding instruction has no number of places")
+    return question, counts[0] if counts else None
+
+
+def list_equations(question: Question) -> list[Relation]:
+    """Return the statements other than single letters, or none unless all are equations."""
+    statements = [item for item in question.statements if not isinstance(item, Variable)]
+    if "zeros" in question.concepts and len(statements) == 1:
+        statements = [equate_to_zero(statements[0])]
+    equations = [
+        item
+        for item in statements
+        if isinstance(item, Relation) and item.operators == ("=",) and is_algebraic(item)
+    ]
+    has_alternatives = "or" in question.parts and len(statements) > 1
+    return equations if equations == statements and not has_alternatives else []
+
+
+def equate_to_zero(statement: Node) -> Node:
+    """The zeros of A, of f(x) = A and of y = A are the roots of A = 0."""
+    match statement:
+        case Relation((tree.Application(_, Variable(), 0), function), ("=",)):
+            return tree.build_equation(function, tree.ZERO)
+        case Relation((Variable() as name, function), ("=",)):
+            is_definition = name not in tree.get_variables(function)
+            return tree.build_equation(function, tree.ZERO) if is_definition else statement
+        case Relation():
+            return statement
+    return tree.build_equation(statement, tree.ZERO)
+
+
+def read_assignment(equation: Relation) -> tuple[Node, Node] | None:
+    name, value = equation.sides
+    return (name, value) if isinstance(name, Variable) and not tree.get_variables(value) else None
+
+
+def choose_variable(
+    question: Question, equation: Relation, values: dict[Node, Node]
+) -> Variable | None:
+    """Return the letter that `question` names or, if it names none, the only one without a value."""
+    letters = tree.get_variables(equation)
+    parts = takewhile(lambda part: part != "in_terms_of", question.parts)
+    named = list(dict.fromkeys(part for part in parts if isinstance(part, Variable)))
+    unknowns = [letter for letter in letters if letter not in values]
+    is_system = values and not named and "when" not in question.parts
+    candidates = named or unknowns
+    if is_system or len(candidates) != 1 or not set(values) <= set(letters):
+        return None
+    return candidates[0] if candidates[0] in unknowns else None
+
+
+def substitute_values(
+    equation: Relation, values: dict[Node, Node]
+) -> tuple[list[SolverStep], Relation]:
+    if not values:
+        return [], equation
+    highlights: dict[Node, Node] = {name: tree.Highlight(value) for name, value in values.items()}
+    formula = map_sides(equation, lambda side: tree.substitute_nodes(side, highlights))
+    check_magnitude(formula)
+    assignments = tuple(tree.build_equation(*item) for item in values.items())
+    arguments = {"assignments": assignments, "equation": equation}
+    step = SolverStep("equations.substitute_values", arguments, formula)
+    return [step], map_sides(formula, tree.remove_highlights)
+
+
+def build_context(question: Question, equation: Relation, variable: Variable) -> Context:
+    concepts = question.concepts
+    if "clearing" in concepts:
+        clearing = Method.CLEARING_DECIMALS if "decimal" in concepts else Method.CLEARING_FRACTIONS
+        return Context(variable, has_decimals(equation), clearing)
+    method = next((method for concept, method in METHODS.items() if concept in concepts), None)
+    as_decimal = "decimal" in concepts or (has_decimals(equation) and "fraction" not in concepts)
+    return Context(variable, as_decimal, method)
+
+
+def check_named_method(solution: Solution, context: Context) -> None:
+    required_keys = METHOD_RULE_KEYS.get(context.method) if context.method else None
+    if required_keys and required_keys.isdisjoint(step.message_key for step in solution.steps):
+        raise UnsupportedQuestionError(f"{context.method} does not apply to the equation")
+
+
+EQUATION_FAMILY = Family(CONCEPTS, solve_equation_question)
