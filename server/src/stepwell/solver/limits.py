@@ -15,6 +15,7 @@ MAX_TREE_DEPTH = 50
 MAX_NODE_COUNT = 400
 MAX_ROOT_INDEX = 100
 MAX_DIGIT_COUNT = 400
+MAX_FACTORIZED_INTEGER = 10**12
 VARIABLE_DIGIT_COUNT = math.log10(2)
 
 
@@ -61,3 +62,8 @@ def estimate_digit_count(node: Node) -> float:
     if digit_count > MAX_DIGIT_COUNT:
         raise UnsupportedQuestionError(f"Estimated digit count exceeds {MAX_DIGIT_COUNT}")
     return digit_count
+
+
+def check_factorizable(value: int) -> None:
+    if abs(value) > MAX_FACTORIZED_INTEGER:
+        raise UnsupportedQuestionError(f"Integer to factorise exceeds {MAX_FACTORIZED_INTEGER}")

@@ -39,6 +39,8 @@ def compute_value(node: Node, values: VariableValues) -> Numeric:
     match node:
         case tree.Number() | tree.MixedNumber():
             return CONTEXT.convert(tree.get_number_value(node))
+        case tree.RecurringDecimal(prefix, period):
+            return CONTEXT.mpf(prefix + period * CONTEXT.dps)
         case tree.Variable():
             return CONTEXT.convert(values[node])
         case tree.Constant(name):

@@ -41,6 +41,8 @@ def format_latex(node: Node, locale: Locale = Locale.EN) -> str:
             return format_digits(node)
         case tree.MixedNumber(whole, numerator, denominator):
             return rf"{whole}\frac{{{numerator}}}{{{denominator}}}"
+        case tree.RecurringDecimal(prefix, period):
+            return rf"{prefix}\overline{{{period}}}"
         case tree.Variable() | tree.Constant():
             return LATEX_SYMBOLS.get(node.name, node.name)
         case tree.Point(coordinates):

@@ -15,7 +15,8 @@ MessageArgument: TypeAlias = "Node | Fraction | int | str | Phrase | tuple[Messa
 """Trees and numbers become `$…$`, a `str` is rich text used as it is, and a tuple is a list."""
 Formula: TypeAlias = Node | str
 """A tree, or LaTeX without delimiters."""
-VisualBuilder: TypeAlias = Callable[[Locale], Visual]
+VisualBuilder: TypeAlias = Callable[[Locale], Visual | None]
+"""Returns None if the content exceeds the limits of the diagram."""
 
 
 @dataclass(frozen=True)

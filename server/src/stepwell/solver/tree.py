@@ -34,6 +34,14 @@ class MixedNumber(Node):
 
 
 @dataclass(frozen=True)
+class RecurringDecimal(Node):
+    """`0.1666…` has prefix "0.1" and period "6". The parser never produces it."""
+
+    prefix: str
+    period: str
+
+
+@dataclass(frozen=True)
 class Variable(Node):
     name: str
 

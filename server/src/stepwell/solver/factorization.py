@@ -1,0 +1,83 @@
+"""Step-by-step factorisation of a polynomial."""
+
+from collections.abc import Callable, Sequence
+from functools import partial
+
+from stepwell.solver import tree
+from stepwell.solver.rewriting import Derivation, Move, Moves, Rule, apply_moves, apply_rules
+from stepwell.solver.rules import factoring, trinomials
+from stepwell.solver.rules.rational import simplify_polynomial
+from stepwell.solver.simplification import simplify_expression
+from stepwell.solver.terms import Term, add_like_terms, read_terms
+from stepwell.solver.tree import Node
+
+SUBSTITUTION_LETTERS = "uvwtszyx"
+MAX_SUBSTITUTION_COUNT = 2
+
+
+def build_rule(rewrite: Callable[[list[Term]], Moves]) -> Rule:
+    """Adapt a rule on a list of non-zero, unlike terms to `Sum` nodes."""
+
+    def rewrite_sum(node: tree.Sum) -> Moves:
+        terms = read_terms(node.terms) or []
+        term_count = sum(total.coefficient != 0 for total in add_like_terms(terms))
+        return rewrite(terms) if term_count == len(node.terms) else None
+
+    return tree.Sum, rewrite_sum
+
+
+COMMON_FACTOR_RULES = [(tree.Sum, simplify_polynomial), build_rule(factoring.extract_common_factor)]
+FACTORING_RULES = [
+    *COMMON_FACTOR_RULES,
+    build_rule(factoring.factor_difference_of_squares),
+    build_rule(factoring.factor_cubes),
+    build_rule(trinomials.factor_perfect_square),
+    build_rule(factoring.extract_fractional_factor),
+    build_rule(factoring.factor_by_grouping),
+    build_rule(trinomials.group_perfect_square),
+    build_rule(factoring.order_terms),
+    build_rule(trinomials.factor_trinomial),
+    build_rule(factoring.apply_factor_theorem),
+]
+
+
+def factor_expression(node: Node, rules: Sequence[Rule] = FACTORING_RULES) -> Derivation:
+    """Factorise as far as school methods reach. The result may still be reducible."""
+    factor_sums = partial(apply_rules, rules=rules)
+    if moves := factoring.extract_common_bracket(node):
+        derivation = apply_moves(node, moves)
+    elif isinstance(node, tree.Sum) and read_terms(node.terms) is None:
+        derivation = factor_by_substitution(node, rules) or simplify_expression(node)
+    else:
+        derivation = Derivation([], node)
+    return derivation.extend(factor_sums).extend(collect_factors)
+
+
+def factor_by_substitution(node: tree.Sum, rules: Sequence[Rule]) -> Derivation | None:
+    """Replace each distinct bracket with a letter, factorise, and restore the brackets."""
+    sums = (item for item in tree.walk_tree(node) if isinstance(item, tree.Sum))
+    _, *brackets = dict.fromkeys(sums)
+    if not 0 < len(brackets) <= MAX_SUBSTITUTION_COUNT:
+        return None
+    used = tree.get_variables(node)
+    unused = (letter for letter in map(tree.Variable, SUBSTITUTION_LETTERS) if letter not in used)
+    pairs = list(zip(unused, brackets, strict=False))
+    arguments = {"assignments": tuple(tree.build_equation(*pair) for pair in pairs)}
+    short = tree.substitute_nodes(node, {item: tree.Highlight(letter) for letter, item in pairs})
+    derivation = apply_moves(node, [Move("factoring.substitute", short, arguments)])
+    derivation = derivation.extend(partial(apply_rules, rules=rules))
+    if factoring.read_factored_form(derivation.result).brackets.total() < 2:
+        return None
+    restored = tree.substitute_nodes(
+        derivation.result, {letter: tree.Highlight(item) for letter, item in pairs}
+    )
+    moves = [Move("factoring.substitute_back", restored, arguments)]
+    return derivation.extend(partial(apply_moves, moves=moves))
+
+
+def collect_factors(node: Node) -> Derivation:
+    """2(x + 1)·3(x + 1)  ->  6(x + 1)²"""
+    result = factoring.read_factored_form(node).build_node()
+    return apply_moves(
+        node, None if result == node else [Move("factoring.collect_factors", result)]
+    )

@@ -1,0 +1,92 @@
+"""Questions that ask for the value or the simplest form of one expression."""
+
+from stepwell.solver import tree
+from stepwell.solver.assumptions import find_positive_variables, state_assumption
+from stepwell.solver.families.answer_forms import (
+    FORM_CONCEPTS,
+    apply_answer_form,
+    find_answer_form,
+)
+from stepwell.solver.families.results import build_solution, classify_topic
+from stepwell.solver.methods.columns import add_written
+from stepwell.solver.methods.long_arithmetic import multiply_or_divide_written
+from stepwell.solver.methods.polynomial_division import divide_polynomials
+from stepwell.solver.methods.rational_expressions import simplify_rational_expression
+from stepwell.solver.methods.scientific_notation import calculate_scientific, read_scientific
+from stepwell.solver.question import Question
+from stepwell.solver.reading.operations import OPERATION_CONCEPTS, read_expression
+from stepwell.solver.rewriting import Derivation, apply_moves, has_zero_divisor
+from stepwell.solver.rules.denominators import split_numerator
+from stepwell.solver.rules.shapes import get_fraction_parts
+from stepwell.solver.simplification import simplify_expression
+from stepwell.solver.solution import Family, Solution
+from stepwell.solver.tree import Node
+
+TASK_CONCEPTS = frozenset(
+    {
+        "calculate",
+        "simplify",
+        "expand",
+        "convert",
+        "number",
+        "solve",
+        "absolute_signs",
+        "assume_positive",
+    }
+)
+
+
+def solve_expression(question: Question) -> Solution | None:
+    if (expression := read_expression(question)) is None:
+        return None
+    # "Solve 2x + 3" has lost its equals sign.
+    if tree.get_variables(expression) and "solve" in question.concepts:
+        return None
+    are_all_positive = "assume_positive" in question.concepts
+    positive_variables = (tree.get_variables if are_all_positive else find_positive_variables)(
+        expression
+    )
+    derivation = derive_answer(question, expression, positive_variables)
+    may_be_unchanged = question.concepts & {"simplify", "add", "subtract", "multiply"}
+    if not (derivation.steps or may_be_unchanged or has_zero_divisor(expression)):
+        return None
+    if tree.contains_type(derivation.result, tree.Logarithm):
+        return None
+    topic_id = classify_topic(expression, derivation.steps)
+    return build_solution(expression, derivation, topic_id, positive_variables)
+
+
+def derive_answer(
+    question: Question, expression: Node, positive_variables: list[tree.Variable]
+) -> Derivation:
+    form = find_answer_form(question, expression)
+    if scientific := calculate_scientific(expression):
+        return apply_answer_form(scientific, form or "scientific_notation")
+    if form in ("decimal", "scientific_notation") and read_scientific(expression):
+        return apply_answer_form(Derivation([], expression), form)
+    is_division = "divide" in question.concepts or isinstance(expression, tree.Division)
+    derivation = (
+        add_written(expression)
+        or multiply_or_divide_written(expression)
+        or (divide_polynomials(expression) if is_division else None)
+        or simplify_rational_expression(expression)
+        or simplify_assuming(expression, positive_variables).extend(separate_imaginary_part)
+    )
+    return apply_answer_form(derivation, form)
+
+
+def simplify_assuming(expression: Node, positive_variables: list[tree.Variable]) -> Derivation:
+    derivation = simplify_expression(expression, positive_variables)
+    return state_assumption(derivation, positive_variables)
+
+
+def separate_imaginary_part(node: Node) -> Derivation:
+    """(a + bi)/c  ->  a/c + (b/c)i"""
+    numerator, denominator = get_fraction_parts(node)
+    if tree.IMAGINARY_UNIT not in tree.walk_tree(numerator) or denominator == tree.ONE:
+        return Derivation([], node)
+    fraction = tree.Quotient(simplify_expression(numerator).result, denominator)
+    return apply_moves(node, split_numerator(fraction))
+
+
+EXPRESSION_FAMILY = Family(TASK_CONCEPTS | OPERATION_CONCEPTS | FORM_CONCEPTS, solve_expression)

@@ -1,0 +1,111 @@
+"""Turns a finished derivation into a checked solution."""
+
+from collections.abc import Collection
+
+from stepwell.curriculum import TopicId
+from stepwell.solver import tree
+from stepwell.solver.equivalence import SAMPLE_VALUES, check_equivalence
+from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.numeric import are_values_equal, evaluate_numerically
+from stepwell.solver.polynomials import (
+    find_irreducible_factors,
+    is_polynomial,
+    is_rational_function,
+    list_divisors,
+)
+from stepwell.solver.rewriting import Derivation, has_zero_divisor
+from stepwell.solver.rules.radicals import find_largest_root
+from stepwell.solver.rules.shapes import get_fraction_parts, split_sign
+from stepwell.solver.solution import PassedCheck, Phrase, Solution, SolverStep
+from stepwell.solver.terms import UNIT_TERM, is_decimal_number, read_term, read_terms
+from stepwell.solver.tree import Node
+
+
+def build_solution(
+    expression: Node,
+    derivation: Derivation,
+    topic_id: TopicId,
+    positive_variables: Collection[Node] = (),
+) -> Solution:
+    result = derivation.result
+    if has_zero_divisor(result):
+        step = SolverStep("arithmetic.divide_by_zero", {}, result)
+        check = check_undefined(expression)
+        return Solution([*derivation.steps, step], Phrase("checks.undefined"), check, topic_id)
+    if root := next(filter(is_non_real_root, tree.walk_tree(result)), None):
+        step = SolverStep("radicals.no_real_root", {"root": root}, result)
+        check = check_non_real(expression)
+        return Solution([*derivation.steps, step], Phrase("checks.not_real"), check, topic_id)
+    if not is_simplified(result):
+        raise UnsupportedQuestionError("The rules stopped before the expression was simplified")
+    steps = derivation.steps or [SolverStep("polynomials.already_simple", {}, result)]
+    check = check_equivalence(expression, result, positive_variables)
+    return Solution(steps, result, check, topic_id)
+
+
+def check_undefined(expression: Node) -> PassedCheck:
+    variables = tree.get_variables(expression)
+    if evaluate_numerically(expression, dict.fromkeys(variables, SAMPLE_VALUES[0])) is not None:
+        raise UnsupportedQuestionError("The rules found a zero divisor that evaluation did not")
+    return PassedCheck(Phrase("checks.zero_divisor"), [expression])
+
+
+def check_non_real(expression: Node) -> PassedCheck:
+    value = None if tree.get_variables(expression) else evaluate_numerically(expression, {})
+    if value is None or are_values_equal(value, value.real):
+        raise UnsupportedQuestionError("The rules found a non-real value that evaluation did not")
+    return PassedCheck(Phrase("checks.no_real_value"), [expression])
+
+
+def is_non_real_root(node: Node) -> bool:
+    if not isinstance(node, tree.Root) or node.index % 2 == 1:
+        return False
+    return (tree.get_number_value(node.radicand) or 0) < 0
+
+
+def is_simplified(result: Node) -> bool:
+    """Return False where a simpler form may exist that no rule reaches."""
+    if tree.contains_type(result, tree.Division, tree.Percent, tree.Degrees, tree.Function):
+        return False
+    if not all(
+        is_simple_root(node) for node in tree.walk_tree(result) if isinstance(node, tree.Root)
+    ):
+        return False
+    magnitude = split_sign(result)[1]
+    if is_rational_function(result) or isinstance(magnitude, tree.RecurringDecimal):
+        return True
+    return all(read_terms(tree.get_terms(part)) for part in get_fraction_parts(magnitude))
+
+
+def is_simple_root(root: tree.Root) -> bool:
+    if not is_polynomial(root.radicand):
+        return bool(read_term(root.radicand)) and not tree.contains_type(root.radicand, tree.Root)
+    if not tree.contains_type(root.radicand, tree.Sum):
+        return True
+    factored = find_irreducible_factors(root.radicand)
+    has_repeated_bracket = max(factored.brackets.values(), default=0) >= root.index
+    return (
+        not has_repeated_bracket and abs(find_largest_root(factored.term, root.index)) == UNIT_TERM
+    )
+
+
+def classify_topic(expression: Node, steps: list[SolverStep]) -> TopicId:
+    catalog_names = {step.message_key.partition(".")[0] for step in steps}
+    has_sum = tree.contains_type(expression, tree.Sum)
+    if tree.contains_type(expression, tree.Logarithm):
+        return TopicId.LOGARITHMS
+    if tree.contains_type(expression, tree.Function):
+        return TopicId.TRIGONOMETRY
+    if tree.contains_type(expression, tree.Root):
+        return TopicId.RADICALS
+    if "powers" in catalog_names and not has_sum:
+        return TopicId.EXPONENTS
+    if tree.get_variables(*list_divisors(expression)):
+        return TopicId.RATIONAL_EXPRESSIONS
+    if tree.get_variables(expression):
+        is_expansion = any(step.message_key == "polynomials.multiply_each" for step in steps)
+        return TopicId.EXPANDING if is_expansion else TopicId.SIMPLIFYING
+    if tree.contains_type(expression, tree.Quotient, tree.MixedNumber):
+        return TopicId.FRACTIONS
+    has_decimal = any(map(is_decimal_number, tree.walk_tree(expression)))
+    return TopicId.DECIMALS if has_decimal else TopicId.ARITHMETIC

@@ -1,0 +1,1 @@
+"""Written methods that solve a whole question, unlike rules, which rewrite one node."""

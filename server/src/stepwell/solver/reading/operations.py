@@ -1,0 +1,70 @@
+"""Builds one expression from a question that states its operation in words."""
+
+import re
+from collections.abc import Callable
+
+from stepwell.solver import tree
+from stepwell.solver.question import Question
+from stepwell.solver.rules.shapes import build_multiplication
+from stepwell.solver.tree import Node
+
+OPERATION_CONCEPTS = frozenset(
+    {"add", "subtract", "difference", "multiply", "divide", "plus", "minus", "times", "divided_by"}
+    | {"squared", "cubed", "square_root", "cube_root", "reciprocal", "additive_inverse"}
+)
+STRUCTURAL_WORDS = OPERATION_CONCEPTS | {"#", "and", "or", "of", "to", "from", "by", "when", "for"}
+# Words that may surround a complete expression without changing it, as in "Add or subtract: …".
+BARE_EXPRESSION = re.compile(
+    r"((add|subtract|difference|multiply|divide|and|or|of|to|from|by|for) )*#( (of|to|and))*"
+)
+
+
+def build_difference(minuend: Node, subtrahend: Node) -> Node:
+    return tree.Sum((minuend, tree.Negation(subtrahend)))
+
+
+def build_fraction_of(fraction: Node, amount: Node) -> Node | None:
+    """ "3 of 5" could mean 3/5, so only a fraction or a decimal multiplies."""
+    value = tree.get_number_value(fraction)
+    return build_multiplication(fraction, amount) if value and value.denominator != 1 else None
+
+
+WORDED_OPERATIONS: dict[str, Callable[..., Node | None]] = {
+    r"add (of )?#( #)* (and|to) #|#( plus #)+|# and # of add": lambda *terms: tree.Sum(terms),
+    r"subtract # from #": lambda subtrahend, minuend: build_difference(minuend, subtrahend),
+    r"difference of # and #|# minus #|from # subtract #|# and # of difference": build_difference,
+    r"multiply (of )?# (and|by) #|#( times #)+|# and # of multiply": build_multiplication,
+    r"divide # by #|divide of # and #|# divided_by #( of divide)?": tree.Division,
+    r"# of #": build_fraction_of,
+    r"squared #|# (of )?squared": lambda base: tree.Power(base, tree.TWO),
+    r"cubed #|# (of )?cubed": lambda base: tree.Power(base, tree.build_number(3)),
+    r"square_root #|# of square_root": tree.Root,
+    r"cube_root #|# of cube_root": lambda radicand: tree.Root(radicand, 3),
+    r"reciprocal (of )?#|# of reciprocal": lambda value: tree.Division(tree.ONE, value),
+    r"additive_inverse (of )?#|# of additive_inverse": tree.Negation,
+}
+
+
+def read_expression(question: Question) -> Node | None:
+    """Return the single expression that `question` is about, or None if there is none."""
+    statements = question.statements
+    unsupported = (tree.Relation, tree.Point, tree.Ratio, tree.PlusMinus, tree.Application)
+    if any(
+        tree.contains_type(item, *unsupported, tree.Derivative, tree.Integral)
+        for item in statements
+    ):
+        return None
+    outline = " ".join(word for word in question.outline.split() if word in STRUCTURAL_WORDS)
+    if BARE_EXPRESSION.fullmatch(outline):
+        return statements[0]
+    # In "2 + 3 times 4" and "-3 squared", the extent of the operand is ambiguous.
+    is_postfix = outline in ("# squared", "# cubed", "# of squared", "# of cubed")
+    compound_types = (
+        (tree.Sum, tree.Negation, tree.Product, tree.Quotient) if is_postfix else tree.Sum
+    )
+    if outline.startswith("#") and any(isinstance(item, compound_types) for item in statements):
+        return None
+    for pattern, build_expression in WORDED_OPERATIONS.items():
+        if re.fullmatch(f"(and )?({pattern})( and)?", outline):
+            return build_expression(*statements)
+    return None
