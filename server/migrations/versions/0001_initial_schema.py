@@ -70,6 +70,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_bank_items_topic_id"), "bank_items", ["topic_id"], unique=False)
     op.create_table(
+        "provider_grants",
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("code_challenge", sa.String(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="providername", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("is_email_verified", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_provider_grants")),
+    )
+    op.create_table(
         "rate_limit_windows",
         sa.Column("key_hash", sa.String(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -77,9 +92,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_windows")),
     )
     op.create_table(
+        "sign_in_codes",
+        sa.Column("email_hash", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
+        sa.Column("is_email_verified", sa.Boolean(), nullable=False),
         sa.Column(
             "locale",
             sa.Enum("en", "zh-Hans", "zh-Hant", name="locale", native_enum=False, length=40),
@@ -98,7 +122,7 @@ def upgrade() -> None:
         "users",
         ["email"],
         unique=True,
-        postgresql_where=sa.text("deletion_requested_at IS NULL"),
+        postgresql_where=sa.text("deletion_requested_at IS NULL AND is_email_verified"),
     )
     op.create_table(
         "auth_sessions",
@@ -135,41 +159,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "usage_date", "quota", name=op.f("pk_daily_usage")),
     )
     op.create_table(
-        "entitlements",
+        "provider_identities",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="providername", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.String(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "none",
-                "active",
-                "grace",
-                "expired",
-                name="entitlementstate",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "plan",
-            sa.Enum(
-                "week",
-                "month",
-                "quarter",
-                "year",
-                name="subscriptionplan",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("store_order_id", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_provider_identities_user_id"),
+            ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
-        sa.UniqueConstraint("store_order_id", name=op.f("uq_entitlements_store_order_id")),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_provider_identities")),
+    )
+    op.create_index(
+        op.f("ix_provider_identities_user_id"), "provider_identities", ["user_id"], unique=False
     )
     op.create_table(
         "record_changes",
@@ -195,6 +202,59 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "scans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("crop_rect", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("ocr_text", sa.String(), nullable=False),
+        sa.Column("ocr_confidence", sa.Float(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_scans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scans")),
+    )
+    op.create_index(op.f("ix_scans_user_id"), "scans", ["user_id"], unique=False)
+    op.create_table(
+        "store_orders",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "grace",
+                "cancelled",
+                "expired",
+                "refunded",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "plan",
+            sa.Enum(
+                "week",
+                "month",
+                "quarter",
+                "year",
+                name="subscriptionplan",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_event_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_store_orders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_orders")),
+    )
+    op.create_index(op.f("ix_store_orders_user_id"), "store_orders", ["user_id"], unique=False)
+    op.create_table(
         "sync_receipts",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("entry_id", sa.Uuid(), nullable=False),
@@ -203,21 +263,159 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "entry_id", name=op.f("pk_sync_receipts")),
     )
+    op.create_table(
+        "questions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scan_id", sa.Uuid(), nullable=True),
+        sa.Column("final_text", sa.String(), nullable=False),
+        sa.Column("rich_text", sa.String(), nullable=False),
+        sa.Column(
+            "subject",
+            sa.Enum(
+                "math",
+                "physics",
+                "chemistry",
+                "biology",
+                "languages",
+                "humanities",
+                "other",
+                name="subject",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "topic_id",
+            sa.Enum(
+                "arithmetic",
+                "fractions",
+                "decimals",
+                "percentages",
+                "ratio",
+                "exponents",
+                "radicals",
+                "simplifying",
+                "substitution",
+                "expanding",
+                "factoring",
+                "rational-expressions",
+                "linear-equations",
+                "inequalities",
+                "simultaneous-equations",
+                "quadratic-equations",
+                "logarithms",
+                "lines",
+                "derivatives",
+                "integrals",
+                "statistics",
+                "pythagoras",
+                "trigonometry",
+                "area-and-perimeter",
+                "motion",
+                "forces",
+                "electricity",
+                "moles",
+                "concentration",
+                name="topicid",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("charge_date", sa.Date(), nullable=True),
+        sa.Column("is_charge_final", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["scan_id"], ["scans.id"], name=op.f("fk_questions_scan_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_questions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_questions")),
+    )
+    op.create_index(
+        "ix_questions_deleted_at",
+        "questions",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_questions_scan_id"), "questions", ["scan_id"], unique=False)
+    op.create_table(
+        "solutions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "ready", "failed", name="solutionstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "failure_reason",
+            sa.Enum("timeout", "error", name="failurereason", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("explanation", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("uncertain", sa.Boolean(), nullable=False),
+        sa.Column("model_version", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "question_id"],
+            ["questions.user_id", "questions.id"],
+            name=op.f("fk_solutions_user_id_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_solutions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "question_id", name=op.f("pk_solutions")),
+    )
+    op.create_index(
+        "ix_solutions_pending",
+        "solutions",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_solutions_pending",
+        table_name="solutions",
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.drop_table("solutions")
+    op.drop_index(op.f("ix_questions_scan_id"), table_name="questions")
+    op.drop_index(
+        "ix_questions_deleted_at",
+        table_name="questions",
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.drop_table("questions")
     op.drop_table("sync_receipts")
+    op.drop_index(op.f("ix_store_orders_user_id"), table_name="store_orders")
+    op.drop_table("store_orders")
+    op.drop_index(op.f("ix_scans_user_id"), table_name="scans")
+    op.drop_table("scans")
     op.drop_table("record_changes")
-    op.drop_table("entitlements")
+    op.drop_index(op.f("ix_provider_identities_user_id"), table_name="provider_identities")
+    op.drop_table("provider_identities")
     op.drop_table("daily_usage")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(
         "uq_users_active_email",
         table_name="users",
-        postgresql_where=sa.text("deletion_requested_at IS NULL"),
+        postgresql_where=sa.text("deletion_requested_at IS NULL AND is_email_verified"),
     )
     op.drop_table("users")
+    op.drop_table("sign_in_codes")
     op.drop_table("rate_limit_windows")
+    op.drop_table("provider_grants")
     op.drop_index(op.f("ix_bank_items_topic_id"), table_name="bank_items")
     op.drop_table("bank_items")
