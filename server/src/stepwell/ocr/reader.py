@@ -1,40 +1,63 @@
 """Entry point of the OCR package."""
 
-import threading
-from pathlib import Path
+from statistics import fmean
 
-import numpy as np
-import rapidocr
 from PIL import Image
 
 from stepwell.locales import Locale
-from stepwell.ocr.reading import QuestionReading, Reading
+from stepwell.ocr.characters import DOUBTFUL_CONFIDENCE, index_by_glyph
+from stepwell.ocr.geometry import Mask
+from stepwell.ocr.layout.analysis import analyse_layout
+from stepwell.ocr.layout.nodes import compute_bounds
+from stepwell.ocr.page.normalisation import normalise_page
+from stepwell.ocr.reading import Reading
+from stepwell.ocr.recognition.recogniser import RecognisedRow, Recogniser
+from stepwell.ocr.text.assembly import assemble_reading
+from stepwell.ocr.text.lines import Line
+from stepwell.ocr.text.notation import write_row
 
-MODEL_DIRECTORY = Path(rapidocr.__file__).parent / "models"
+BLANK_READING = Reading(text="", confidence=0.0, low_confidence_spans=(), questions=())
+# The grain of a desk decodes as characters too, but with a lower mean confidence than this.
+MIN_TEXT_CONFIDENCE = 0.55
 
 
 class QuestionReader:
-    """Loads the bundled models once. `read_image` may be called from several threads."""
+    """Loads the bundled model once. `read_image` may be called from several threads."""
 
     def __init__(self) -> None:
-        self._lock = threading.Lock()
-        self._engine = rapidocr.RapidOCR(
-            params={
-                "Det.model_path": str(MODEL_DIRECTORY / "ch_PP-OCRv4_det_mobile.onnx"),
-                "Cls.model_path": str(MODEL_DIRECTORY / "ch_ppocr_mobile_v2.0_cls_mobile.onnx"),
-                "Rec.model_path": str(MODEL_DIRECTORY / "ch_PP-OCRv4_rec_mobile.onnx"),
-                "Det.limit_type": "max",
-                "Global.use_cls": False,
-                "Global.text_score": 0,
-                "Global.log_level": "error",
-                "EngineConfig.onnxruntime.intra_op_num_threads": 1,
-            }
-        )
+        self._recogniser = Recogniser()
 
     def read_image(self, image: Image.Image, locale: Locale) -> Reading:
-        with self._lock:
-            result = self._engine(np.asarray(image.convert("RGB"))[:, :, ::-1])
-        if not result.txts:
-            return Reading("", 0.0, (), ())
-        text, confidence = "\n".join(result.txts), float(min(result.scores))
-        return Reading(text, confidence, (), (QuestionReading(text, confidence, ()),))
+        """`locale` decides between the Chinese scripts only when the photo does not."""
+        page = normalise_page(image)
+        if page is None:
+            return BLANK_READING
+        layout = analyse_layout(page)
+        nodes = [segment.nodes for segment in layout.segments]
+        rows = self._recogniser.read_rows(page.ink, nodes, locale)
+        lines = [
+            _build_line(row, segment.row_index, page.border)
+            for segment, row in zip(layout.segments, rows, strict=True)
+            if row.characters
+        ]
+        if not any(map(_is_text, lines)):
+            return BLANK_READING
+        # The text alone does not state a question that has a figure.
+        return assemble_reading(lines, DOUBTFUL_CONFIDENCE if layout.has_figure else 1.0)
+
+
+def _build_line(row: RecognisedRow, row_index: int, border: Mask) -> Line:
+    for character in row.characters:
+        if character.cell and character.cell.glyph.overlaps_mask(border):
+            character.mark_doubtful()
+    characters = write_row(row.nodes, index_by_glyph(row.characters))
+    return Line(characters, compute_bounds(row.nodes), row_index)
+
+
+def _is_text(line: Line) -> bool:
+    mean_confidence = fmean(character.confidence for character in line.characters)
+    return (
+        len(line.text) > 1
+        and any(map(str.isalnum, line.text))
+        and mean_confidence >= MIN_TEXT_CONFIDENCE
+    )

@@ -1,0 +1,1 @@
+"""Stage 2: ink becomes rows of glyphs, fractions, radicals, exponents and systems."""

@@ -1,0 +1,73 @@
+"""Runs the layout stages in order."""
+
+from dataclasses import dataclass
+
+from stepwell.ocr.geometry import GLYPH_HEIGHT, Mask
+from stepwell.ocr.glyphs import Glyph
+from stepwell.ocr.layout.exponents import group_exponents
+from stepwell.ocr.layout.fractions import group_fractions
+from stepwell.ocr.layout.nodes import Node, is_letter_sized, iterate_glyphs, map_parts
+from stepwell.ocr.layout.radicals import group_radicals
+from stepwell.ocr.layout.rows import group_rows, group_systems, merge_stacked_glyphs, split_columns
+from stepwell.ocr.layout.segmentation import segment_glyphs
+from stepwell.ocr.layout.underlines import detach_long_bars, remove_underlines
+from stepwell.ocr.page.normalisation import Page
+
+# More than a dense page of text holds; such an image shows a texture.
+MAX_GLYPH_COUNT = 5000
+MIN_FIGURE_SIZE = 2.6 * GLYPH_HEIGHT
+MAX_CUT_GLYPH_RATIO = 0.5
+
+
+@dataclass(frozen=True)
+class Segment:
+    """A row of text, or the part of one between wide gaps."""
+
+    nodes: list[Node]
+    row_index: int
+
+
+@dataclass(frozen=True)
+class Layout:
+    segments: list[Segment]
+    has_figure: bool
+
+
+def analyse_layout(page: Page) -> Layout:
+    glyphs = segment_glyphs(page.ink)
+    if len(glyphs) > MAX_GLYPH_COUNT:
+        return Layout(segments=[], has_figure=False)
+    nodes = group_radicals(glyphs)
+    drawings = [
+        node for node in nodes if isinstance(node, Glyph) and _is_drawing(node, page.border)
+    ]
+    nodes = detach_long_bars([node for node in nodes if node not in drawings])
+    rows = group_rows(group_systems(remove_underlines(group_fractions(nodes))))
+    whole_rows = [row for row in rows if not _is_cut_row(row, page.border)]
+    return Layout(
+        segments=[
+            Segment(_arrange_row(column), row_index)
+            for row_index, row in enumerate(whole_rows or rows)
+            for column in split_columns(row)
+        ],
+        has_figure=any(not drawing.overlaps_mask(page.border) for drawing in drawings),
+    )
+
+
+def _is_drawing(glyph: Glyph, border: Mask) -> bool:
+    """Return whether `glyph` is a figure, a frame or the edge of the paper."""
+    is_wide = glyph.box.width >= MIN_FIGURE_SIZE
+    return glyph.box.height >= MIN_FIGURE_SIZE and (is_wide or glyph.overlaps_mask(border))
+
+
+def _is_cut_row(row: list[Node], border: Mask) -> bool:
+    glyphs = [
+        glyph
+        for glyph in iterate_glyphs(row)
+        if is_letter_sized(glyph) or glyph.overlaps_mask(border)
+    ]
+    return sum(glyph.overlaps_mask(border) for glyph in glyphs) > MAX_CUT_GLYPH_RATIO * len(glyphs)
+
+
+def _arrange_row(row: list[Node]) -> list[Node]:
+    return [map_parts(node, _arrange_row) for node in group_exponents(merge_stacked_glyphs(row))]

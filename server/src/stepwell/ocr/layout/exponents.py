@@ -1,0 +1,128 @@
+"""Finds raised glyphs."""
+
+from statistics import median_high
+
+import numpy as np
+
+from stepwell.ocr.geometry import GLYPH_HEIGHT, Box
+from stepwell.ocr.glyphs import Glyph, find_glyphs, merge_glyphs
+from stepwell.ocr.layout.nodes import (
+    Group,
+    Node,
+    Structure,
+    compute_bounds,
+    is_bar,
+    is_letter_sized,
+)
+from stepwell.ocr.layout.shapes import classify_operator, is_ring
+
+BASELINE_REACH = 4 * GLYPH_HEIGHT
+MAX_DESCENT = 0.42 * GLYPH_HEIGHT
+MAX_GAP = 0.55 * GLYPH_HEIGHT
+
+
+def group_exponents(row: list[Node]) -> list[Node]:
+    """Replace each raised sequence in `row`, sorted from left to right, by a group."""
+    result: list[Node] = []
+    index = 0
+    while index < len(row):
+        exponent = _take_exponent(result[-1], row[index:], row) if result else []
+        if exponent:
+            box = compute_bounds(exponent)
+            result.append(Group(Structure.EXPONENT, box, box.centre_y, (exponent,)))
+        else:
+            result.append(row[index])
+        index += max(1, len(exponent))
+    return result
+
+
+def split_touching_exponent(glyph: Glyph) -> list[Glyph]:
+    """Return the base and the raised part of a glyph shaped like a step, or else `glyph` alone."""
+    height, width = glyph.mask.shape
+    if width < 0.7 * height or height < 0.7 * GLYPH_HEIGHT:
+        return [glyph]
+    base_right = np.flatnonzero(glyph.mask[int(0.72 * height) :].any(axis=0))[-1] + 1
+    overhang_rows = np.flatnonzero(glyph.mask[:, (base_right + width) // 2 :].any(axis=1))
+    if width - base_right < 0.25 * height or overhang_rows[0] > 0.1 * height:
+        return [glyph]
+    # The cut that crosses the least ink, on a slant that follows italic letters.
+    rows, columns = np.indices(glyph.mask.shape)
+    cuts = [
+        columns - slant * (rows - 0.5 * height) - column
+        for slant in (0, 0.3, 0.6)
+        for column in range(
+            int(max(0.42 * width, width - 0.65 * height)), int(width - 0.2 * height)
+        )
+    ]
+    cut = min(cuts, key=lambda offsets: np.count_nonzero(glyph.mask & (np.abs(offsets) < 1)))
+    left_parts, right_parts = (
+        find_glyphs(glyph.mask & side, 1, glyph.box.left, glyph.box.top)
+        for side in (cut < 0, cut >= 0)
+    )
+    if not left_parts or not right_parts:
+        return [glyph]
+    *fragments, raised = sorted(right_parts, key=lambda part: part.area)
+    base = merge_glyphs(left_parts + fragments)
+    is_step = (
+        base.box.bottom - raised.box.bottom > 0.28 * height and raised.box.height > 0.3 * height
+    )
+    is_wider_than_letter = width > 1.1 * height or base.box.top - raised.box.top > 0.12 * height
+    return [base, raised] if is_step and is_wider_than_letter else [glyph]
+
+
+def _take_exponent(base: Node, following: list[Node], row: list[Node]) -> list[Node]:
+    """Return the prefix of `following` that is the exponent of `base`."""
+    if not _can_be_base(base) or following[0].box.left - base.box.right > MAX_GAP:
+        return []
+    has_sign = is_bar(following[0]) and len(following) > 1
+    exponent = following[: 1 + has_sign]
+    first = exponent[-1].box
+    if not _is_raised(first, base.box, row) or _is_raised_punctuation(exponent[-1]):
+        return []
+    if classify_operator(exponent[-1]) or not first.top < exponent[0].box.centre_y < first.bottom:
+        return []
+    for node in following[len(exponent) :]:
+        is_level = (
+            node.box.centre_y < first.centre_y + 0.2 * GLYPH_HEIGHT
+            and node.box.bottom < first.bottom + 0.27 * GLYPH_HEIGHT
+        )
+        if not is_level or node.box.left - exponent[-1].box.right > MAX_GAP:
+            break
+        exponent.append(node)
+    while exponent and classify_operator(exponent[-1]):
+        exponent.pop()
+    return exponent
+
+
+def _can_be_base(node: Node) -> bool:
+    if isinstance(node, Group):
+        return node.structure is Structure.RADICAL
+    return is_letter_sized(node) and classify_operator(node) is None
+
+
+def _is_raised(box: Box, base: Box, row: list[Node]) -> bool:
+    # The base may have a descender, so its neighbours locate the baseline.
+    bottoms = [
+        node.box.bottom
+        for node in row
+        if node.box not in (base, box)
+        and node.box.measure_horizontal_gap(base) < BASELINE_REACH
+        and abs(node.box.bottom - base.bottom) < MAX_DESCENT
+        and is_letter_sized(node)
+    ]
+    elevation = min(base.bottom, median_high(bottoms or [base.bottom])) - box.bottom
+    return (
+        elevation >= 0.22 * GLYPH_HEIGHT
+        and elevation + box.height / 2 >= 0.52 * GLYPH_HEIGHT
+        and base.bottom - box.bottom >= 0.45 * box.height
+        and box.top < base.top + 0.15 * GLYPH_HEIGHT
+    )
+
+
+def _is_raised_punctuation(node: Node) -> bool:
+    """Return whether `node` is a quotation mark, an apostrophe or a degree sign."""
+    if not isinstance(node, Glyph):
+        return False
+    is_solid = node.area > 0.55 * node.mask.size or node.box.width < 0.25 * GLYPH_HEIGHT
+    min_height = (0.52 if is_solid else 0.33) * GLYPH_HEIGHT
+    return node.box.height < min_height or is_ring(node)

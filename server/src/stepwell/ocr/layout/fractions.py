@@ -1,0 +1,99 @@
+"""Finds stacked fractions."""
+
+from statistics import median
+
+from stepwell.ocr.geometry import GLYPH_HEIGHT, Box
+from stepwell.ocr.layout.nodes import (
+    Group,
+    Node,
+    Structure,
+    compute_bounds,
+    is_bar,
+    is_letter_sized,
+    map_parts,
+)
+
+MAX_OVERHANG = 0.25 * GLYPH_HEIGHT
+MAX_OPERAND_GAP = 1.15 * GLYPH_HEIGHT
+# A minus sign between two lines of text has more space than this above and below it.
+MAX_TOTAL_GAP = 1.8 * GLYPH_HEIGHT
+MIN_ISOLATION = 0.7 * GLYPH_HEIGHT
+
+
+def group_fractions(nodes: list[Node]) -> list[Node]:
+    """Replace each bar and its operands by a group, innermost fraction first."""
+    nodes = [map_parts(node, group_fractions) for node in nodes]
+    for bar in sorted(filter(is_bar, nodes), key=lambda bar: bar.box.width):
+        if bar in nodes and (fraction := _build_fraction(bar, nodes)):
+            members = {bar, *fraction.parts[0], *fraction.parts[1]}
+            nodes = [*(node for node in nodes if node not in members), fraction]
+    return nodes
+
+
+def _build_fraction(bar: Node, nodes: list[Node]) -> Group | None:
+    nearby = [
+        node
+        for node in nodes
+        if node is not bar and node.box.measure_horizontal_gap(bar.box) < GLYPH_HEIGHT
+    ]
+    above = [node for node in nearby if node.box.bottom <= bar.box.bottom + 1]
+    below = [node for node in nearby if node.box.top >= bar.box.top - 1]
+    numerator, denominator = _find_operand(bar.box, above), _find_operand(bar.box, below)
+    if not numerator or not denominator:
+        return None
+    if not _has_fraction_spacing(compute_bounds(numerator), bar.box, compute_bounds(denominator)):
+        return None
+    if _is_underlined_word(numerator, bar.box, denominator):
+        return None
+    box = compute_bounds([bar, *numerator, *denominator])
+    return Group(Structure.FRACTION, box, bar.box.centre_y, (numerator, denominator))
+
+
+def _find_operand(bar: Box, side_nodes: list[Node]) -> list[Node]:
+    """Return the nodes on one side of `bar` that form its operand, or an empty list."""
+    spanned = [
+        node
+        for node in side_nodes
+        if bar.left - MAX_OVERHANG <= node.box.left
+        and node.box.right <= bar.right + MAX_OVERHANG
+        and bar.left <= node.box.centre_x <= bar.right
+    ]
+    operand = _collect_adjacent_nodes(bar, spanned)
+    if not any(map(is_letter_sized, operand)):
+        return []
+    box = compute_bounds(operand)
+    is_part_of_text_line = any(
+        box.top < node.box.centre_y < box.bottom
+        and node.box.measure_horizontal_gap(box) < MIN_ISOLATION
+        and is_letter_sized(node)
+        for node in side_nodes
+        if node not in operand
+    )
+    is_centred = abs(box.centre_x - bar.centre_x) <= 0.25 * bar.width
+    return operand if is_centred and not is_part_of_text_line else []
+
+
+def _collect_adjacent_nodes(bar: Box, spanned: list[Node]) -> list[Node]:
+    """Return the row of `spanned` nearest to `bar`."""
+    operand: list[Node] = []
+    reach = MAX_OPERAND_GAP
+    for node in sorted(spanned, key=lambda node: node.box.measure_vertical_gap(bar)):
+        if node.box.measure_vertical_gap(bar) > reach:
+            break
+        operand.append(node)
+        box = compute_bounds(operand)
+        reach = box.measure_vertical_gap(bar) + box.height + 1
+    return operand
+
+
+def _has_fraction_spacing(numerator: Box, bar: Box, denominator: Box) -> bool:
+    total_gap = denominator.top - numerator.bottom - bar.height
+    # The strokes of one Chinese character, such as 量, are closer and lower in total.
+    min_height = (1.2 if total_gap > 0.25 * GLYPH_HEIGHT else 1.5) * GLYPH_HEIGHT
+    return total_gap <= MAX_TOTAL_GAP and denominator.bottom - numerator.top >= min_height
+
+
+def _is_underlined_word(numerator: list[Node], bar: Box, denominator: list[Node]) -> bool:
+    gap_above = bar.top - median(node.box.bottom for node in numerator)
+    gap_below = compute_bounds(denominator).top - bar.bottom
+    return len(numerator) > 2 and gap_above < 0.2 * GLYPH_HEIGHT < gap_below / 2.5

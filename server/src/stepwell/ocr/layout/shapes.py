@@ -1,0 +1,107 @@
+"""Classifies the symbols that are told apart more reliably by shape than by the recogniser."""
+
+import cv2
+import numpy as np
+
+from stepwell.ocr.geometry import GLYPH_HEIGHT
+from stepwell.ocr.glyphs import Glyph, find_glyphs
+from stepwell.ocr.layout.nodes import Node, is_bar
+
+MIN_OPERATOR_WIDTH = 0.25 * GLYPH_HEIGHT
+# Keys list the components of a glyph from top to bottom.
+OPERATORS = {
+    ("-",): "-",
+    ("+",): "+",
+    ("<",): "<",
+    (">",): ">",
+    ("-", "-"): "=",
+    (".", "-", "."): "÷",
+    ("<", "-"): "≤",
+    (">", "-"): "≥",
+}
+
+
+def classify_operator(node: Node) -> str | None:
+    if not isinstance(node, Glyph) or node.box.width < MIN_OPERATOR_WIDTH:
+        return None
+    components = sorted(find_glyphs(node.mask, min_area=1), key=lambda part: part.box.centre_y)
+    return OPERATORS.get(tuple(_classify_component(part, node.box.width) for part in components))
+
+
+def is_ring(glyph: Glyph) -> bool:
+    """Return whether `glyph` is a circle. The digit 0 is narrower."""
+    height, width = glyph.mask.shape
+    if width < 0.82 * height or glyph.mask[height // 2, width // 2]:
+        return False
+    mask = glyph.mask.astype(np.uint8)
+    contours, _ = cv2.findContours(mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
+    return cv2.contourArea(contours[0]) > 0.72 * (width - 1) * (height - 1)
+
+
+def classify_comma(glyph: Glyph) -> str | None:
+    """Return "、" for a stroke that falls to the right, "," for an upright one, or else None."""
+    if min(glyph.mask.shape) < 3 or len(find_glyphs(glyph.mask, min_area=1)) > 1:
+        return None
+    if np.corrcoef(*np.nonzero(glyph.mask))[0, 1] > 0.4:
+        return "、"
+    return "," if glyph.box.height > 1.15 * glyph.box.width else None
+
+
+def is_letter_x(glyph: Glyph) -> bool:
+    """Return whether `glyph` has a narrow, central waist and reaches all four corners."""
+    height, width = glyph.mask.shape
+    waist = np.flatnonzero(glyph.mask[height // 2]) / width
+    if waist.size == 0 or not 0.8 < width / height < 1.6 or waist[0] < 0.2 or waist[-1] > 0.75:
+        return False
+    row_count, column_count = max(1, height // 3), max(1, int(0.3 * width))
+    return all(
+        glyph.mask[::row_step, ::column_step][:row_count, :column_count].any()
+        for row_step in (1, -1)
+        for column_step in (1, -1)
+    )
+
+
+def is_vertical_stroke(glyph: Glyph) -> bool:
+    """Return whether `glyph` is one straight stroke without a flag or serifs."""
+    height, width = glyph.mask.shape
+    if height < 4 * width or not glyph.mask.any(axis=1).all():
+        return False
+    rows, columns = np.nonzero(glyph.mask)
+    offsets = columns - np.polyval(np.polyfit(rows, columns, 1), rows)
+    return bool(np.ptp(offsets) < glyph.area / height + 1.5)
+
+
+def _classify_component(component: Glyph, glyph_width: int) -> str:
+    if max(component.box.width, component.box.height) < 0.5 * glyph_width:
+        return "."
+    if is_bar(component):
+        return "-"
+    if _is_cross(component):
+        return "+"
+    return _classify_chevron(component)
+
+
+def _is_cross(glyph: Glyph) -> bool:
+    height, width = glyph.mask.shape
+    if not 0.8 < width / height < 1.25:
+        return False
+    rows, columns = np.nonzero(glyph.mask)
+    row_offsets, column_offsets = (rows + 0.5) / height - 0.5, (columns + 0.5) / width - 0.5
+    is_on_axis = np.minimum(np.abs(row_offsets), np.abs(column_offsets)) < 0.17
+    # Blur can join the dots of ÷ to its bar, but leaves a neck in the stem.
+    stem_widths = glyph.mask[: height // 2].sum(axis=1)
+    neck_depth = np.max(np.maximum.accumulate(stem_widths) - stem_widths, initial=0)
+    return bool(is_on_axis.mean() > 0.97 and neck_depth <= 1)
+
+
+def _classify_chevron(glyph: Glyph) -> str:
+    """Return "<" or ">" if the ink follows two straight arms, or else an empty string."""
+    height, width = glyph.mask.shape
+    if not 0.75 < width / height < 2:
+        return ""
+    rows, columns = np.nonzero(glyph.mask)
+    spread = np.abs(2 * (rows + 0.5) / height - 1)
+    correlation = np.corrcoef(columns, spread)[0, 1] if min(height, width) > 4 else 0
+    if abs(correlation) < 0.86:
+        return ""
+    return "<" if correlation > 0 else ">"

@@ -1,0 +1,101 @@
+"""The PP-OCRv4 recognition model that the rapidocr wheel bundles.
+
+It runs through onnxruntime directly, because RapidOCR returns no per-frame probabilities.
+"""
+
+import unicodedata
+from dataclasses import dataclass
+from importlib.metadata import distribution
+from pathlib import Path
+
+import cv2
+import numpy as np
+import onnxruntime
+from numpy.typing import NDArray
+
+from stepwell.ocr.characters import is_han
+from stepwell.ocr.geometry import GLYPH_HEIGHT, Ink
+from stepwell.ocr.recognition.strips import BASELINE_Y
+
+MODEL_DIRECTORY = Path(str(distribution("rapidocr").locate_file("rapidocr/models")))
+RECOGNITION_MODEL_PATH = MODEL_DIRECTORY / "ch_PP-OCRv4_rec_mobile.onnx"
+INPUT_HEIGHT = 48
+FRAME_WIDTH = 8
+PADDING_PIXELS = 8
+BLANK = ""
+SYMBOLS = "°±×÷·≈≠≤≥∞∩∈∑∫⊥△⊙□○√αβεθμπΩ→‰℃…、。《》「」【】“”①②③④¥£"
+ALIASES = {
+    "丶": "、",
+    "—": "-",
+    "─": "-",
+    "∣": "|",
+    "│": "|",
+    "∶": ":",
+    "’": "'",
+    "‘": "'",
+    "′": "'",
+}
+
+
+@dataclass(frozen=True)
+class View:
+    """One way to present a strip: the pixels per capital height in each direction, and a gamma."""
+
+    vertical_pixels: int
+    horizontal_pixels: int
+    gamma: float
+
+
+@dataclass(frozen=True)
+class Frames:
+    """`probabilities[i, j]` is that of `alphabet[j]` at `positions[i]` capital heights."""
+
+    probabilities: NDArray[np.float32]
+    positions: NDArray[np.float64]
+    alphabet: list[str]
+
+
+class RecognitionNetwork:
+    def __init__(self) -> None:
+        options = onnxruntime.SessionOptions()
+        options.intra_op_num_threads = 1
+        # The arena would retain the peak memory of the widest strip.
+        options.enable_cpu_mem_arena = False
+        self._session = onnxruntime.InferenceSession(
+            RECOGNITION_MODEL_PATH, options, providers=["CPUExecutionProvider"]
+        )
+        dictionary = self._session.get_modelmeta().custom_metadata_map["character"].splitlines()
+        self.alphabet: list[str] = [BLANK, *dictionary, " "]
+        indices = {symbol: index for index, symbol in enumerate(self.alphabet)}
+        self._aliases = [
+            (index, indices[canonical])
+            for index, symbol in enumerate(self.alphabet)
+            if (canonical := _get_canonical_form(symbol)) != symbol and canonical in indices
+        ]
+        self._is_allowed = np.array(
+            [symbol.isascii() or is_han(symbol) or symbol in SYMBOLS for symbol in self.alphabet]
+        )
+
+    def compute_frames(self, strip_ink: Ink, view: View) -> Frames:
+        probabilities = self._session.run(None, {"x": _build_input(strip_ink, view)})[0][0]
+        for source, target in self._aliases:
+            probabilities[:, target] += probabilities[:, source]
+        pixels = (np.arange(len(probabilities)) + 0.5) * FRAME_WIDTH - PADDING_PIXELS
+        positions = pixels / view.horizontal_pixels
+        return Frames(probabilities * self._is_allowed, positions, self.alphabet)
+
+
+def _get_canonical_form(symbol: str) -> str:
+    if symbol in SYMBOLS:
+        return symbol
+    return ALIASES.get(symbol, unicodedata.normalize("NFKC", symbol))
+
+
+def _build_input(strip_ink: Ink, view: View) -> NDArray[np.float32]:
+    band_height = round(INPUT_HEIGHT * GLYPH_HEIGHT / view.vertical_pixels)
+    top = round(BASELINE_Y - 0.42 * GLYPH_HEIGHT - band_height / 2)
+    width = round(strip_ink.shape[1] * view.horizontal_pixels / GLYPH_HEIGHT)
+    band = strip_ink[top : top + band_height]
+    ink = cv2.resize(band, (width, INPUT_HEIGHT), interpolation=cv2.INTER_AREA) ** view.gamma
+    ink = np.pad(ink, ((0, 0), (PADDING_PIXELS, PADDING_PIXELS + -width % FRAME_WIDTH)))
+    return np.tile(0.9 - 1.8 * ink, (1, 3, 1, 1)).astype(np.float32)

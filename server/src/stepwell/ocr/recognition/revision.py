@@ -1,0 +1,43 @@
+"""Corrects the exponents of a row once its first reading tells letters from Chinese strokes."""
+
+import re
+from dataclasses import replace
+
+from stepwell.ocr.characters import HAN, CharactersByGlyph, join_text
+from stepwell.ocr.glyphs import Glyph
+from stepwell.ocr.layout.exponents import group_exponents, split_touching_exponent
+from stepwell.ocr.layout.nodes import Group, Node, Structure, iterate_glyphs
+
+# A base, and its exponent unless the recogniser skipped it. Two letters are part of a word.
+BASE_WITH_EXPONENT = rf"[^{HAN}%][\d°*'\"]|[^{HAN}%A-Z]|\d[A-Za-z×]\d?"
+IMPOSSIBLE_POWER = rf"[{HAN}%]|\^[÷=]|\^.*="
+
+
+def revise_row(row: list[Node], by_glyph: CharactersByGlyph) -> list[Node]:
+    """Return a list equal to `row` if nothing needs correcting."""
+    nodes = [part for node in row for part in _revise_node(node, by_glyph)]
+    if len(nodes) > len(row):
+        nodes = group_exponents([part for node in nodes for part in _flatten_exponent(node)])
+    revised: list[Node] = []
+    for node in nodes:
+        power = f"{_get_text(revised[-1:], by_glyph)}^{_get_text([node], by_glyph)}"
+        revised += _flatten_exponent(node) if re.search(IMPOSSIBLE_POWER, power) else [node]
+    return revised
+
+
+def _revise_node(node: Node, by_glyph: CharactersByGlyph) -> list[Node]:
+    if isinstance(node, Glyph):
+        can_hold_exponent = re.fullmatch(BASE_WITH_EXPONENT, _get_text([node], by_glyph))
+        return [*split_touching_exponent(node)] if can_hold_exponent else [node]
+    parts = tuple(revise_row(part, by_glyph) for part in node.parts)
+    return [node if parts == node.parts else replace(node, parts=parts)]
+
+
+def _flatten_exponent(node: Node) -> list[Node]:
+    if isinstance(node, Group) and node.structure is Structure.EXPONENT:
+        return node.parts[0]
+    return [node]
+
+
+def _get_text(nodes: list[Node], by_glyph: CharactersByGlyph) -> str:
+    return "".join(join_text(by_glyph[glyph]) for glyph in iterate_glyphs(nodes))

@@ -1,0 +1,1 @@
+"""Stage 4: characters become linear notation, split into questions."""

@@ -1,0 +1,43 @@
+"""Lowers the confidence of text that a printed question is unlikely to contain."""
+
+import re
+
+from stepwell.ocr.characters import HAN, Character, join_text
+from stepwell.ocr.text.patterns import LABEL, OPERATORS, RELATIONS
+
+IMPLAUSIBLE_PATTERNS = (
+    r"[a-z]\d|\d[A-Z](?![A-Za-z_])",  # a missed exponent
+    r"[+\-×÷/][+×÷/=<>≤≥)]|--|==",
+    rf"[({RELATIONS}][×÷/]|^[×÷/+]|[+\-×÷/^<>≤≥]$",
+    r"\(\)|\^\(?[.,'\"=]|\^\(?[A-Z]|\^\([a-z]{3}",
+    r"[#@&*~`\\{}√∞]",
+    r"[.,]{2}|\d\.\d+\.\d|^[.,:;'。、]",
+    rf"[{OPERATORS}][.,:;'\"]|(?<=[a-z)])[.'\"][\d{OPERATORS}]|\d['\"]",
+    r"[a-z]{2}[A-Z]|\d[lIOo](?![A-Za-z])|(?<!\d)[°%]",
+    rf"[{HAN}][^\w\s，。、：；？！（）《》「」“”…][{HAN}]",
+    r"\A[\w()^+\-]{1,2}(?=\n)|(?<=\n)[a-z\d()^+\-]{1,2}$",  # a numerator or denominator on its own
+)
+
+
+def mark_implausible_text(characters: list[Character]) -> None:
+    text = join_text(characters)
+    indices = _find_unmatched_brackets(text)
+    for pattern in IMPLAUSIBLE_PATTERNS:
+        for match in re.finditer(pattern, text, re.MULTILINE):
+            indices += range(*match.span())
+    for index in indices:
+        characters[index].mark_doubtful()
+
+
+def _find_unmatched_brackets(text: str) -> list[int]:
+    unlabelled = re.sub(f"^{LABEL}", lambda match: " " * len(match[0]), text, flags=re.MULTILINE)
+    opening: list[int] = []
+    unmatched = []
+    for index, symbol in enumerate(unlabelled):
+        if symbol in "([（":
+            opening.append(index)
+        elif symbol in ")]）" and opening:
+            opening.pop()
+        elif symbol in ")]）" or (symbol == "|" and text.count("|") % 2):
+            unmatched.append(index)
+    return unmatched + opening

@@ -1,0 +1,59 @@
+"""Inserts spaces from the gaps between glyphs. The recogniser omits most of them."""
+
+import re
+
+from stepwell.ocr.characters import HAN, Character, build_characters, join_text
+from stepwell.ocr.text.patterns import EXPONENT, LABEL, OPERATORS
+
+# Gaps in capital heights.
+WORD_GAP = 0.33
+CONFIRMED_WORD_GAP = 0.15
+FORMULA_GAP = 0.9
+DECIMAL_POINT_GAP = 0.28
+AMBIGUITY_MARGIN = 0.03
+DIGIT_WIDTH = 0.62
+
+
+def insert_spaces(line: list[Character]) -> list[Character]:
+    text = join_text(line)
+    result = line[:1]
+    for index, character in enumerate(line[1:], start=1):
+        if _needs_space(text[:index], text[index:], character):
+            result += build_characters(" ")
+        result.append(character)
+    return result
+
+
+def has_word_gap(character: Character) -> bool:
+    return character.gap_before >= (CONFIRMED_WORD_GAP if character.follows_space else WORD_GAP)
+
+
+def _needs_space(before: str, after: str, character: Character) -> bool:
+    if re.search(r"\d[.,]$", before) and after[0].isdigit():
+        is_thousands_separator = re.match(r"\d{3}(?!\d)", after)
+        return (
+            _starts_new_number(character) if before[-1] == "." or is_thousands_separator else True
+        )
+    if re.fullmatch(LABEL, before):
+        return before.endswith(".") or has_word_gap(character)
+    if re.match(rf"[.,:;?!)%°。、{EXPONENT}{HAN}]", after) or re.search(rf"[(。、{HAN}]$", before):
+        return False
+    if re.search(r"(?:[A-Za-z]{2}|[.,:;?!])$", before) or re.match("[A-Za-z]{2}", after):
+        is_beside_operator = re.search(f"[{OPERATORS}]", before[-1] + after[0])
+        is_sign_after_word = re.search("[A-Za-z]{3}$|[.,:]$|is$|of$", before) and after[0] == "-"
+        return has_word_gap(character) and bool(is_sign_after_word or not is_beside_operator)
+    if re.search(f"[{OPERATORS}]", before[-1] + after[0]):
+        return False
+    if before[-1].isalnum() and after[0].isalpha():
+        return character.gap_before >= WORD_GAP + 0.1
+    return character.gap_before >= FORMULA_GAP
+
+
+def _starts_new_number(digit: Character) -> bool:
+    """Tell question 1, "1. 5x", from the decimal "1.5x", and mark a gap that could be either."""
+    # A narrow 1 has the advance width of the other digits, which widens the gap before it.
+    side_bearing = max(0, DIGIT_WIDTH - digit.cell.width) / 2 if digit.cell else 0
+    gap = digit.gap_before - side_bearing
+    if abs(gap - DECIMAL_POINT_GAP) < AMBIGUITY_MARGIN:
+        digit.mark_doubtful()
+    return gap >= DECIMAL_POINT_GAP
