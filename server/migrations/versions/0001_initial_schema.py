@@ -125,6 +125,60 @@ def upgrade() -> None:
         postgresql_where=sa.text("deletion_requested_at IS NULL AND is_email_verified"),
     )
     op.create_table(
+        "ai_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("set_id", sa.Uuid(), nullable=False),
+        sa.Column("item_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "topic_id",
+            sa.Enum(
+                "arithmetic",
+                "fractions",
+                "decimals",
+                "percentages",
+                "ratio",
+                "exponents",
+                "radicals",
+                "simplifying",
+                "substitution",
+                "expanding",
+                "factoring",
+                "rational-expressions",
+                "linear-equations",
+                "inequalities",
+                "simultaneous-equations",
+                "quadratic-equations",
+                "logarithms",
+                "lines",
+                "derivatives",
+                "integrals",
+                "statistics",
+                "pythagoras",
+                "trigonometry",
+                "area-and-perimeter",
+                "motion",
+                "forces",
+                "electricity",
+                "moles",
+                "concentration",
+                name="topicid",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ai_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ai_items")),
+        sa.UniqueConstraint(
+            "user_id", "set_id", "item_index", name=op.f("uq_ai_items_user_id_set_id_item_index")
+        ),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -157,6 +211,27 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_daily_usage_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "usage_date", "quota", name=op.f("pk_daily_usage")),
+    )
+    op.create_table(
+        "practice_attempts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("answer", sa.String(), nullable=False),
+        sa.Column("correct", sa.Boolean(), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("set_id", sa.Uuid(), nullable=True),
+        sa.Column("paper_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_practice_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_practice_attempts")),
+    )
+    op.create_index(
+        op.f("ix_practice_attempts_user_id_item_id_answered_at"),
+        "practice_attempts",
+        ["user_id", "item_id", "answered_at"],
+        unique=False,
     )
     op.create_table(
         "provider_identities",
@@ -200,6 +275,29 @@ def upgrade() -> None:
             "version",
             name=op.f("uq_record_changes_user_id_collection_version"),
         ),
+    )
+    op.create_table(
+        "review_cards",
+        sa.Column("ease", sa.Float(), nullable=False),
+        sa.Column("interval_days", sa.Float(), nullable=False),
+        sa.Column("repetitions", sa.Integer(), nullable=False),
+        sa.Column("lapses", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("front", sa.String(), nullable=False),
+        sa.Column("back", sa.String(), nullable=False),
+        sa.Column("source_question_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_review_id", sa.Uuid(), nullable=True),
+        sa.Column("last_reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_review_cards_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_review_cards")),
+    )
+    op.create_index(
+        op.f("ix_review_cards_user_id_due_at"), "review_cards", ["user_id", "due_at"], unique=False
     )
     op.create_table(
         "scans",
@@ -262,6 +360,86 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_sync_receipts_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "entry_id", name=op.f("pk_sync_receipts")),
+    )
+    op.create_table(
+        "topic_mastery",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic_id",
+            sa.Enum(
+                "arithmetic",
+                "fractions",
+                "decimals",
+                "percentages",
+                "ratio",
+                "exponents",
+                "radicals",
+                "simplifying",
+                "substitution",
+                "expanding",
+                "factoring",
+                "rational-expressions",
+                "linear-equations",
+                "inequalities",
+                "simultaneous-equations",
+                "quadratic-equations",
+                "logarithms",
+                "lines",
+                "derivatives",
+                "integrals",
+                "statistics",
+                "pythagoras",
+                "trigonometry",
+                "area-and-perimeter",
+                "motion",
+                "forces",
+                "electricity",
+                "moles",
+                "concentration",
+                name="topicid",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("mastery", sa.Float(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_topic_mastery_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "topic_id", name=op.f("pk_topic_mastery")),
+    )
+    op.create_table(
+        "card_reviews",
+        sa.Column("ease", sa.Float(), nullable=False),
+        sa.Column("interval_days", sa.Float(), nullable=False),
+        sa.Column("repetitions", sa.Integer(), nullable=False),
+        sa.Column("lapses", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "grade",
+            sa.Enum("again", "hard", "good", "easy", name="grade", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "card_id"],
+            ["review_cards.user_id", "review_cards.id"],
+            name=op.f("fk_card_reviews_user_id_card_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_card_reviews_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_card_reviews")),
+    )
+    op.create_index(
+        op.f("ix_card_reviews_user_id_card_id_reviewed_at"),
+        "card_reviews",
+        ["user_id", "card_id", "reviewed_at"],
+        unique=False,
     )
     op.create_table(
         "questions",
@@ -397,17 +575,27 @@ def downgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.drop_table("questions")
+    op.drop_index(op.f("ix_card_reviews_user_id_card_id_reviewed_at"), table_name="card_reviews")
+    op.drop_table("card_reviews")
+    op.drop_table("topic_mastery")
     op.drop_table("sync_receipts")
     op.drop_index(op.f("ix_store_orders_user_id"), table_name="store_orders")
     op.drop_table("store_orders")
     op.drop_index(op.f("ix_scans_user_id"), table_name="scans")
     op.drop_table("scans")
+    op.drop_index(op.f("ix_review_cards_user_id_due_at"), table_name="review_cards")
+    op.drop_table("review_cards")
     op.drop_table("record_changes")
     op.drop_index(op.f("ix_provider_identities_user_id"), table_name="provider_identities")
     op.drop_table("provider_identities")
+    op.drop_index(
+        op.f("ix_practice_attempts_user_id_item_id_answered_at"), table_name="practice_attempts"
+    )
+    op.drop_table("practice_attempts")
     op.drop_table("daily_usage")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_table("ai_items")
     op.drop_index(
         "uq_users_active_email",
         table_name="users",
