@@ -4,12 +4,18 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ThemeProvider } from '@/lib/theme/ThemeProvider';
 
+import { ModalQueueProvider } from './Modal';
+import { ToastHost } from './Toast';
+
 /** The providers that the design system's components need above them. */
 export function UiProviders({ children }: PropsWithChildren) {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <ThemeProvider>{children}</ThemeProvider>
+        <ThemeProvider>
+          <ModalQueueProvider>{children}</ModalQueueProvider>
+          <ToastHost />
+        </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message: string | undefined }) {
+  if (!message) return null;
+  return (
+    <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5 px-1">
+      <Icon name="alert-circle" size={16} color="danger" />
+      <Text variant="footnote" color="danger" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}

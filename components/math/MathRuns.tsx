@@ -1,0 +1,33 @@
+import { Text as NativeText } from 'react-native';
+
+import type { MathRun } from '@/lib/math/runs';
+import { MATH_FONTS } from '@/lib/theme/typography';
+import { useTheme } from '@/lib/theme/useTheme';
+
+interface MathRunsProps {
+  runs: readonly MathRun[];
+  /** The size of the serif runs. Prose runs keep the size of the enclosing Text. */
+  fontSize: number;
+}
+
+/** Spans for an enclosing Text, from which they inherit colour and line height. */
+export function MathRuns({ runs, fontSize }: MathRunsProps) {
+  const { colors } = useTheme();
+  return runs.map(({ text, font, isHighlighted }, index) => (
+    <NativeText
+      key={index}
+      style={[
+        font !== 'prose' && {
+          fontFamily: MATH_FONTS[font],
+          fontSize,
+          fontStyle: 'normal',
+          fontWeight: 'normal',
+          letterSpacing: 0,
+        },
+        isHighlighted && { color: colors.highlight, backgroundColor: colors.highlightSoft },
+      ]}
+    >
+      {text}
+    </NativeText>
+  ));
+}

@@ -1,0 +1,59 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { NotoSansTC_400Regular } from '@expo-google-fonts/noto-sans-tc/400Regular';
+import { NotoSansTC_700Bold } from '@expo-google-fonts/noto-sans-tc/700Bold';
+import { NotoSerif_400Regular } from '@expo-google-fonts/noto-serif/400Regular';
+import { loadAsync, useFonts } from 'expo-font';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import type { Locale } from '@/lib/api/generated';
+import { useLocale } from '@/state/preferences';
+
+import { MATH_FONTS, type Typeface } from './typography';
+
+const STARTUP_FONTS = {
+  ...Ionicons.font,
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  Inter_800ExtraBold,
+  [MATH_FONTS.upright]: require('katex/dist/fonts/KaTeX_Main-Regular.ttf'),
+  [MATH_FONTS.italic]: require('katex/dist/fonts/KaTeX_Math-Italic.ttf'),
+  [MATH_FONTS.script]: NotoSerif_400Regular,
+};
+
+// Noto Sans TC is 14 MB, so it loads on demand; until then zh-Hant uses the system font.
+const useTypefaceStore = create<Record<Locale, Typeface>>(() => ({
+  en: 'inter',
+  'zh-Hans': 'system',
+  'zh-Hant': 'system',
+}));
+
+async function loadTraditionalChineseFonts(): Promise<void> {
+  await loadAsync({ NotoSansTC_400Regular, NotoSansTC_700Bold });
+  useTypefaceStore.setState({ 'zh-Hant': 'notoSansTc' });
+}
+
+/** Loads the font assets. Returns true once the first screen can be drawn. */
+export function useAppFonts(): boolean {
+  const locale = useLocale();
+  const [isLoaded, loadError] = useFonts(STARTUP_FONTS);
+
+  useEffect(() => {
+    if (locale === 'zh-Hant') void loadTraditionalChineseFonts();
+  }, [locale]);
+
+  return isLoaded || loadError !== null;
+}
+
+/** Returns the typeface of `locale`, which defaults to the display language. */
+export function useTypeface(locale?: Locale): Typeface {
+  const displayLocale = useLocale();
+  return useTypefaceStore((typefaces) => typefaces[locale ?? displayLocale]);
+}
