@@ -36,8 +36,8 @@ def check_equivalence(
         raise UnsupportedQuestionError("The question is undefined at every sample")
     if not variables:
         return describe_value_check(question, answer, compared[0])
-    for start in DISPLAYED_VALUES:
-        values = {variable: start + index for index, variable in enumerate(variables)}
+    for offset in range(len(DISPLAYED_VALUES)):
+        values = dict(zip(variables, cycle(DISPLAYED_VALUES[offset:])))
         if (value := compare_values(question, answer, values)) is not None:
             return describe_substitution_check(question, answer, values, value)
     raise UnsupportedQuestionError("The question is undefined at every displayed value")
@@ -80,7 +80,26 @@ def describe_value_check(question: Node, answer: Node, value: Numeric) -> Passed
     if value.imag == 0 and tree.contains_type(answer, tree.Root, tree.Constant, tree.Logarithm):
         formulas = [state_value(node, value) for node in dict.fromkeys((question, answer))]
         return PassedCheck(Phrase("checks.same_decimal"), formulas)
+    if inverse := build_inverse_operation(question, answer):
+        compare_values(*inverse, {})
+        return PassedCheck(Phrase("checks.inverse_operation"), [tree.build_equation(*inverse)])
     return PassedCheck(Phrase("checks.recalculated"), [tree.build_equation(question, answer)])
+
+
+def build_inverse_operation(question: Node, answer: Node) -> tuple[Node, Node] | None:
+    """For one operation on two numbers, return the operation undone and the first number."""
+    operands = tree.get_children(question)
+    if len(operands) != 2 or not all(map(tree.get_number_value, (*operands, answer))):
+        return None
+    first, second = operands
+    match question:
+        case tree.Sum():
+            return tree.Sum((answer, tree.negate_term(second))), first
+        case tree.Product():
+            return tree.Division(answer, second), first
+        case tree.Division():
+            return tree.Product((answer, second), is_explicit=True), first
+    return None
 
 
 def describe_substitution_check(

@@ -4,6 +4,7 @@ from collections.abc import Callable, Sequence
 from functools import partial
 
 from stepwell.solver import tree
+from stepwell.solver.polynomials import read_factored_form
 from stepwell.solver.rewriting import Derivation, Move, Moves, Rule, apply_moves, apply_rules
 from stepwell.solver.rules import factoring, trinomials
 from stepwell.solver.rules.rational import simplify_polynomial
@@ -28,14 +29,15 @@ def build_rule(rewrite: Callable[[list[Term]], Moves]) -> Rule:
 
 COMMON_FACTOR_RULES = [(tree.Sum, simplify_polynomial), build_rule(factoring.extract_common_factor)]
 FACTORING_RULES = [
-    *COMMON_FACTOR_RULES,
+    (tree.Sum, simplify_polynomial),
+    build_rule(trinomials.group_perfect_square),
+    build_rule(factoring.order_terms),
+    build_rule(factoring.extract_common_factor),
     build_rule(factoring.factor_difference_of_squares),
     build_rule(factoring.factor_cubes),
     build_rule(trinomials.factor_perfect_square),
     build_rule(factoring.extract_fractional_factor),
     build_rule(factoring.factor_by_grouping),
-    build_rule(trinomials.group_perfect_square),
-    build_rule(factoring.order_terms),
     build_rule(trinomials.factor_trinomial),
     build_rule(factoring.apply_factor_theorem),
 ]
@@ -66,7 +68,7 @@ def factor_by_substitution(node: tree.Sum, rules: Sequence[Rule]) -> Derivation 
     short = tree.substitute_nodes(node, {item: tree.Highlight(letter) for letter, item in pairs})
     derivation = apply_moves(node, [Move("factoring.substitute", short, arguments)])
     derivation = derivation.extend(partial(apply_rules, rules=rules))
-    if factoring.read_factored_form(derivation.result).brackets.total() < 2:
+    if read_factored_form(derivation.result).brackets.total() < 2:
         return None
     restored = tree.substitute_nodes(
         derivation.result, {letter: tree.Highlight(item) for letter, item in pairs}
@@ -77,7 +79,7 @@ def factor_by_substitution(node: tree.Sum, rules: Sequence[Rule]) -> Derivation 
 
 def collect_factors(node: Node) -> Derivation:
     """2(x + 1)·3(x + 1)  ->  6(x + 1)²"""
-    result = factoring.read_factored_form(node).build_node()
+    result = read_factored_form(node).build_node()
     return apply_moves(
         node, None if result == node else [Move("factoring.collect_factors", result)]
     )

@@ -21,6 +21,7 @@ from stepwell.solver.terms import (
     build_term_sum,
     collect_powers,
     find_common_factor,
+    read_term,
 )
 from stepwell.solver.tree import Node
 
@@ -160,10 +161,30 @@ def expand_polynomial(node: Node) -> list[Term]:
     return list_terms(read_polynomial(node, get_ring(node)))
 
 
+def read_factored_form(node: Node) -> FactoredForm:
+    """Return the factors of a polynomial as they are written."""
+    if term := read_term(node):
+        return FactoredForm(term)
+    match node:
+        case tree.Negation(operand):
+            return FactoredForm(-UNIT_TERM) * read_factored_form(operand)
+        case tree.Product(factors):
+            return multiply_forms(map(read_factored_form, factors))
+        case tree.Power(base, tree.Number(exponent)):
+            return multiply_forms([read_factored_form(base)] * int(exponent))
+    return FactoredForm(UNIT_TERM, Counter([node]))
+
+
 def find_irreducible_factors(node: Node) -> FactoredForm:
     """Factorise over the rationals without steps. Equal factors give equal brackets."""
-    if isinstance(node, tree.Product):
-        return multiply_forms(map(find_irreducible_factors, node.factors))
+    if not is_polynomial(node):
+        return factor_numerator(node)
+    written = read_factored_form(node)
+    forms = map(factor_numerator, written.brackets.elements())
+    return FactoredForm(written.term) * multiply_forms(forms)
+
+
+def factor_numerator(node: Node) -> FactoredForm:
     polynomial = read_polynomial(node, get_ring(node))
     content, factors = polynomial.factor_list()
     forms = [FactoredForm(Term(Fraction(int(content.numerator), int(content.denominator))))]

@@ -15,6 +15,7 @@ from stepwell.solver.reading.vocabulary import find_concepts
 from stepwell.solver.tree import Node
 
 CONNECTIVES = frozenset({"and", "or", "of", "to", "from", "by", "for", "is", "when", "what", "as"})
+NOUN = "noun"
 ANSWER_BLANK = re.compile(r"= ?(?:\?|_+|\( *\)|□)?(?=\$*[ .。?]*$)")
 
 
@@ -48,6 +49,7 @@ def read_question(text: str) -> Question:
         parts += (
             [parse_statement(segment.text)] if segment.is_maths else find_concepts(segment.text)
         )
+    parts = remove_nouns(Question(tuple(parts)))
     renames = resolve_letters(Question(tuple(parts)).statements)
     if renames:
         parts = [
@@ -65,6 +67,16 @@ def parse_maths(text: str) -> Node:
     raise UnsupportedQuestionError("The text is not exactly one statement")
 
 
+def remove_nouns(question: Question) -> list[str | Node]:
+    """Drop nouns that describe the maths; decline "the logarithm of 100" and "is √8 a surd"."""
+    outline = question.outline
+    is_only_task = question.concepts == {NOUN} and f"of {NOUN}" not in outline
+    has_relation = any(isinstance(item, tree.Relation) for item in question.statements)
+    if (is_only_task and not has_relation) or re.search(f"{NOUN} of #|# of {NOUN}", outline):
+        raise UnsupportedQuestionError("A noun in the question may name an unsupported task")
+    return [part for part in question.parts if part != NOUN]
+
+
 def resolve_letters(statements: tuple[Node, ...]) -> dict[Node, Node]:
     """Return replacements for the letters whose meaning depends on the whole question."""
     nodes = [node for statement in statements for node in tree.walk_tree(statement)]
@@ -80,7 +92,21 @@ def resolve_letters(statements: tuple[Node, ...]) -> dict[Node, Node]:
             renames[tree.IMAGINARY_UNIT] = tree.Variable("i")
         if tree.EULER_NUMBER in letters and not any(map(implies_euler_number, nodes)):
             renames[tree.EULER_NUMBER] = tree.Variable("e")
-    return renames
+    return renames | resolve_products(nodes)
+
+
+def resolve_products(nodes: list[Node]) -> dict[Node, Node]:
+    """`a(4)` is a product, unless the question defines `a` or the letter is f, g or h."""
+    subjects = (node.sides[0] for node in nodes if isinstance(node, tree.Relation))
+    names = {*"fgh", *(item.name for item in subjects if isinstance(item, tree.Application))}
+    products: dict[Node, Node] = {}
+    for node in nodes:
+        match node:
+            case tree.Application(name, Node() as factor, 0) if (
+                name.islower() and name not in names
+            ):
+                products[node] = tree.Product((parse_statement(name), factor))
+    return products
 
 
 def implies_euler_number(node: Node) -> bool:

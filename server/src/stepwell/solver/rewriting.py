@@ -12,6 +12,8 @@ from stepwell.solver.solution import MessageArgument, SolverStep, VisualBuilder
 from stepwell.solver.tree import Node
 
 MAX_STEP_COUNT = 40
+# Message arguments that read well as a list when several matches share a step.
+LISTED_ARGUMENTS = ("working", "reason")
 
 
 @dataclass(frozen=True)
@@ -106,13 +108,24 @@ def match_rule(candidates: list[Node], rewrite: Callable[[Any], Moves]) -> list[
     for node in candidates:
         if id(node) not in covered_ids and (moves := rewrite(node)):
             covered_ids.update(map(id, tree.walk_tree(node)))
-            if not matches or list_keys(moves) == list_keys(matches[0][1]):
+            if not matches or list_sentences(moves) == list_sentences(matches[0][1]):
                 matches.append((node, moves))
     return matches
 
 
-def list_keys(moves: list[Move]) -> list[str]:
-    return [move.message_key for move in moves]
+def list_sentences(moves: list[Move]) -> list[tuple[str, list[MessageArgument]]]:
+    """Return what identifies the wording of `moves`, apart from LISTED_ARGUMENTS."""
+    return [
+        (
+            move.message_key,
+            [
+                value
+                for name, value in move.message_arguments.items()
+                if name not in LISTED_ARGUMENTS
+            ],
+        )
+        for move in moves
+    ]
 
 
 def apply_matches(root: Node, matches: list[Match]) -> Derivation:

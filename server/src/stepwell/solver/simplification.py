@@ -62,7 +62,10 @@ def build_rules(positive_variables: Collection[Node] = ()) -> list[Rule]:
         # Surds
         (Root, radicals.split_root_of_fraction),
         (Root, partial(radicals.extract_perfect_power, positive_variables=positive_variables)),
-        (Quotient, denominators.rationalize_single_term),
+        (
+            Quotient,
+            partial(denominators.rationalize_single_term, positive_variables=positive_variables),
+        ),
         (Quotient, denominators.multiply_by_conjugate),
         # Brackets and sums
         (Power, brackets.expand_power),

@@ -2,7 +2,7 @@
 
 import math
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from fractions import Fraction
 from typing import TypeAlias
 
@@ -21,7 +21,7 @@ class Term:
     coefficient: Fraction
     powers: Powers = ()
     """(base, non-zero exponent) pairs in writing order. Like terms have equal `powers`."""
-    is_decimal: bool = False
+    is_decimal: bool = field(default=False, compare=False)
 
     def __mul__(self, other: "Term") -> "Term":
         return Term(

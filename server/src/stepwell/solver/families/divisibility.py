@@ -17,9 +17,9 @@ from stepwell.solver.limits import check_factorizable
 from stepwell.solver.polynomials import (
     find_irreducible_factors,
     is_polynomial,
+    read_factored_form,
 )
 from stepwell.solver.question import Question
-from stepwell.solver.rules.factoring import read_factored_form
 from stepwell.solver.rules.shapes import (
     attach_sign,
     build_multiplication,

@@ -15,11 +15,13 @@ from stepwell.solver.methods.rational_expressions import simplify_rational_expre
 from stepwell.solver.methods.scientific_notation import calculate_scientific, read_scientific
 from stepwell.solver.question import Question
 from stepwell.solver.reading.operations import OPERATION_CONCEPTS, read_expression
-from stepwell.solver.rewriting import Derivation, apply_moves, has_zero_divisor
+from stepwell.solver.rewriting import Derivation, Move, apply_moves, apply_rules, has_zero_divisor
 from stepwell.solver.rules.denominators import split_numerator
+from stepwell.solver.rules.powers import convert_typed_root
 from stepwell.solver.rules.shapes import get_fraction_parts
 from stepwell.solver.simplification import simplify_expression
 from stepwell.solver.solution import Family, Solution
+from stepwell.solver.terms import add_like_terms, build_term_sum, read_terms
 from stepwell.solver.tree import Node
 
 TASK_CONCEPTS = frozenset(
@@ -42,11 +44,13 @@ def solve_expression(question: Question) -> Solution | None:
     # "Solve 2x + 3" has lost its equals sign.
     if tree.get_variables(expression) and "solve" in question.concepts:
         return None
-    are_all_positive = "assume_positive" in question.concepts
-    positive_variables = (tree.get_variables if are_all_positive else find_positive_variables)(
-        expression
-    )
-    derivation = derive_answer(question, expression, positive_variables)
+    roots = apply_rules(expression, [(tree.Power, convert_typed_root)])
+    if "assume_positive" in question.concepts:
+        positive_variables = tree.get_variables(expression)
+    else:
+        positive_variables = find_positive_variables(roots.result)
+    derivation = roots.extend(lambda node: derive_answer(question, node, positive_variables))
+    derivation = state_assumption(derivation, positive_variables)
     may_be_unchanged = question.concepts & {"simplify", "add", "subtract", "multiply"}
     if not (derivation.steps or may_be_unchanged or has_zero_divisor(expression)):
         return None
@@ -70,23 +74,22 @@ def derive_answer(
         or multiply_or_divide_written(expression)
         or (divide_polynomials(expression) if is_division else None)
         or simplify_rational_expression(expression)
-        or simplify_assuming(expression, positive_variables).extend(separate_imaginary_part)
+        or simplify_expression(expression, positive_variables).extend(write_complex_number)
     )
     return apply_answer_form(derivation, form)
 
 
-def simplify_assuming(expression: Node, positive_variables: list[tree.Variable]) -> Derivation:
-    derivation = simplify_expression(expression, positive_variables)
-    return state_assumption(derivation, positive_variables)
-
-
-def separate_imaginary_part(node: Node) -> Derivation:
-    """(a + bi)/c  ->  a/c + (b/c)i"""
+def write_complex_number(node: Node) -> Derivation:
+    """(bi + a)/c  ->  a/c + (b/c)i"""
     numerator, denominator = get_fraction_parts(node)
-    if tree.IMAGINARY_UNIT not in tree.walk_tree(numerator) or denominator == tree.ONE:
+    if tree.IMAGINARY_UNIT not in tree.walk_tree(numerator) or tree.get_variables(node):
         return Derivation([], node)
-    fraction = tree.Quotient(simplify_expression(numerator).result, denominator)
-    return apply_moves(node, split_numerator(fraction))
+    if (terms := read_terms(tree.get_terms(simplify_expression(numerator).result))) is None:
+        return Derivation([], node)
+    ordered = build_term_sum(add_like_terms(terms))
+    if denominator != tree.ONE:
+        return apply_moves(node, split_numerator(tree.Quotient(ordered, denominator)))
+    return apply_moves(node, None if ordered == node else [Move("radicals.order_complex", ordered)])
 
 
 EXPRESSION_FAMILY = Family(TASK_CONCEPTS | OPERATION_CONCEPTS | FORM_CONCEPTS, solve_expression)

@@ -16,10 +16,10 @@ from stepwell.solver.polynomials import (
     find_irreducible_factors,
     is_rational_function,
     list_divisors,
+    read_factored_form,
 )
 from stepwell.solver.question import Question
 from stepwell.solver.rewriting import Derivation
-from stepwell.solver.rules.factoring import read_factored_form
 from stepwell.solver.rules.trinomials import describe_product, is_quadratic_trinomial
 from stepwell.solver.solution import Family, PassedCheck, Phrase, Solution, SolverStep
 from stepwell.solver.tree import Node
@@ -71,6 +71,8 @@ def read_polynomial(question: Question) -> Node | None:
 def explain_prime(derivation: Derivation) -> Solution:
     polynomial = derivation.result
     terms = expand_polynomial(polynomial)
+    if any(term.coefficient.denominator != 1 for term in terms):
+        raise UnsupportedQuestionError("Only a polynomial with integer coefficients can be prime")
     steps = [*derivation.steps, SolverStep("factoring.no_common_factor", {}, polynomial)]
     if is_quadratic_trinomial(terms):
         first, middle, last = (term.coefficient for term in terms)

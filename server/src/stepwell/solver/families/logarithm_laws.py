@@ -25,6 +25,7 @@ EXPANSION_RULES: list[Rule] = [
 ]
 COMBINATION_RULES: list[Rule] = [
     (tree.Product, logarithms.raise_coefficient),
+    (tree.Power, logarithms.undo_logarithm),
     (tree.Power, powers.evaluate_power),
     (tree.Power, powers.multiply_exponents),
     (tree.Power, powers.distribute_exponent),

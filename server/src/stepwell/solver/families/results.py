@@ -8,16 +8,12 @@ from stepwell.solver.equivalence import SAMPLE_VALUES, check_equivalence
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.numeric import are_values_equal, evaluate_numerically
 from stepwell.solver.polynomials import (
-    find_irreducible_factors,
-    is_polynomial,
-    is_rational_function,
     list_divisors,
 )
 from stepwell.solver.rewriting import Derivation, has_zero_divisor
-from stepwell.solver.rules.radicals import find_largest_root
-from stepwell.solver.rules.shapes import get_fraction_parts, split_sign
+from stepwell.solver.simplest_form import is_simplified
 from stepwell.solver.solution import PassedCheck, Phrase, Solution, SolverStep
-from stepwell.solver.terms import UNIT_TERM, is_decimal_number, read_term, read_terms
+from stepwell.solver.terms import is_decimal_number
 from stepwell.solver.tree import Node
 
 
@@ -63,32 +59,6 @@ def is_non_real_root(node: Node) -> bool:
     return (tree.get_number_value(node.radicand) or 0) < 0
 
 
-def is_simplified(result: Node) -> bool:
-    """Return False where a simpler form may exist that no rule reaches."""
-    if tree.contains_type(result, tree.Division, tree.Percent, tree.Degrees, tree.Function):
-        return False
-    if not all(
-        is_simple_root(node) for node in tree.walk_tree(result) if isinstance(node, tree.Root)
-    ):
-        return False
-    magnitude = split_sign(result)[1]
-    if is_rational_function(result) or isinstance(magnitude, tree.RecurringDecimal):
-        return True
-    return all(read_terms(tree.get_terms(part)) for part in get_fraction_parts(magnitude))
-
-
-def is_simple_root(root: tree.Root) -> bool:
-    if not is_polynomial(root.radicand):
-        return bool(read_term(root.radicand)) and not tree.contains_type(root.radicand, tree.Root)
-    if not tree.contains_type(root.radicand, tree.Sum):
-        return True
-    factored = find_irreducible_factors(root.radicand)
-    has_repeated_bracket = max(factored.brackets.values(), default=0) >= root.index
-    return (
-        not has_repeated_bracket and abs(find_largest_root(factored.term, root.index)) == UNIT_TERM
-    )
-
-
 def classify_topic(expression: Node, steps: list[SolverStep]) -> TopicId:
     catalog_names = {step.message_key.partition(".")[0] for step in steps}
     has_sum = tree.contains_type(expression, tree.Sum)
@@ -96,7 +66,9 @@ def classify_topic(expression: Node, steps: list[SolverStep]) -> TopicId:
         return TopicId.LOGARITHMS
     if tree.contains_type(expression, tree.Function):
         return TopicId.TRIGONOMETRY
-    if tree.contains_type(expression, tree.Root):
+    if tree.contains_type(expression, tree.Root) or tree.IMAGINARY_UNIT in tree.walk_tree(
+        expression
+    ):
         return TopicId.RADICALS
     if "powers" in catalog_names and not has_sum:
         return TopicId.EXPONENTS

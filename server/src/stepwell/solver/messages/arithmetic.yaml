@@ -382,7 +382,7 @@ rules:
     en:
       title: Division by zero
       body: This divides by $0$, so it is undefined.
-      why: Dividing by $0$ asks which number times $0$ gives the top number. No single number does.
+      why: Dividing by $0$ asks which number times $0$ gives the number being divided. No single number does.
       simple: You cannot share something between zero people, so there is no answer.
       hint: What are you dividing by?
     zh-Hans:

@@ -150,19 +150,19 @@ rules:
     example: 3(y + 13)
     en:
       title: Multiply out the bracket
-      body: 'Multiply every term inside a bracket by the factor outside it: <factor>.'
+      body: 'Multiply every term inside by the factor outside: <working>.'
       why: 'This is the distributive law: $a(b + c) = ab + ac$.'
       simple: Three lunch boxes, each with a sandwich and an apple, hold three sandwiches and three apples.
       hint: The factor outside multiplies every term, not only the first.
     zh-Hans:
       title: 用分配律去括号
-      body: 括号里的每一项都乘以括号外的 <factor>。
+      body: 括号里的每一项都乘以括号外的因式：<working>。
       why: 这是乘法分配律：$a(b + c) = ab + ac$。
       simple: 三个餐盒，每个装一个三明治和一个苹果，一共是三个三明治和三个苹果。
       hint: 括号外的因式要乘每一项，不只是第一项。
     zh-Hant:
       title: 用分配律去括號
-      body: 括號裡的每一項都乘以括號外的 <factor>。
+      body: 括號裡的每一項都乘以括號外的因式：<working>。
       why: 這是乘法分配律：$a(b + c) = ab + ac$。
       simple: 三個餐盒，每個裝一個三明治和一個蘋果，一共是三個三明治和三個蘋果。
       hint: 括號外的因式要乘每一項，不只是第一項。
@@ -171,19 +171,19 @@ rules:
     example: 3(y + 13)
     en:
       title: Work out each product
-      body: 'Take the products one at a time, watching the signs: <working>.'
+      body: 'Take them one at a time: <working>.'
       why: Each product is a separate term. Like signs give a positive product and unlike signs give a negative one.
       simple: For each product, find the sign first, then the number, then any letters.
       hint: Start with the sign of each product.
     zh-Hans:
       title: 算出每个乘积
-      body: 逐个计算，注意符号：<working>。
+      body: 逐个计算：<working>。
       why: 每个乘积都是单独的一项。同号得正，异号得负。
       simple: 每个乘积都先定符号，再算数字，最后写字母。
       hint: 先确定每个乘积的符号。
     zh-Hant:
       title: 算出每個乘積
-      body: 逐個計算，注意符號：<working>。
+      body: 逐個計算：<working>。
       why: 每個乘積都是單獨的一項。同號得正，異號得負。
       simple: 每個乘積都先定符號，再算數字，最後寫字母。
       hint: 先確定每個乘積的符號。
@@ -418,3 +418,24 @@ rules:
       why: 只有同類項才能合併，只有公因數才能約去。
       simple: 有時候式子已經不能再化簡了。
       hint: 找一找有沒有同類項或公因數。
+
+  negate_parts:
+    example: (x + 3)/(-2)
+    en:
+      title: Make the denominator positive
+      body: Multiply the top and the bottom by $-1$, which changes every sign.
+      why: Multiplying the numerator and the denominator by the same non-zero number keeps the value of a fraction.
+      simple: A minus sign underneath is untidy. Flip all the signs, top and bottom.
+      hint: What is the sign of the denominator?
+    zh-Hans:
+      title: 把分母化为正数
+      body: 分子和分母同时乘以 $-1$，每一项都变号。
+      why: 分子和分母同时乘以一个不为零的数，分数的值不变。
+      simple: 分母带负号不整齐，把上下所有的符号都反过来。
+      hint: 分母是什么符号？
+    zh-Hant:
+      title: 把分母化為正數
+      body: 分子和分母同時乘以 $-1$，每一項都變號。
+      why: 分子和分母同時乘以一個不為零的數，分數的值不變。
+      simple: 分母帶負號不整齊，把上下所有的符號都反過來。
+      hint: 分母是什麼符號？

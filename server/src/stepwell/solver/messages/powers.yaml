@@ -234,19 +234,19 @@ rules:
     example: (x/3)^2
     en:
       title: Raise the top and the bottom
-      body: Give the index <exponent> to every factor of the numerator and the denominator.
+      body: 'The index applies to every factor of the numerator and the denominator: <working>.'
       why: Multiplying a fraction by itself multiplies the numerators together and the denominators together.
       simple: The index outside the bracket belongs to everything inside, top and bottom.
       hint: Do not forget the denominator.
     zh-Hans:
       title: 分子和分母分别乘方
-      body: 分子和分母的每个因式都取 <exponent> 次方。
+      body: 分子和分母的每个因式都要乘方：<working>。
       why: 分数自己连乘时，分子和分子相乘，分母和分母相乘。
       simple: 括号外的指数管的是括号里的全部，上面和下面都算。
       hint: 别忘了分母。
     zh-Hant:
       title: 分子和分母分別乘方
-      body: 分子和分母的每個因式都取 <exponent> 次方。
+      body: 分子和分母的每個因式都要乘方：<working>。
       why: 分數自己連乘時，分子和分子相乘，分母和分母相乘。
       simple: 括號外的指數管的是括號裡的全部，上面和下面都算。
       hint: 別忘了分母。
@@ -255,19 +255,19 @@ rules:
     example: (4xy)^3
     en:
       title: Raise each factor
-      body: Give the index <exponent> to every factor in its bracket, numbers included.
+      body: 'The index applies to every factor in the bracket, numbers included: <working>.'
       why: Factors can be multiplied in any order, so $(ab)^{n} = a^{n}b^{n}$.
       simple: The index outside the bracket belongs to everything that is multiplied inside.
       hint: Do not forget the number in the bracket.
     zh-Hans:
       title: 每个因式分别乘方
-      body: 括号里的每个因式（包括系数）都取 <exponent> 次方。
+      body: 括号里的每个因式（包括系数）都要乘方：<working>。
       why: 因数相乘的顺序可以任意调换，所以 $(ab)^{n} = a^{n}b^{n}$。
       simple: 括号外的指数管的是括号里相乘的每一部分。
       hint: 别忘了括号里的系数。
     zh-Hant:
       title: 每個因式分別乘方
-      body: 括號裡的每個因式（包括係數）都取 <exponent> 次方。
+      body: 括號裡的每個因式（包括係數）都要乘方：<working>。
       why: 因數相乘的順序可以任意調換，所以 $(ab)^{n} = a^{n}b^{n}$。
       simple: 括號外的指數管的是括號裡相乘的每一部分。
       hint: 別忘了括號裡的係數。

@@ -276,19 +276,19 @@ rules:
     example: 5/sqrt(3)
     en:
       title: Multiply the top and the bottom
-      body: 'Work out each product: <working>.'
+      body: Work out both products. Underneath, <working>.
       why: Roots of the same kind multiply under one root sign, and a square root times itself is the number inside.
       simple: Do the top first, then the bottom.
       hint: What happens to the denominator?
     zh-Hans:
       title: 分别算出分子和分母
-      body: 算出两个乘积：<working>。
+      body: 算出两个乘积，其中分母是 <working>。
       why: 开方次数相同的根式可以在一个根号里相乘，一个平方根乘以它自己就是根号里的数。
       simple: 先算上面，再算下面。
       hint: 分母变成了什么？
     zh-Hant:
       title: 分別算出分子和分母
-      body: 算出兩個乘積：<working>。
+      body: 算出兩個乘積，其中分母是 <working>。
       why: 開方次數相同的根式可以在一個根號裡相乘，一個平方根乘以它自己就是根號裡的數。
       simple: 先算上面，再算下面。
       hint: 分母變成了什麼？
@@ -355,3 +355,24 @@ rules:
       why: 負數的偶次方根和對數都不是實數，指數律和對數律在底數為正時成立。
       simple: 有些運算不能用在負數上，所以約定字母取正數。
       hint: 如果字母是負數會怎樣？
+
+  order_complex:
+    example: 2i(7 - 5i)
+    en:
+      title: Write it as $a + bi$
+      body: Put the real part first and the imaginary part second.
+      why: Terms can be added in any order, and $a + bi$ is the standard way to write a complex number.
+      simple: The plain number goes first, then the part with $i$.
+      hint: Which term has no $i$?
+    zh-Hans:
+      title: 写成 $a + bi$ 的形式
+      body: 实部写在前面，虚部写在后面。
+      why: 相加的顺序可以任意调换，而 $a + bi$ 是复数的标准写法。
+      simple: 普通的数写在前面，带 $i$ 的部分写在后面。
+      hint: 哪一项不含 $i$？
+    zh-Hant:
+      title: 寫成 $a + bi$ 的形式
+      body: 實部寫在前面，虛部寫在後面。
+      why: 相加的順序可以任意調換，而 $a + bi$ 是複數的標準寫法。
+      simple: 普通的數寫在前面，帶 $i$ 的部分寫在後面。
+      hint: 哪一項不含 $i$？

@@ -272,6 +272,27 @@ rules:
       simple: 把每一次分到的加在一起。
       hint: 用商乘以除數來驗算。
 
+  align_points:
+    example: 20 - 14.65
+    en:
+      title: Line up the decimal points
+      body: Write the numbers in columns with the points under each other. Fill any gaps with zeros.
+      why: Only digits with the same place value can be combined, and zeros at the end of a decimal do not change its value.
+      simple: Tenths go under tenths and ones go under ones.
+      hint: A whole number has its point just after the last digit.
+    zh-Hans:
+      title: 对齐小数点
+      body: 把小数点上下对齐，位数不够的用零补齐。
+      why: 只有位值相同的数字才能直接加减，而小数末尾添上零，大小不变。
+      simple: 十分位对十分位，个位对个位。
+      hint: 整数的小数点在最后一个数字的后面。
+    zh-Hant:
+      title: 對齊小數點
+      body: 把小數點上下對齊，位數不夠的用零補齊。
+      why: 只有位值相同的數字才能直接加減，而小數末尾添上零，大小不變。
+      simple: 十分位對十分位，個位對個位。
+      hint: 整數的小數點在最後一個數字的後面。
+
 phrases:
   ten_thousandths:
     en: ten-thousandths

@@ -103,7 +103,8 @@ def list_column_steps(node: Node, values: list[Fraction]) -> list[SolverStep]:
     columns = list_columns(values)
     if not columns or max(values) <= MAX_MENTAL_OPERAND * Fraction(10) ** columns[0]:
         return []
-    steps, carry = [], 0
+    steps = [align_points(node, -columns[0])] if columns[0] < 0 else []
+    carry = 0
     is_addition = min(values) > 0
     for column in columns:
         digits = [get_digit(value, column) for value in values]
@@ -113,6 +114,12 @@ def list_column_steps(node: Node, values: list[Fraction]) -> list[SolverStep]:
             steps.append(step)
     total = tree.build_equation(node, tree.Highlight(build_decimal(sum(values))))
     return [*steps, SolverStep("written.read_columns", {}, total, partial(draw_columns, values))]
+
+
+def align_points(node: Node, place_count: int) -> SolverStep:
+    numbers = (item for item in tree.walk_tree(node) if isinstance(item, tree.Number))
+    padded: dict[Node, Node] = {item: tree.Number(item.value, place_count) for item in numbers}
+    return SolverStep("written.align_points", {}, tree.substitute_nodes(node, padded))
 
 
 def add_column(name: Phrase, digits: list[int], carry: int) -> tuple[SolverStep, int]:

@@ -37,6 +37,7 @@ MARK_ALLOCATION = re.compile(
 def normalize_text(text: str) -> str:
     """Map full-width and typographic characters to their keyboard forms."""
     # NFKC would turn "x²" into "x2", "1½" into "11/2" and "①" into "1", so these come first.
+    text = re.sub(r"(?<![\w)])([³⁴⁵⁶⁷⁸⁹])√", r"√[\1]", text)
     text = re.sub(f"[{SUPERSCRIPTS}]+", r"^{\g<0>}", text)
     text = re.sub(r"(?<=\d)[¼-¾⅐-⅞]", r" \g<0>", text)
     text = re.sub(r"(?<!\d )[¼-¾⅐-⅞]", r"(\g<0>)", text)

@@ -49,6 +49,7 @@ SPELLINGS = [
 AMBIGUOUS_NOTATIONS = {
     "marker character in the input": re.compile("[⟦⟧⌊⌋@ⅆⅅ;]"),
     "exponent without brackets, as in e^2x": re.compile(r"(?:e|(?<![\^\d])\d+)\^-?\d+[a-z]"),
+    "radicand without brackets, as in √4x": re.compile(r"√ ?[\d.a-z]*\d[a-hj-z]|√ ?[a-z]{2}"),
     "fractional exponent without brackets, as in x^1/2": re.compile(r"\^-?1/\d"),
 }
 MIXED_NUMBER = re.compile(

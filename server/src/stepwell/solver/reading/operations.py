@@ -4,18 +4,21 @@ import re
 from collections.abc import Callable
 
 from stepwell.solver import tree
-from stepwell.solver.question import Question
+from stepwell.solver.question import CONNECTIVES, Question
 from stepwell.solver.rules.shapes import build_multiplication
 from stepwell.solver.tree import Node
 
 OPERATION_CONCEPTS = frozenset(
     {"add", "subtract", "difference", "multiply", "divide", "plus", "minus", "times", "divided_by"}
     | {"squared", "cubed", "square_root", "cube_root", "reciprocal", "additive_inverse"}
+    | {"absolute_value"}
 )
-STRUCTURAL_WORDS = OPERATION_CONCEPTS | {"#", "and", "or", "of", "to", "from", "by", "when", "for"}
+STRUCTURAL_WORDS = OPERATION_CONCEPTS | CONNECTIVES | {"#", "number"}
+INTERROGATIVE = re.compile(r"^what (is |(?=#))| (is|is what|what)$")
 # Words that may surround a complete expression without changing it, as in "Add or subtract: …".
 BARE_EXPRESSION = re.compile(
-    r"((add|subtract|difference|multiply|divide|and|or|of|to|from|by|for) )*#( (of|to|and))*"
+    r"((add|subtract|difference|multiply|divide|number|and|or|of|to|as|from|by|for) )*"
+    r"#( (of|to|as|and))*"
 )
 
 
@@ -30,9 +33,11 @@ def build_fraction_of(fraction: Node, amount: Node) -> Node | None:
 
 
 WORDED_OPERATIONS: dict[str, Callable[..., Node | None]] = {
-    r"add (of )?#( #)* (and|to) #|#( plus #)+|# and # of add": lambda *terms: tree.Sum(terms),
+    r"add (of )?(# )+and #|add # to #|#( plus #)+|# and # (of and|add)": lambda *terms: tree.Sum(
+        terms
+    ),
     r"subtract # from #": lambda subtrahend, minuend: build_difference(minuend, subtrahend),
-    r"difference of # and #|# minus #|from # subtract #|# and # of difference": build_difference,
+    r"difference of # and #|# minus #|from # subtract #": build_difference,
     r"multiply (of )?# (and|by) #|#( times #)+|# and # of multiply": build_multiplication,
     r"divide # by #|divide of # and #|# divided_by #( of divide)?": tree.Division,
     r"# of #": build_fraction_of,
@@ -41,12 +46,17 @@ WORDED_OPERATIONS: dict[str, Callable[..., Node | None]] = {
     r"square_root #|# of square_root": tree.Root,
     r"cube_root #|# of cube_root": lambda radicand: tree.Root(radicand, 3),
     r"reciprocal (of )?#|# of reciprocal": lambda value: tree.Division(tree.ONE, value),
+    r"absolute_value #|# of absolute_value": tree.Absolute,
     r"additive_inverse (of )?#|# of additive_inverse": tree.Negation,
 }
 
 
 def read_expression(question: Question) -> Node | None:
     """Return the single expression that `question` is about, or None if there is none."""
+    match question.parts:
+        # A trailing "where x ≠ 3" only repeats the domain.
+        case (*parts, "when" | "for", tree.Relation(_, ("≠",))):
+            question = Question(tuple(parts))
     statements = question.statements
     unsupported = (tree.Relation, tree.Point, tree.Ratio, tree.PlusMinus, tree.Application)
     if any(
@@ -54,7 +64,8 @@ def read_expression(question: Question) -> Node | None:
         for item in statements
     ):
         return None
-    outline = " ".join(word for word in question.outline.split() if word in STRUCTURAL_WORDS)
+    words = INTERROGATIVE.sub("", question.outline).split()
+    outline = " ".join(word for word in words if word in STRUCTURAL_WORDS)
     if BARE_EXPRESSION.fullmatch(outline):
         return statements[0]
     # In "2 + 3 times 4" and "-3 squared", the extent of the operand is ambiguous.
@@ -65,6 +76,6 @@ def read_expression(question: Question) -> Node | None:
     if outline.startswith("#") and any(isinstance(item, compound_types) for item in statements):
         return None
     for pattern, build_expression in WORDED_OPERATIONS.items():
-        if re.fullmatch(f"(and )?({pattern})( and)?", outline):
+        if re.fullmatch(f"(and )?({pattern})( and| as)?", outline):
             return build_expression(*statements)
     return None

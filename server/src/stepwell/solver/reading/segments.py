@@ -34,6 +34,7 @@ TOKEN = re.compile(
         (?<![\w^])\d+(?:st|nd|rd|th)\b(?=\ [a-z]{2})       # 2nd
         | (?:[ckm]m|kg)\b(?:\^\{?[23]\}?)?                 # cm^2
         | [A-Za-z]{2,}'[a-z]+ | I'[a-z]+                   # Pascal's
+        | (?<=in\ terms\ of\ )i\b
         | (?:[a-z]\.){2,}                                  # d.p.
     )
     | (?P<maths>\\[A-Za-z]+|\\[%{}]|[0-9]*\.[0-9]+|[0-9]+|[-+±*×·÷/^_=<>≤≥≠≈|√∛∜∫%°α-ω∞])
@@ -41,9 +42,9 @@ TOKEN = re.compile(
     | (?P<other>.)""",
     re.VERBOSE | re.DOTALL,
 )
-MATHS_NAME = re.compile(
-    rf"[a-z]{{0,2}}?(?:{FUNCTION_PATTERN}|sqrt|cbrt|pi)[abnrt-z]?", re.IGNORECASE
-)
+NAME_PATTERN = rf"(?:{FUNCTION_PATTERN}|sqrt|cbrt|pi)"
+MATHS_NAME = re.compile(rf"x?{NAME_PATTERN}x?", re.IGNORECASE)
+JUXTAPOSED_NAME = re.compile(rf"[a-z]{{0,2}}{NAME_PATTERN}[abnrt-z]?", re.IGNORECASE)
 HYPHENATED_WORD = re.compile(r"(?<![\w^])[A-Za-z]+(?:-[A-Za-z]+)+(?![\w^(])")
 OPERATOR = "[-+±*×·÷/^_=<>≤≥≠√∫]"
 
@@ -101,7 +102,7 @@ def flag_maths(text: str, is_delimited: bool) -> list[bool]:
 
 
 def is_prose_word(word: str) -> bool:
-    is_long = len(word) > MAX_JUXTAPOSED_LETTERS and not MATHS_NAME.fullmatch(word)
+    is_long = len(word) > MAX_JUXTAPOSED_LETTERS and not JUXTAPOSED_NAME.fullmatch(word)
     return is_long or is_known_word(word)
 
 
@@ -117,12 +118,10 @@ def is_maths_word(token: re.Match[str]) -> bool:
         next_word = re.match(r" ([A-Za-z]{2,}|\$?\d)", after)
         return next_word is None or next_word[1] in ("and", "or", "when", "if", "is", "for", "in")
     is_differential = re.fullmatch("d[r-z]", word) and re.search(r"∫|\\int", token.string)
-    if len(word) == 1 or is_differential:
+    if len(word) == 1 or is_differential or MATHS_NAME.fullmatch(word):
         return True
     if is_prose_word(word):
         return len(word) == 2 and follows_operator and not re.search(r"\d $|%", before)
-    if MATHS_NAME.fullmatch(word) and re.fullmatch(rf"{FUNCTION_PATTERN}|.*(?:rt|pi|x)", word):
-        return True
     return follows_operator or bool(re.match(rf"[)|]? ?(?!-){OPERATOR}|[-(\d]| - ", after))
 
 

@@ -71,7 +71,7 @@ def distribute_term(node: tree.Product | tree.Negation) -> Moves:
     products = tree.build_sum(build_multiplication(factor, term) for term in brackets[0].terms)
     draw_area_model = partial(draw_expansion, [multiplier], terms)
     return [
-        Move("polynomials.distribute", products, {"factor": factor}, draw_area_model),
+        Move("polynomials.distribute", products, {}, draw_area_model),
         evaluate_products(products, [[multiplier * term] for term in terms]),
     ]
 

@@ -1,15 +1,18 @@
 """Fractions with a sum in the numerator, or a root or `i` in the denominator."""
 
 import math
+from collections.abc import Collection
 from fractions import Fraction
+from functools import partial
 
 from sympy import factorint
 
 from stepwell.solver import tree
 from stepwell.solver.limits import check_factorizable
-from stepwell.solver.rewriting import Move, Moves
+from stepwell.solver.rewriting import Move, Moves, apply_rules
 from stepwell.solver.rules.fractions import multiply_parts, place_over
-from stepwell.solver.rules.shapes import build_multiplication
+from stepwell.solver.rules.radicals import extract_perfect_power
+from stepwell.solver.rules.shapes import build_multiplication, list_changes
 from stepwell.solver.terms import (
     UNIT_TERM,
     Term,
@@ -35,10 +38,10 @@ def split_numerator(node: tree.Quotient) -> Moves:
         return None
     fractions = [place_over(term, node.denominator) for term in node.numerator.terms]
     quotients = [build_quotient(term / divisor) for term in terms]
-    working = tuple(map(tree.build_equation, fractions, quotients))
+    working = list_changes(fractions, quotients)
     arguments = {"divisor": node.denominator}
     split = Move("polynomials.split_numerator", tree.build_sum(fractions), arguments)
-    if fractions == quotients:
+    if not working:
         return [split]
     return [split, Move("polynomials.divide_each", tree.build_sum(quotients), {"working": working})]
 
@@ -63,10 +66,12 @@ def cancel_common_factor(node: tree.Quotient) -> Moves:
         return None
     numerator = build_term_sum(term / common for term in terms)
     result = tree.Quotient(numerator, build_term(divisor / common))
+    if common == -UNIT_TERM:
+        return [Move("polynomials.negate_parts", result)]
     return [Move("polynomials.cancel_in_terms", result, {"factor": build_term(common)})]
 
 
-def rationalize_single_term(node: tree.Quotient) -> Moves:
+def rationalize_single_term(node: tree.Quotient, positive_variables: Collection[Node]) -> Moves:
     """a/√b  ->  a√b/b"""
     divisor = read_term(node.denominator)
     bases = [base for base, _ in divisor.powers] if divisor else []
@@ -75,10 +80,17 @@ def rationalize_single_term(node: tree.Quotient) -> Moves:
         return None
     parts = (node.numerator, node.denominator)
     products = (build_multiplication(part, tree.Highlight(multiplier)) for part in parts)
-    results = (multiply_parts([multiplier, part]) for part in parts)
+    numerator, denominator = (multiply_parts([multiplier, part]) for part in parts)
+    # The root is taken in the same move, because divide_roots would undo the multiplication.
+    extract_root = partial(extract_perfect_power, positive_variables=positive_variables)
+    rational = multiply_parts([apply_rules(denominator, [(tree.Root, extract_root)]).result])
+    sides = dict.fromkeys(
+        (build_multiplication(node.denominator, multiplier), denominator, rational)
+    )
+    arguments = {"working": tree.build_equation(*sides)}
     return [
         Move("radicals.rationalize", tree.Quotient(*products), {"multiplier": multiplier}),
-        Move("radicals.multiply_parts", tree.Quotient(*results)),
+        Move("radicals.multiply_parts", tree.Quotient(numerator, rational), arguments),
     ]
 
 

@@ -1,7 +1,6 @@
 """Factorising by a common factor, a two-term identity, grouping or the factor theorem."""
 
 import math
-from collections import Counter
 from fractions import Fraction
 from functools import reduce
 
@@ -10,9 +9,10 @@ from stepwell.solver.polynomials import (
     FactoredForm,
     expand_polynomial,
     find_irreducible_factors,
-    multiply_forms,
+    read_factored_form,
 )
 from stepwell.solver.rewriting import Move, Moves
+from stepwell.solver.rules.shapes import attach_sign
 from stepwell.solver.terms import (
     UNIT_TERM,
     Term,
@@ -23,26 +23,11 @@ from stepwell.solver.terms import (
     build_term_sum,
     find_common_factor,
     find_exact_root,
-    read_term,
 )
 from stepwell.solver.tree import Node
 
 # Orders of four terms whose first two and last two give each possible pairing.
 PAIRING_ORDERS = ((0, 1, 2, 3), (0, 2, 1, 3), (0, 3, 1, 2))
-
-
-def read_factored_form(node: Node) -> FactoredForm:
-    """Return the factors of a polynomial as they are written."""
-    if term := read_term(node):
-        return FactoredForm(term)
-    match node:
-        case tree.Negation(operand):
-            return FactoredForm(-UNIT_TERM) * read_factored_form(operand)
-        case tree.Product(factors):
-            return multiply_forms(map(read_factored_form, factors))
-        case tree.Power(base, tree.Number(exponent)):
-            return multiply_forms([read_factored_form(base)] * int(exponent))
-    return FactoredForm(UNIT_TERM, Counter([node]))
 
 
 def extract_common_bracket(node: Node) -> Moves:
@@ -71,12 +56,12 @@ def extract_common_factor(terms: list[Term]) -> Moves:
 
 
 def extract_fractional_factor(terms: list[Term]) -> Moves:
-    """x/2 + 1/3  ->  (1/6)(3x + 2)"""
+    """x²/2 + x + 1/2  ->  (1/2)(x² + 2x + 1)"""
     denominator = math.lcm(*(term.coefficient.denominator for term in terms))
+    if denominator == 1 or max(term.degree for term in terms) < 2:
+        return None
     common = find_signed_common_factor([term.scale(denominator) for term in terms])
-    return (
-        None if denominator == 1 else extract_factor(terms, common.scale(Fraction(1, denominator)))
-    )
+    return extract_factor(terms, common.scale(Fraction(1, denominator)))
 
 
 def find_signed_common_factor(terms: list[Term]) -> Term:
@@ -99,8 +84,12 @@ def extract_factor(terms: list[Term], common: Term) -> list[Move]:
 
 def order_terms(terms: list[Term]) -> Moves:
     """c + ax² + bx  ->  ax² + bx + c"""
-    ordered = add_like_terms(terms)
-    if len(terms) < 3 or ordered == terms:
+    is_reversed_difference = len(terms) == 2 and terms[0].coefficient < 0 < terms[1].coefficient
+    ordered = terms[::-1] if is_reversed_difference else add_like_terms(terms)
+    if ordered == terms or (len(terms) == 2 and not is_reversed_difference):
+        return None
+    is_reducible = find_irreducible_factors(build_term_sum(terms)).brackets.total() > 1
+    if not is_reducible or factor_by_grouping(terms):
         return None
     return [Move("factoring.order_terms", build_term_sum(ordered))]
 
@@ -151,7 +140,7 @@ def factor_by_grouping(terms: list[Term]) -> Moves:
         left, right = map(find_signed_common_factor, ([first, second], [third, fourth]))
         bracket = build_term_sum((first / left, second / left))
         if bracket == build_term_sum((third / right, fourth / right)):
-            pairs = (build_multiple(factor, tree.Highlight(bracket)) for factor in (left, right))
+            pairs = (build_pair(factor, bracket) for factor in (left, right))
             result = tree.Product((tree.Highlight(bracket), build_term_sum((left, right))))
             arguments = {
                 "left": build_term(left),
@@ -164,6 +153,12 @@ def factor_by_grouping(terms: list[Term]) -> Moves:
                 Move("factoring.common_bracket", result, {"factor": bracket}),
             ]
     return None
+
+
+def build_pair(factor: Term, bracket: Node) -> Node:
+    """Unlike `build_multiple`, this writes a factor of 1, because the next move uses it."""
+    factors = (*tree.get_factors(build_term(abs(factor))), tree.Highlight(bracket))
+    return attach_sign(factor.coefficient < 0, tree.Product(factors))
 
 
 def apply_factor_theorem(terms: list[Term]) -> Moves:

@@ -109,6 +109,18 @@ def convert_fractional_exponent(node: tree.Power) -> Moves:
     return [Move("powers.write_as_root", tree.Root(build_power(node.base, power), index))]
 
 
+def convert_typed_root(node: tree.Power) -> Moves:
+    """(ax^m)^(1/n)  ->  ⁿ√(ax^m), for n > 3, which is how a keyboard writes a higher root"""
+    base, exponent = read_term(node.base), tree.get_number_value(node.exponent)
+    if base is None or not base.powers or isinstance(node.base, tree.Variable) or not exponent:
+        return None
+    if exponent.numerator != 1 or exponent.denominator <= 3:
+        return None
+    if any(power.denominator != 1 for _, power in base.powers):
+        return None
+    return [Move("powers.write_as_root", tree.Root(node.base, exponent.denominator))]
+
+
 def distribute_exponent(node: tree.Power) -> Moves:
     """(ab)^n  ->  a^n b^n, and (a/b)^n  ->  a^n/b^n"""
 
@@ -125,9 +137,7 @@ def distribute_exponent(node: tree.Power) -> Moves:
         return None
     if is_fraction(node.base):
         result = tree.Quotient(*map(raise_factors, get_fraction_parts(node.base)))
-        return invert_base(node) or [
-            Move("powers.raise_fraction", result, {"exponent": node.exponent})
-        ]
+        return invert_base(node) or [Move("powers.raise_fraction", result)]
     if isinstance(node.base, tree.Product | tree.Negation):
-        return [Move("powers.raise_product", raise_factors(node.base), {"exponent": node.exponent})]
+        return [Move("powers.raise_product", raise_factors(node.base))]
     return None

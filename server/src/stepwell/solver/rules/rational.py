@@ -11,9 +11,9 @@ from stepwell.solver.polynomials import (
     find_irreducible_factors,
     is_polynomial,
     multiply_forms,
+    read_factored_form,
 )
 from stepwell.solver.rewriting import Move, Moves
-from stepwell.solver.rules.factoring import read_factored_form
 from stepwell.solver.rules.fractions import place_over
 from stepwell.solver.rules.like_terms import collect_like_terms
 from stepwell.solver.rules.shapes import (

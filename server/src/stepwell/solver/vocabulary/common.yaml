@@ -1,8 +1,9 @@
 # concept: [phrases]. Matching ignores case, hyphens and punctuation; the longest phrase wins.
 # A filler never changes the task. A word that could change it must be a concept or be absent.
+# A noun is a filler that could itself be the task, as in "the logarithm of 100"; see remove_nouns.
 filler: [
   a, an, the, this, these, that, each, every, all, both, any, its, it, them, your, you, me, please,
-  following, given, below, in, on, then, also, first, now, here, be, can, help, do, must, should,
+  following, given, below, in, on, then, also, now, here, be, can, help, do, must, should,
   exercise, exercises, problem, problems, question, questions, expression, expressions, algebraic,
   find, determine, give, giving, write, writing, express, state, show, identify, get, leave, leaving,
   answer, answers, result, results, value, values, exact, exactly, working, work, steps,

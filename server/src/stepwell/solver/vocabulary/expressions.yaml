@@ -1,13 +1,17 @@
+noun: [
+  whole numbers, integers, monomial, monomials, binomial, binomials, trinomial, trinomials,
+  polynomial, polynomials, conjugate, conjugates, rational, radical, radicals, surd, surds,
+  square roots, cube roots, higher roots, complex fraction, complex fractions, complex rational,
+  complex number, complex numbers, logarithm, logarithms, exponents, indices,
+  property, properties, law, laws, rule, rules, pattern, patterns, definition,
+  多项式, 多項式, 单项式, 單項式, 整式, 分式, 根式, 二次根式, 对数, 對數,
+]
+
 filler: [
-  # What the expression is
-  operation, operations, whole numbers, integers, monomial, monomials, binomial, binomials,
-  trinomial, trinomials, polynomial, polynomials, pair, pairs, conjugate, conjugates, rational,
-  radical, radicals, surd, surds, square roots, cube roots, higher roots, complex fraction,
-  complex fractions, complex rational, complex number, complex numbers, logarithm, logarithms,
-  exponents, indices, completely, fully, as far as possible, as much as possible,
-  多项式, 多項式, 单项式, 單項式, 整式, 分式, 根式, 二次根式, 运算, 運算, 对数, 對數,
+  operation, operations, pair, pairs, set, several, either, choose, variable expression, numerical,
+  mixed practice, translate, phrase, phrases, model, draw a picture, completely, fully,
+  as far as possible, as much as possible, 运算, 運算,
   # Laws and methods that the steps follow, or that do not affect the answer
-  property, properties, several, law, laws, rule, rules, pattern, patterns, definition,
   order of operations, bodmas, bidmas, pemdas, commutative, associative, distributive,
   identities, inverses and zero, properties of zero, index laws, exponent rules,
   foil, vertical method, grid method, box method, area model, column method, long multiplication,
@@ -17,7 +21,9 @@ filler: [
   quotient to a negative exponent, zero exponent, negative exponent, positive exponents,
   positive indices, only positive exponents, without negative exponents, by writing it as division,
   by using the lcd, using the lcd, in terms of i, simplest radical form, simplified radical form,
-  surd form, check by adding, check by multiplying,
+  surd form, check by adding, check by multiplying, so that absolute values are not needed,
+  do not convert any improper fractions to mixed numbers, if the trinomial cannot be factored,
+  if it cannot be factored, answer prime, write prime,
   脱式, 简便, 簡便, 方法, 竖式, 直式, 列竖式, 口算, 乘法公式, 分配律, 指數律, 平方差公式, 完全平方公式,
 ]
 
@@ -38,8 +44,8 @@ subtract: [subtract]
 difference: [difference, 差]
 multiply: [multiply, product, square each binomial, square the binomial, 积, 積, 乘积, 乘積]
 divide: [divide, quotient, long division, 商]
-plus: [plus, 加, 加上]
-minus: [minus, take away, 减, 減, 减去, 減去]
+plus: [plus, increased by, added to, 加, 加上]
+minus: [minus, decreased by, take away, 减, 減, 减去, 減去]
 times: [times, multiplied by, 乘, 乘以]
 divided_by: [divided by, 除以]
 squared: [squared, the square of, 平方]
@@ -61,6 +67,7 @@ index_form: [
   single power, index form, with a rational exponent, with a fractional exponent,
   分数指数幂, 分數指數, 指数形式, 指數形式,
 ]
+absolute_value: [absolute value of, 绝对值, 絕對值]
 absolute_signs: [absolute values, absolute value signs]
 assume_positive: [
   assume all variables are positive, assume that all variables are positive,
@@ -74,7 +81,7 @@ logarithm_laws: [
   properties of logarithms, laws of logarithms, laws of logs, product property of logarithms,
   quotient property of logarithms, power property of logarithms,
 ]
-condense: [condense, single logarithm, single log]
+condense: [condense, single logarithm]
 
 factor: [
   factor, factorise, factorize, factored, factorised, factorized, factoring, factorising,
