@@ -34,6 +34,12 @@ class ItemOrigin(StrEnum):
     AI = "ai"
 
 
+class ItemStatus(StrEnum):
+    UNVERIFIED = "unverified"
+    VERIFIED = "verified"
+    RETIRED = "retired"
+
+
 class VerificationMethod(StrEnum):
     AUTOMATIC = "automatic"
     REVIEWER = "reviewer"

@@ -1,0 +1,1 @@
+"""Builds bank items from the seeded YAML templates."""
