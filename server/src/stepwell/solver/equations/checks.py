@@ -8,7 +8,7 @@ import sympy
 
 from stepwell.solver import tree
 from stepwell.solver.equations import terms
-from stepwell.solver.equations.engine import map_sides
+from stepwell.solver.equations.engine import substitute_sides
 from stepwell.solver.equations.structure import has_decimals
 from stepwell.solver.equations.truth import (
     compare_sides,
@@ -45,11 +45,14 @@ def list_sample_points(landmarks: Sequence[Numeric]) -> list[Numeric]:
     return sorted([*spread, *neighbours])
 
 
-def check_roots(equation: Relation, variable: Variable, roots: Sequence[Node]) -> PassedCheck:
-    """Require each root to fit, and the two sides to cross nowhere else."""
+def check_roots(
+    equation: Relation, variable: Variable, roots: Sequence[Node], rejected: Sequence[Node]
+) -> PassedCheck:
+    """Require each root to fit, and the sides to cross only there or at a rejected value."""
     values = [evaluate_constant(root) for root in roots]
     require(all(is_satisfied(equation, {variable: value}) for value in values), "false root")
-    require(not has_other_root(equation, variable, values), "missing root")
+    candidates = [*values, *map(evaluate_constant, rejected)]
+    require(not has_other_root(equation, variable, candidates), "missing root")
     formulas = [item for root in roots for item in show_substitution(equation, {variable: root})]
     count_name = ("none", "one", "two")[len(roots)] if len(roots) <= 2 else "many"
     return PassedCheck(Phrase(f"equations.check_{count_name}"), formulas)
@@ -113,7 +116,7 @@ def check_formula(equation: Relation, variable: Variable, roots: Sequence[Node])
 
 def show_substitution(relation: Relation, values: Mapping[Node, Node]) -> list[Node]:
     """Write `relation` with `values`; if both sides need working out, give the value of each."""
-    substituted = map_sides(relation, lambda side: tree.substitute_nodes(side, values))
+    substituted = substitute_sides(relation, values)
     if relation.operators != ("=",) or any(
         tree.get_number_value(side) is not None for side in substituted.sides
     ):

@@ -1,6 +1,6 @@
 """The types that rules share, and the engine that applies rules until every case is solved."""
 
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass, replace
 from enum import Enum, auto
 from functools import reduce
@@ -102,6 +102,10 @@ def rewrite_as_cases(
 
 def map_sides(relation: Relation, transform: Callable[[Node], Node]) -> Relation:
     return replace(relation, sides=tuple(map(transform, relation.sides)))
+
+
+def substitute_sides(relation: Relation, replacements: Mapping[Node, Node]) -> Relation:
+    return map_sides(relation, lambda side: tree.substitute_nodes(side, replacements))
 
 
 def reverse_operators(relation: Relation) -> Relation:

@@ -4,7 +4,7 @@ from dataclasses import replace
 from itertools import pairwise, takewhile
 
 from stepwell.solver import tree
-from stepwell.solver.equations.engine import Context, Method, map_sides
+from stepwell.solver.equations.engine import Context, Method, map_sides, substitute_sides
 from stepwell.solver.equations.solving import rearrange_formula, solve_equation
 from stepwell.solver.equations.structure import has_decimals, is_algebraic
 from stepwell.solver.errors import UnsupportedQuestionError
@@ -29,17 +29,14 @@ METHOD_RULE_KEYS = {
     Method.SQUARE_ROOT: {"equations.take_root", "equations.never_negative"},
     Method.FACTORING: {"quadratic.split_zero_product", "quadratic.use_repeated_factor"},
 }
-OPERATION_CONCEPTS = frozenset({"add", "subtract", "multiply", "divide"})
 # Without "solve", these ask for something other than the roots.
 DEPENDENT_CONCEPTS = frozenset(
     {"equation_detail", "factor", "simplify", "fraction", "decimal", "clearing"}
 )
-CONCEPTS = frozenset(
-    {"solve", "zeros", "equation", "calculate", "subject", "in_terms_of", "balance_property"}
-    | {"rounding", "decimal_places", *PLACE_COUNTS, *METHODS}
-    | OPERATION_CONCEPTS
-    | DEPENDENT_CONCEPTS
-)
+SOLVING_CONCEPTS = DEPENDENT_CONCEPTS | {"solve", "equation", "calculate", "balance_property"}
+"""Concepts that questions about inequalities and systems have as well."""
+ROUNDING_CONCEPTS = {"rounding", "decimal_places", *PLACE_COUNTS}
+CONCEPTS = SOLVING_CONCEPTS | ROUNDING_CONCEPTS | {"zeros", "subject", "in_terms_of", *METHODS}
 
 
 def solve_equation_question(question: Question) -> Solution | None:
@@ -65,10 +62,7 @@ def solve_equation_question(question: Question) -> Solution | None:
 
 
 def asks_for_solutions(question: Question) -> bool:
-    concepts = question.concepts
-    if concepts & OPERATION_CONCEPTS and "balance_property" not in concepts:
-        return False
-    return "solve" in concepts or not concepts & DEPENDENT_CONCEPTS
+    return "solve" in question.concepts or not question.concepts & DEPENDENT_CONCEPTS
 
 
 def extract_place_count(question: Question) -> tuple[Question, int | None]:
@@ -138,7 +132,7 @@ def substitute_values(
     if not values:
         return [], equation
     highlights: dict[Node, Node] = {name: tree.Highlight(value) for name, value in values.items()}
-    formula = map_sides(equation, lambda side: tree.substitute_nodes(side, highlights))
+    formula = substitute_sides(equation, highlights)
     check_magnitude(formula)
     assignments = tuple(tree.build_equation(*item) for item in values.items())
     arguments = {"assignments": assignments, "equation": equation}
@@ -147,7 +141,8 @@ def substitute_values(
 
 
 def build_context(question: Question, equation: Relation, variable: Variable) -> Context:
-    concepts = question.concepts
+    # "Solve the formula … for r" names the equation, not the quadratic formula.
+    concepts = question.concepts - ({"formula"} if variable in question.statements else set())
     if "clearing" in concepts:
         clearing = Method.CLEARING_DECIMALS if "decimal" in concepts else Method.CLEARING_FRACTIONS
         return Context(variable, has_decimals(equation), clearing)

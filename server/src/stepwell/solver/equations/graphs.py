@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Callable, Iterable, Sequence
+from functools import reduce
 from itertools import pairwise
 from typing import SupportsFloat, TypeAlias
 
@@ -55,6 +56,10 @@ def mark_point(x: Node, y: Node, *, highlighted: bool = True) -> GraphPoint:
     return GraphPoint(
         position=position, label=fit_label(tree.Point((x, y))), highlighted=highlighted
     )
+
+
+def evaluate_polynomial(coefficients: Iterable[SupportsFloat], x: float) -> float:
+    return reduce(lambda total, coefficient: total * x + float(coefficient), coefficients, 0.0)
 
 
 def sample_branches(

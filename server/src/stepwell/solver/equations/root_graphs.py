@@ -142,5 +142,4 @@ def list_heights(curve: graphs.Curve, x_range: Range) -> list[float]:
         return [y for branch in curve.branches for _, y in branch]
     spacing = (x_range.max - x_range.min) / graphs.BRANCH_SEGMENT_COUNT
     abscissas = (x_range.min + index * spacing for index in range(graphs.BRANCH_SEGMENT_COUNT))
-    powers = list(enumerate(reversed(curve.coefficients)))
-    return [sum(coefficient * x**power for power, coefficient in powers) for x in abscissas]
+    return [graphs.evaluate_polynomial(curve.coefficients, x) for x in abscissas]

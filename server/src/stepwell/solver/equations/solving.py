@@ -42,8 +42,9 @@ def solve_equation(equation: Relation, context: Context, place_count: int | None
         return conclude_identity(equation, steps, context)
     candidates = [case.sides[1] for case in reduction.cases]
     roots = [c for c in candidates if is_satisfied(equation, {variable: evaluate_constant(c)})]
-    steps += [domain.reject_root(equation, c, context) for c in candidates if c not in roots]
-    check = checks.check_roots(equation, variable, roots)
+    rejected = [candidate for candidate in candidates if candidate not in roots]
+    steps += [domain.reject_root(equation, candidate, context) for candidate in rejected]
+    check = checks.check_roots(equation, variable, roots, rejected)
     answers = [state_root(variable, root, place_count) for root in roots]
     if rounded := [answer for answer in answers if "≈" in answer.operators]:
         steps.append(

@@ -135,6 +135,11 @@ def has_only_negative_terms(expression: sympy.Expr) -> bool:
     return all(term.as_coeff_Mul()[0] < 0 for term in sympy.Add.make_args(expression))
 
 
+def is_reducible(polynomial: sympy.Expr) -> bool:
+    _, factors = sympy.Poly(polynomial, *polynomial.free_symbols or [sympy.Dummy()]).factor_list()
+    return sum(multiplicity for _, multiplicity in factors) > 1
+
+
 def compute_difference(relation: tree.Relation) -> sympy.Expr:
     left, right = map(convert_to_sympy, relation.sides)
     return left - right

@@ -19,7 +19,11 @@ equation_detail: [
   coefficients, requiring simplification, require simplification, quadratic form, by substituting back,
 ]
 balance_property: [
-  property of equality, properties of equality, property of inequality, properties of inequality,
+  property of equality, properties of equality, of equality, addition property, addition properties,
+  subtraction property, subtraction properties, multiplication property, multiplication properties,
+  division property, division properties, addition and subtraction properties,
+  subtraction and addition properties, multiplication and division properties,
+  division and multiplication properties,
   等式的性质, 等量公理, 移项, 移項, 移項法則,
 ]
 subject: [make, subject, rearrange, transpose, isolate]
@@ -32,6 +36,7 @@ square_root_method: [
 ]
 completing_the_square: [completing the square, complete the square, 配方法, 配方]
 quadratic_formula: [quadratic formula, 求根公式, 公式解]
+formula: [formula, formulas, 公式, 公式法]
 rounding: [approximate, approximate it, approximation, round, rounding, rounded, correct, 保留, 精确到, 四捨五入, 四舍五入]
 decimal_places: [decimal place, decimal places, d.p., dp, 位小数, 位小數]
 tenths: [one decimal place, nearest tenth, 一位小数, 一位小數, 十分位, 到小數點後第一位, 至小數點後第一位]

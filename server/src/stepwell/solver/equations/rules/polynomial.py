@@ -58,8 +58,7 @@ def divide_each_term(relation: Relation, divisor: sympy.Rational, context: Conte
 
 def factorise_left_side(relation: Relation, _context: Context) -> Rewrite | None:
     """x² - 2x - 3 = 0  ->  (x - 3)(x + 1) = 0"""
-    _, factors = sympy.factor_list(terms.compute_difference(relation))
-    if sum(multiplicity for _, multiplicity in factors) < 2:
+    if not terms.is_reducible(terms.compute_difference(relation)):
         return None
 
     def build_relation(left: Node) -> Relation:

@@ -1,0 +1,1 @@
+"""Linear, compound, absolute-value, polynomial and rational inequalities in one unknown."""

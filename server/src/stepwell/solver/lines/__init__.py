@@ -1,0 +1,1 @@
+"""Slopes, intercepts and equations of straight lines."""

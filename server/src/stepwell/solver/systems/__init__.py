@@ -1,0 +1,1 @@
+"""Simultaneous equations in two or three unknowns."""

@@ -1,0 +1,19 @@
+line: [line, lines, straight line, 直线, 直線]
+point: [
+  point, points, two points, through, passing through, passes through, goes through, going through,
+  containing, contains, joining, connecting, between, which passes through,
+  点, 點, 两点, 兩點, 过, 過, 经过, 經過, 通过, 通過,
+]
+slope: [slope, slopes, gradient, slope formula, whose slope, whose gradient, has slope, has gradient, 斜率]
+slope_intercept_form: [slope intercept form, gradient intercept form, 斜截式]
+# No family accepts this form. Listing it keeps it from being read as "point" and "slope".
+point_slope_form: [point slope form, point gradient form]
+x_intercept: [x intercept, x 截距, 横截距]
+y_intercept: [y intercept, y 截距, 纵截距]
+intercepts: [intercepts, x and y intercepts]
+x_axis: [x axis, x 轴, x 軸]
+y_axis: [y axis, y 轴, y 軸]
+parallel: [parallel, 平行, 平行于, 平行於]
+perpendicular: [perpendicular, 垂直, 垂直于, 垂直於]
+horizontal: [horizontal, 水平, 水平线, 水平線]
+vertical: [vertical, 竖直, 鉛直, 鉛直線]
