@@ -1,3 +1,32 @@
-from stepwell.sync.context import ActionHandlers
+from typing import Literal
+from uuid import UUID
 
-ACTION_HANDLERS: ActionHandlers = {}
+from stepwell.practice.models import PracticeAttempt
+from stepwell.practice.schemas import AnswerText
+from stepwell.practice.service import record_attempts
+from stepwell.schemas import ApiModel
+from stepwell.sync.context import ActionContext, ActionHandlers
+
+
+class CreateAttemptAction(ApiModel):
+    kind: Literal["attempt.create"]
+    set_id: UUID
+    item_id: UUID
+    answer: AnswerText
+    correct: bool
+
+
+async def apply_attempt(context: ActionContext, action: CreateAttemptAction) -> None:
+    attempt = PracticeAttempt(
+        user_id=context.user.id,
+        id=context.entry_id,
+        item_id=action.item_id,
+        answer=action.answer,
+        correct=action.correct,
+        answered_at=context.occurred_at,
+        set_id=action.set_id,
+    )
+    await record_attempts(context.db_session, context.user.id, [attempt])
+
+
+ACTION_HANDLERS: ActionHandlers = {CreateAttemptAction: apply_attempt}
