@@ -1,13 +1,38 @@
-import contextlib
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
 from pathlib import Path
 from urllib.parse import urlsplit
 from urllib.request import url2pathname
 
+from obstore.exceptions import BaseError
 from obstore.store import from_url
+
+from stepwell.errors import DomainError
+
+# obstore retries for 3 minutes, which would outlast the app's request timeout.
+OPERATION_TIMEOUT_SECONDS = 15
+
+
+class MediaUnavailableError(DomainError):
+    status_code = 503
+    code = "media_unavailable"
+
+
+@asynccontextmanager
+async def guard_operation() -> AsyncIterator[None]:
+    try:
+        async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS):
+            yield
+    except (BaseError, OSError) as error:
+        raise MediaUnavailableError(f"Media store failed: cause={type(error).__name__}") from error
 
 
 class MediaStore:
-    """Uploaded images, in a directory (`file://…`) or an S3-compatible bucket (`s3://…`)."""
+    """Uploaded images, in a directory (`file://…`) or an S3-compatible bucket (`s3://…`).
+
+    A bucket's endpoint, region and credentials come from the standard `AWS_*` variables.
+    """
 
     def __init__(self, media_url: str) -> None:
         url = urlsplit(media_url)
@@ -16,18 +41,24 @@ class MediaStore:
         self._store = from_url(media_url)
 
     async def write_object(self, key: str, content: bytes) -> None:
-        await self._store.put_async(key, content)
+        async with guard_operation():
+            await self._store.put_async(key, content)
 
     async def read_object(self, key: str) -> bytes:
-        result = await self._store.get_async(key)
-        return bytes(await result.bytes_async())
+        async with guard_operation():
+            result = await self._store.get_async(key)
+            return bytes(await result.bytes_async())
 
     async def delete_object(self, key: str) -> None:
         """Delete `key`. A missing object is not an error, so purges can be repeated."""
-        with contextlib.suppress(FileNotFoundError):
-            await self._store.delete_async(key)
+        async with guard_operation():
+            with suppress(FileNotFoundError):
+                await self._store.delete_async(key)
+
+    async def list_keys(self, prefix: str) -> list[str]:
+        async with guard_operation():
+            return [item["path"] for item in await self._store.list(prefix).collect_async()]
 
     async def delete_prefix(self, prefix: str) -> None:
-        async for batch in self._store.list(prefix):
-            for metadata in batch:
-                await self.delete_object(metadata["path"])
+        for key in await self.list_keys(prefix):
+            await self.delete_object(key)
