@@ -1,8 +1,10 @@
 import { Text as NativeText } from 'react-native';
 
-import type { MathRun } from '@/lib/math/runs';
+import { mergeRuns, type MathRun } from '@/lib/math/runs';
 import { MATH_FONTS } from '@/lib/theme/typography';
 import { useTheme } from '@/lib/theme/useTheme';
+
+const SUBSCRIPT_SCALE = 0.65;
 
 interface MathRunsProps {
   runs: readonly MathRun[];
@@ -13,7 +15,7 @@ interface MathRunsProps {
 /** Spans for an enclosing Text, from which they inherit colour and line height. */
 export function MathRuns({ runs, fontSize }: MathRunsProps) {
   const { colors } = useTheme();
-  return runs.map(({ text, font, isHighlighted }, index) => (
+  return mergeRuns(runs).map(({ text, font, isHighlighted, isSmall }, index) => (
     <NativeText
       key={index}
       style={[
@@ -24,6 +26,7 @@ export function MathRuns({ runs, fontSize }: MathRunsProps) {
           fontWeight: 'normal',
           letterSpacing: 0,
         },
+        isSmall && { fontSize: fontSize * SUBSCRIPT_SCALE },
         isHighlighted && { color: colors.highlight, backgroundColor: colors.highlightSoft },
       ]}
     >

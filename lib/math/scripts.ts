@@ -4,8 +4,8 @@ function buildCharacterMap(plain: string, script: string): Map<string, string> {
 
 const SCRIPT_MAPS = {
   superscript: buildCharacterMap(
-    '0123456789+−=()abcdefghijklmnoprstuvwxyzT',
-    '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁼⁽⁾ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻᵀ',
+    '0123456789+−=()abcdefghijklmnoprstuvwxyzT/',
+    '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁼⁽⁾ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻᵀ⁄',
   ),
   subscript: buildCharacterMap(
     '0123456789+−=()aehijklmnoprstuvx',
@@ -18,6 +18,10 @@ export type ScriptPosition = keyof typeof SCRIPT_MAPS;
 export const SCRIPT_CHARACTERS = Object.values(SCRIPT_MAPS)
   .flatMap((map) => [...map.values()])
   .join('');
+
+export function endsWithSuperscript(text: string): boolean {
+  return [...SCRIPT_MAPS.superscript.values()].includes(text.slice(-1));
+}
 
 /** Returns `text` in raised or lowered characters, or null if Unicode lacks one of them. */
 export function convertToScript(text: string, position: ScriptPosition): string | null {

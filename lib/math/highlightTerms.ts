@@ -1,0 +1,42 @@
+import { joinRuns, type MathRun } from './runs';
+
+/** Folds case, width, superscripts and the minus sign, keeping one UTF-16 unit per input unit. */
+function foldText(text: string): string {
+  return text
+    .replace(/[^]/g, (unit) => unit.normalize('NFKC').toLowerCase().charAt(0))
+    .replace(/−/g, '-');
+}
+
+function findMatchedIndices(text: string, terms: readonly string[]): Set<number> {
+  const foldedText = foldText(text);
+  const indices = new Set<number>();
+  for (const term of terms.filter(Boolean).map(foldText)) {
+    for (
+      let start = foldedText.indexOf(term);
+      start !== -1;
+      start = foldedText.indexOf(term, start + 1)
+    ) {
+      for (let offset = 0; offset < term.length; offset += 1) indices.add(start + offset);
+    }
+  }
+  return indices;
+}
+
+/** Splits `runs` so that every occurrence of a term, even one that spans runs, is highlighted. */
+export function highlightTerms(runs: MathRun[], terms: readonly string[]): MathRun[] {
+  if (terms.length === 0) return runs;
+  const matchedIndices = findMatchedIndices(joinRuns(runs), terms);
+  let textIndex = 0;
+
+  return runs.flatMap((run) => {
+    const parts: MathRun[] = [];
+    for (const character of run.text) {
+      const isHighlighted = matchedIndices.has(textIndex);
+      const lastPart = parts.at(-1);
+      if (lastPart?.isHighlighted === isHighlighted) lastPart.text += character;
+      else parts.push({ ...run, text: character, isHighlighted });
+      textIndex += character.length;
+    }
+    return parts;
+  });
+}
