@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, useState } from 'react';
 
 import { useLocale, usePreferencesStore } from '@/state/preferences';
@@ -6,12 +7,16 @@ import { restoreSession } from '@/state/session';
 import { monitorConnectivity } from './api/connectivity';
 import { i18n } from './i18n/i18n';
 import { useServices } from './services/services';
+import { useAppFonts } from './theme/fonts';
 
-/** Restores the preferences and session. Returns true once the first screen can be chosen. */
+void preventAutoHideAsync();
+
+/** Holds the splash screen until the fonts, preferences and session are loaded, then returns true. */
 export function useStartup(): boolean {
   const { apiUrl, tokenStorage } = useServices();
   const locale = useLocale();
   const [isRestored, setIsRestored] = useState(false);
+  const isReady = useAppFonts() && isRestored;
 
   useEffect(() => monitorConnectivity(apiUrl), [apiUrl]);
 
@@ -27,5 +32,9 @@ export function useStartup(): boolean {
     ]).then(() => setIsRestored(true));
   }, [tokenStorage]);
 
-  return isRestored;
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  return isReady;
 }
