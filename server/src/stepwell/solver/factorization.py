@@ -64,7 +64,7 @@ def factor_by_substitution(node: tree.Sum, rules: Sequence[Rule]) -> Derivation 
     used = tree.get_variables(node)
     unused = (letter for letter in map(tree.Variable, SUBSTITUTION_LETTERS) if letter not in used)
     pairs = list(zip(unused, brackets, strict=False))
-    arguments = {"assignments": tuple(tree.build_equation(*pair) for pair in pairs)}
+    arguments = {"working": tuple(tree.build_equation(*pair) for pair in pairs)}
     short = tree.substitute_nodes(node, {item: tree.Highlight(letter) for letter, item in pairs})
     derivation = apply_moves(node, [Move("factoring.substitute", short, arguments)])
     derivation = derivation.extend(partial(apply_rules, rules=rules))

@@ -4,9 +4,15 @@ import re
 
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.printing import format_latex
-from stepwell.solver.reading.normalization import QUESTION_NUMBER, normalize_text
+from stepwell.solver.reading.normalization import (
+    QUESTION_NUMBER,
+    SUBSCRIPTS,
+    SUPERSCRIPTS,
+    normalize_spacing,
+    normalize_text,
+)
 from stepwell.solver.reading.parser import parse_statement
-from stepwell.solver.reading.segments import Segment, split_segments
+from stepwell.solver.reading.segments import split_segments
 from stepwell.solver.reading.separators import remove_thousands_separators
 
 MARKDOWN_SYNTAX = re.compile(
@@ -14,34 +20,55 @@ MARKDOWN_SYNTAX = re.compile(
 )
 CHINESE_CHARACTER = re.compile(r"[\u4e00-\u9fff]")
 FULL_WIDTH_PUNCTUATION = str.maketrans(",:;?!", "，：；？！")
-PLAIN_NUMBER = re.compile(r"[\d.]+%?")
+# Maths that reads better as typed: "20%", "9.8 m/s²", "vitamin C" and "1914-1918".
+PLAIN_TEXT = re.compile(
+    r"[\d.]+(?:%|°[CF]| [A-Za-z](?:/[a-z]+)?(?:\^\{?-?\d\}?)?)?|[A-Z]|(1\d|20)\d\d-(1\d|20)\d\d"
+)
 MATHS_LINE = re.compile(r"^ ?\$([^$\n]+)\$[ .。]*$", re.MULTILINE)
+SCRIPT_CHARACTERS = {
+    "^": str.maketrans("0123456789+-", SUPERSCRIPTS[:12]),
+    "_": str.maketrans("0123456789", SUBSCRIPTS[:10]),
+}
 
 
 def format_preview(text: str) -> str:
-    text = normalize_text(text)
-    label = match[0] if (match := QUESTION_NUMBER.match(text)) else ""
+    normalized = normalize_text(text)
+    label = match[0] if (match := QUESTION_NUMBER.match(normalized)) else ""
     try:
-        segments = split_segments(remove_thousands_separators(text.removeprefix(label)))
+        segments = split_segments(remove_thousands_separators(normalized.removeprefix(label)))
     except UnsupportedQuestionError:
-        return escape_markdown(text)
-    rich_text = escape_markdown(label) + "".join(map(format_segment, segments))
+        segments = []
+    formulas = [format_maths(segment.text) if segment.is_maths else None for segment in segments]
+    if not any(formulas):
+        return escape_markdown("\n".join(map(normalize_spacing, text.splitlines())).strip())
+    rich_text = format_prose(label) + "".join(
+        formula or format_prose(segment.text)
+        for segment, formula in zip(segments, formulas, strict=True)
+    )
     return MATHS_LINE.sub(r"$$\1$$", re.sub(r"(?<!\\)\$\$", "$ $", rich_text)).strip()
 
 
-def format_segment(segment: Segment) -> str:
-    if not segment.is_maths or PLAIN_NUMBER.fullmatch(segment.text):
-        return escape_markdown(segment.text)
-    statement = segment.text.rstrip("=_ ")
+def format_maths(source: str) -> str | None:
+    if PLAIN_TEXT.fullmatch(source):
+        return None
+    statement = source.rstrip("=_ ")
     try:
         latex = format_latex(parse_statement(statement))
     except UnsupportedQuestionError:
-        return escape_markdown(segment.text)
-    return f"${latex}${escape_markdown(segment.text.removeprefix(statement))}"
+        return None
+    return f"${latex}${escape_markdown(source.removeprefix(statement))}"
+
+
+def format_prose(text: str) -> str:
+    """Undo the parts of normalisation that suit only maths."""
+    if CHINESE_CHARACTER.search(text):
+        text = text.translate(FULL_WIDTH_PUNCTUATION)
+    return escape_markdown(
+        re.sub(
+            r"([\^_])\{([-+\d]+)\}", lambda run: run[2].translate(SCRIPT_CHARACTERS[run[1]]), text
+        )
+    )
 
 
 def escape_markdown(text: str) -> str:
-    # Normalisation narrowed the punctuation of Chinese prose along with that of the maths.
-    if CHINESE_CHARACTER.search(text):
-        text = text.translate(FULL_WIDTH_PUNCTUATION)
     return MARKDOWN_SYNTAX.sub(r"\\\g<0>", text)

@@ -7,7 +7,7 @@ from stepwell.solver.families.answer_forms import (
     apply_answer_form,
     find_answer_form,
 )
-from stepwell.solver.families.results import build_solution, classify_topic
+from stepwell.solver.families.results import build_solution, classify_topic, find_non_real_root
 from stepwell.solver.methods.columns import add_written
 from stepwell.solver.methods.long_arithmetic import multiply_or_divide_written
 from stepwell.solver.methods.polynomial_division import divide_polynomials
@@ -52,7 +52,8 @@ def solve_expression(question: Question) -> Solution | None:
     derivation = roots.extend(lambda node: derive_answer(question, node, positive_variables))
     derivation = state_assumption(derivation, positive_variables)
     may_be_unchanged = question.concepts & {"simplify", "add", "subtract", "multiply"}
-    if not (derivation.steps or may_be_unchanged or has_zero_divisor(expression)):
+    has_no_value = has_zero_divisor(expression) or find_non_real_root(expression)
+    if not (derivation.steps or may_be_unchanged or has_no_value):
         return None
     if tree.contains_type(derivation.result, tree.Logarithm):
         return None

@@ -28,7 +28,7 @@ def build_solution(
         step = SolverStep("arithmetic.divide_by_zero", {}, result)
         check = check_undefined(expression)
         return Solution([*derivation.steps, step], Phrase("checks.undefined"), check, topic_id)
-    if root := next(filter(is_non_real_root, tree.walk_tree(result)), None):
+    if root := find_non_real_root(result):
         step = SolverStep("radicals.no_real_root", {"root": root}, result)
         check = check_non_real(expression)
         return Solution([*derivation.steps, step], Phrase("checks.not_real"), check, topic_id)
@@ -53,10 +53,12 @@ def check_non_real(expression: Node) -> PassedCheck:
     return PassedCheck(Phrase("checks.no_real_value"), [expression])
 
 
-def is_non_real_root(node: Node) -> bool:
-    if not isinstance(node, tree.Root) or node.index % 2 == 1:
-        return False
-    return (tree.get_number_value(node.radicand) or 0) < 0
+def find_non_real_root(node: Node) -> Node | None:
+    roots = (item for item in tree.walk_tree(node) if isinstance(item, tree.Root))
+    even_roots = (root for root in roots if root.index % 2 == 0)
+    return next(
+        (root for root in even_roots if (tree.get_number_value(root.radicand) or 0) < 0), None
+    )
 
 
 def classify_topic(expression: Node, steps: list[SolverStep]) -> TopicId:

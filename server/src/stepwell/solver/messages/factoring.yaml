@@ -339,19 +339,19 @@ rules:
     example: Factorise (x - 3)^2 - 5(x - 3) - 36
     en:
       title: Replace the bracket with a letter
-      body: Let <assignments>, which makes the pattern easier to see.
+      body: Let <working>, which makes the pattern easier to see.
       why: A letter can stand for a whole expression, and the usual factorising patterns still hold.
       simple: Give the bracket a short name for now.
       hint: Which part could be treated as one object?
     zh-Hans:
       title: 换元
-      body: 设 <assignments>，这样更容易看出规律。
+      body: 设 <working>，这样更容易看出规律。
       why: 一个字母可以代表整个式子，分解因式的方法仍然适用。
       simple: 先给括号取一个简短的名字。
       hint: 哪一部分可以看成一个整体？
     zh-Hant:
       title: 變數代換
-      body: 設 <assignments>，這樣更容易看出規律。
+      body: 設 <working>，這樣更容易看出規律。
       why: 一個字母可以代表整個式子，因式分解的方法仍然適用。
       simple: 先給括號取一個簡短的名字。
       hint: 哪一部分可以看成一個整體？
@@ -360,19 +360,19 @@ rules:
     example: Factorise (x - 3)^2 - 5(x - 3) - 36
     en:
       title: Put the bracket back
-      body: Use <assignments> to return to the letters of the question.
+      body: Use <working> to return to the letters of the question.
       why: The new letter was only a name for the bracket, so the two can be swapped.
       simple: Swap the short name for the real thing.
       hint: Keep the brackets when you substitute.
     zh-Hans:
       title: 代回原式
-      body: 把 <assignments> 代回去，换回题目中的字母。
+      body: 把 <working> 代回去，换回题目中的字母。
       why: 新的字母只是括号的名字，两者可以互换。
       simple: 把简短的名字换回原来的式子。
       hint: 代回时要保留括号。
     zh-Hant:
       title: 代回原式
-      body: 把 <assignments> 代回去，換回題目中的字母。
+      body: 把 <working> 代回去，換回題目中的字母。
       why: 新的字母只是括號的名字，兩者可以互換。
       simple: 把簡短的名字換回原來的式子。
       hint: 代回時要保留括號。

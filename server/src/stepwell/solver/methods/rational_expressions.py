@@ -42,7 +42,7 @@ def simplify_rational_expression(node: Node) -> Derivation | None:
         return None
     restrictions = tree.Compound(tuple(list_restrictions(divisors)), "list")
     derivation = apply_rules(node, RATIONAL_RULES)
-    if not derivation.steps:
+    if not derivation.steps or not restrictions.items:
         return derivation
     step = SolverStep("rational.exclude_values", {}, restrictions)
     return Derivation([step, *derivation.steps], derivation.result)
@@ -62,6 +62,6 @@ def list_restrictions(divisors: list[Node]) -> list[Node]:
         if first.degree == 1:
             value = build_term_sum(term.scale(-1 / first.coefficient) for term in others)
             sides.append((first.powers[0][0], value))
-        elif not is_always_positive or not sides:
+        elif not is_always_positive:
             sides.append((bracket, tree.ZERO))
     return [tree.Relation(pair, ("≠",)) for pair in sides]

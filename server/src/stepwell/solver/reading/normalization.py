@@ -4,6 +4,8 @@ import re
 import unicodedata
 
 SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾ⁿˣʸ"
+SUBSCRIPTS = "₀₁₂₃₄₅₆₇₈₉ₐₑₙₓ"
+CIRCLED_LABELS = "①-⒇ⓐ-ⓩ"
 CHARACTER_REPLACEMENTS = str.maketrans(
     dict.fromkeys("−–—‐‑‒―﹣", "-")
     | dict.fromkeys("⋅∙•・‧", "·")
@@ -13,7 +15,7 @@ CHARACTER_REPLACEMENTS = str.maketrans(
     | dict.fromkeys("’‘′", "'")
     | dict.fromkeys("“”", '"')
     | dict.fromkeys("⁄∕", "/")
-    | {"∗": "*", "∣": "|", "【": "[", "】": "]", "〔": "[", "〕": "]", "\t": " "}
+    | {"∗": "*", "∣": "|", "【": "[", "】": "]", "〔": "[", "〕": "]"}
 )
 QUESTION_NUMBER = re.compile(
     r"""^(?:
@@ -36,19 +38,21 @@ MARK_ALLOCATION = re.compile(
 
 def normalize_text(text: str) -> str:
     """Map full-width and typographic characters to their keyboard forms."""
-    # NFKC would turn "x²" into "x2", "1½" into "11/2" and "①" into "1", so these come first.
-    text = re.sub(r"(?<![\w)])([³⁴⁵⁶⁷⁸⁹])√", r"√[\1]", text)
+    text = "\n".join(map(normalize_spacing, text.splitlines()))
+    # NFKC would turn "x²" into "x2", "log₂8" into "log28" and "1½" into "11/2".
     text = re.sub(f"[{SUPERSCRIPTS}]+", r"^{\g<0>}", text)
+    text = re.sub(f"[{SUBSCRIPTS}]+", r"_{\g<0>}", text)
+    text = re.sub(r"(?<![\w)])\^\{(\w+)\}√", r"√[\1]", text)
     text = re.sub(r"(?<=\d)[¼-¾⅐-⅞]", r" \g<0>", text)
-    text = re.sub(r"(?<!\d )[¼-¾⅐-⅞]", r"(\g<0>)", text)
-    text = re.sub("[①-⒇ⓐ-ⓩ]", ";", text).replace("º", "°")
-    text = unicodedata.normalize("NFKC", text).translate(CHARACTER_REPLACEMENTS)
-    lines = (remove_invisible_characters(line).strip() for line in text.splitlines())
-    return re.sub(" +", " ", "\n".join(lines)).strip("\n ;")
+    text = re.sub(r"(?<!\d\s)[¼-¾⅐-⅞]", r"(\g<0>)", text).replace("º", "°")
+    # It would also turn the part label "①" into the number 1.
+    text = re.sub(f"[^{CIRCLED_LABELS}]+", lambda run: unicodedata.normalize("NFKC", run[0]), text)
+    return text.translate(CHARACTER_REPLACEMENTS).strip()
 
 
-def remove_invisible_characters(line: str) -> str:
-    return "".join(item for item in line if unicodedata.category(item) not in ("Cc", "Cf", "Cs"))
+def normalize_spacing(line: str) -> str:
+    visible = (item for item in line if item.isspace() or unicodedata.category(item)[0] != "C")
+    return " ".join("".join(visible).split())
 
 
 def remove_labels(text: str) -> str:

@@ -11,7 +11,7 @@ from stepwell.solver.tree import Node
 OPERATION_CONCEPTS = frozenset(
     {"add", "subtract", "difference", "multiply", "divide", "plus", "minus", "times", "divided_by"}
     | {"squared", "cubed", "square_root", "cube_root", "reciprocal", "additive_inverse"}
-    | {"absolute_value"}
+    | {"absolute_value", "power_of"}
 )
 STRUCTURAL_WORDS = OPERATION_CONCEPTS | CONNECTIVES | {"#", "number"}
 INTERROGATIVE = re.compile(r"^what (is |(?=#))| (is|is what|what)$")
@@ -41,6 +41,7 @@ WORDED_OPERATIONS: dict[str, Callable[..., Node | None]] = {
     r"multiply (of )?# (and|by) #|#( times #)+|# and # of multiply": build_multiplication,
     r"divide # by #|divide of # and #|# divided_by #( of divide)?": tree.Division,
     r"# of #": build_fraction_of,
+    r"# power_of #|# of # power_of": tree.Power,
     r"squared #|# (of )?squared": lambda base: tree.Power(base, tree.TWO),
     r"cubed #|# (of )?cubed": lambda base: tree.Power(base, tree.build_number(3)),
     r"square_root #|# of square_root": tree.Root,
@@ -69,7 +70,7 @@ def read_expression(question: Question) -> Node | None:
     if BARE_EXPRESSION.fullmatch(outline):
         return statements[0]
     # In "2 + 3 times 4" and "-3 squared", the extent of the operand is ambiguous.
-    is_postfix = outline in ("# squared", "# cubed", "# of squared", "# of cubed")
+    is_postfix = re.search("squared|cubed|power_of", outline)
     compound_types = (
         (tree.Sum, tree.Negation, tree.Product, tree.Quotient) if is_postfix else tree.Sum
     )

@@ -96,7 +96,8 @@ def flag_maths(text: str, is_delimited: bool) -> list[bool]:
     for compound in () if is_delimited else HYPHENATED_WORD.finditer(text):
         if any(is_prose_word(part) and len(part) > 2 for part in compound[0].split("-")):
             flags[compound.start() : compound.end()] = [False] * len(compound[0])
-    flag_brackets(text, flags)
+    # The braces in "cm^{2}" belong to the unit.
+    flag_brackets(TOKEN.sub(lambda token: "a" * len(token["prose"] or "") or token[0], text), flags)
     flag_connectors(text, flags)
     return flags
 
@@ -122,6 +123,9 @@ def is_maths_word(token: re.Match[str]) -> bool:
         return True
     if is_prose_word(word):
         return len(word) == 2 and follows_operator and not re.search(r"\d $|%", before)
+    # "Evaluate ab when a = 2 and b = 3"
+    if set(word) <= {*"xyz", *re.findall(r"\b([A-Za-z]) ?=", token.string)}:
+        return True
     return follows_operator or bool(re.match(rf"[)|]? ?(?!-){OPERATOR}|[-(\d]| - ", after))
 
 

@@ -5,11 +5,12 @@ from functools import cache
 
 from stepwell.solver.data_files import load_tables
 from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.reading.normalization import CIRCLED_LABELS
 
 FILLER = "filler"
 MAX_PHRASE_WORD_COUNT = 12
 # An English word, or any other single character (Chinese has no spaces) except punctuation.
-WORD = re.compile(r"""[a-z]+(?:'[a-z]+)?|[^\s.,;:?!"'()\[\]。、「」-]""")
+WORD = re.compile(rf"""[a-z]+(?:'[a-z]+)?|[^\s.,;:?!"'()\[\]。、「」{CIRCLED_LABELS}-]""")
 
 
 def split_words(text: str) -> tuple[str, ...]:

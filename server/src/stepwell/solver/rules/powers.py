@@ -13,6 +13,7 @@ from stepwell.solver.rules.shapes import (
     split_sign,
 )
 from stepwell.solver.terms import (
+    Term,
     build_power,
     build_term,
     find_exact_root,
@@ -110,15 +111,16 @@ def convert_fractional_exponent(node: tree.Power) -> Moves:
 
 
 def convert_typed_root(node: tree.Power) -> Moves:
-    """(ax^m)^(1/n)  ->  ⁿ√(ax^m), for n > 3, which is how a keyboard writes a higher root"""
+    """(ax^m)^(1/n)  ->  ⁿ√(ax^m), for a surd, or for n > 3, which has no keyboard symbol"""
     base, exponent = read_term(node.base), tree.get_number_value(node.exponent)
     if base is None or not base.powers or isinstance(node.base, tree.Variable) or not exponent:
         return None
-    if exponent.numerator != 1 or exponent.denominator <= 3:
+    index = exponent.denominator
+    if exponent.numerator != 1 or (index <= 3 and find_exact_root(Term(base.coefficient), index)):
         return None
     if any(power.denominator != 1 for _, power in base.powers):
         return None
-    return [Move("powers.write_as_root", tree.Root(node.base, exponent.denominator))]
+    return [Move("powers.write_as_root", tree.Root(node.base, index))]
 
 
 def distribute_exponent(node: tree.Power) -> Moves:

@@ -48,6 +48,7 @@ plus: [plus, increased by, added to, 加, 加上]
 minus: [minus, decreased by, take away, 减, 減, 减去, 減去]
 times: [times, multiplied by, 乘, 乘以]
 divided_by: [divided by, 除以]
+power_of: [to the power, to the power of, raised to the power of, 次方]
 squared: [squared, the square of, 平方]
 cubed: [cubed, the cube of, 立方]
 # 平方根 is absent: it means both roots.
