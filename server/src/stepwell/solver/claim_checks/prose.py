@@ -39,7 +39,8 @@ OPENING_BOUNDARY = re.compile(
     re.IGNORECASE,
 )
 CLOSING_BOUNDARY = re.compile(
-    rf" *(?:\Z|[$\n;。、\"]|[.,:](?![.\d])|{CHINESE_BOUNDARY}|(?<= )(?!{OPERATOR_WORDS}\b)[a-z]{{2}})",
+    rf" *(?:\Z|[$\n;。、\"]|[.,:](?![.\d])|{CHINESE_BOUNDARY}"
+    rf"|(?<= )(?!{OPERATOR_WORDS}\b)[a-z]{{2}})",
     re.IGNORECASE,
 )
 TRAILING_REMAINDER = re.compile(r"\$* *(?:r\b|rem|with|余|餘|\.\.)", re.IGNORECASE)
@@ -47,7 +48,8 @@ SENTENCE = re.compile(r".+?(?:[.!?](?=\s|$)|[。?\n]|$)", re.DOTALL)
 # A sentence with one of these quotes, supposes or asks about an equality without asserting it.
 HEDGE = re.compile(
     r"\b(?:wrong|false|incorrect|untrue|mistake|error|impossible|contradiction|would|whether"
-    r"|you (?:wrote|said|got|have|had)|not|isn't|never)\b|\?|[错錯吗嗎]|不(?:[对對是]|正[确確]|成立|可能)|矛盾",
+    r"|you (?:wrote|said|got|have|had)|not|isn't|never)\b|\?"
+    r"|[错錯吗嗎]|不(?:[对對是]|正[确確]|成立|可能)|矛盾",
     re.IGNORECASE,
 )
 UNIT_EXPONENT = re.compile(r"(?<=[A-Za-z])(?:[\^_]\{?-?\d+\}?|(?<![\\a-z][a-z])\d+)")
@@ -93,7 +95,7 @@ def remove_outer_brackets(content: str) -> str:
 def list_stated_numbers(rich_text: str) -> list[Node]:
     """Return each number or constant expression, without the digits of units such as m/s²."""
     text = UNIT_EXPONENT.sub("", remove_markup(rich_text))
-    numbers = []
+    numbers: list[Node | None] = []
     for run in NUMERIC_RUN.findall(text):
         for side in remove_outer_brackets(run.strip()).split("="):
             whole = try_parse(f"${side.rstrip(' -/(')}$")

@@ -4,8 +4,6 @@ from collections.abc import Mapping, Sequence
 from fractions import Fraction
 from itertools import pairwise
 
-import sympy
-
 from stepwell.solver import tree
 from stepwell.solver.equations import terms
 from stepwell.solver.equations.engine import substitute_sides
@@ -19,7 +17,6 @@ from stepwell.solver.equations.truth import (
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.numeric import CONTEXT, Numeric
 from stepwell.solver.solution import PassedCheck, Phrase
-from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Relation, Variable
 
 # Unlikely to be a root or a pole of a school equation.
@@ -121,7 +118,7 @@ def show_substitution(relation: Relation, values: Mapping[Node, Node]) -> list[N
         tree.get_number_value(side) is not None for side in substituted.sides
     ):
         return [substituted]
-    result = sympy.expand(convert_to_sympy(substituted.sides[0]))
+    result = terms.evaluate_exactly(substituted.sides[0])
     if not result.is_Rational:
         return [substituted]
     value = terms.build_value(result, as_decimal=has_decimals(substituted))

@@ -8,7 +8,7 @@ from stepwell.solver.equations.engine import Context, join_alternatives, join_st
 from stepwell.solver.equations.structure import get_degree, has_variable
 from stepwell.solver.equations.truth import compare_sides, evaluate_constant
 from stepwell.solver.errors import UnsupportedQuestionError
-from stepwell.solver.solution import Phrase, SolverStep
+from stepwell.solver.solution import MessageArgument, Phrase, SolverStep
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Relation
 
@@ -90,7 +90,10 @@ def reject_root(equation: Relation, root: Node, context: Context) -> SolverStep:
         reason = Phrase("exponential.outside_domain")
     else:
         reason = Phrase("equations.not_real")
-    arguments = {"candidate": tree.build_equation(variable, root), "reason": reason}
+    arguments: dict[str, MessageArgument] = {
+        "candidate": tree.build_equation(variable, root),
+        "reason": reason,
+    }
     formula = Relation((variable, tree.Highlight(root)), ("≠",))
     return SolverStep("equations.reject_root", arguments, formula)
 

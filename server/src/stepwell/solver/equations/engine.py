@@ -32,6 +32,7 @@ class Method(Enum):
     SQUARE_ROOT = auto()
     COMPLETING_THE_SQUARE = auto()
     QUADRATIC_FORMULA = auto()
+    GRAPHING = auto()
 
 
 @dataclass(frozen=True)
@@ -77,7 +78,7 @@ def highlight_changes(before: Relation, after: Relation) -> Relation:
     def highlight_side(old_side: Node, side: Node) -> Node:
         old_terms, terms = tree.get_terms(old_side), tree.get_terms(side)
         if not set(terms) & set(old_terms):
-            return side if isinstance(side, Variable) else tree.Highlight(side)
+            return side if isinstance(side, Variable) or side == tree.ZERO else tree.Highlight(side)
         return tree.build_sum(t if t in old_terms else tree.Highlight(t) for t in terms)
 
     *others, last = sides = tuple(map(highlight_side, before.sides, after.sides))

@@ -1,20 +1,19 @@
 """Reads a question about one equation: the unknown, given values, the method and the rounding."""
 
 from dataclasses import replace
-from itertools import pairwise, takewhile
+from itertools import takewhile
 
 from stepwell.solver import tree
 from stepwell.solver.equations.engine import Context, Method, map_sides, substitute_sides
+from stepwell.solver.equations.rounding import ROUNDING_CONCEPTS, extract_rounding
 from stepwell.solver.equations.solving import rearrange_formula, solve_equation
 from stepwell.solver.equations.structure import has_decimals, is_algebraic
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.limits import check_magnitude
 from stepwell.solver.question import Question
-from stepwell.solver.solution import Family, Solution, SolverStep
+from stepwell.solver.solution import Family, MessageArgument, Phrase, Solution, SolverStep
 from stepwell.solver.tree import Node, Relation, Variable
 
-MAX_PLACE_COUNT = 10
-PLACE_COUNTS = {"tenths": 1, "hundredths": 2, "thousandths": 3}
 METHODS = {
     "completing_the_square": Method.COMPLETING_THE_SQUARE,
     "quadratic_formula": Method.QUADRATIC_FORMULA,
@@ -35,14 +34,15 @@ DEPENDENT_CONCEPTS = frozenset(
 )
 SOLVING_CONCEPTS = DEPENDENT_CONCEPTS | {"solve", "equation", "calculate", "balance_property"}
 """Concepts that questions about inequalities and systems have as well."""
-ROUNDING_CONCEPTS = {"rounding", "decimal_places", *PLACE_COUNTS}
-CONCEPTS = SOLVING_CONCEPTS | ROUNDING_CONCEPTS | {"zeros", "subject", "in_terms_of", *METHODS}
+CONCEPTS = (
+    SOLVING_CONCEPTS | ROUNDING_CONCEPTS | {"zeros", "classify", "subject", "in_terms_of", *METHODS}
+)
 
 
 def solve_equation_question(question: Question) -> Solution | None:
     if not asks_for_solutions(question):
         return None
-    question, place_count = extract_place_count(question)
+    question, rounding = extract_rounding(question)
     equations = list_equations(question)
     values = dict(filter(None, map(read_assignment, equations))) if len(equations) > 1 else {}
     unsolved = [item for item in equations if not values or not read_assignment(item)]
@@ -54,29 +54,17 @@ def solve_equation_question(question: Question) -> Solution | None:
     steps, equation = substitute_values(unsolved[0], values)
     context = build_context(question, equation, variable)
     if tree.get_variables(equation) == [variable]:
-        solution = solve_equation(equation, context, place_count)
+        solution = solve_equation(equation, context, rounding)
     else:
         solution = rearrange_formula(equation, context)
     check_named_method(solution, context)
+    if "classify" in question.concepts:
+        solution = classify_equation(solution)
     return replace(solution, steps=[*steps, *solution.steps]) if steps or solution.steps else None
 
 
 def asks_for_solutions(question: Question) -> bool:
     return "solve" in question.concepts or not question.concepts & DEPENDENT_CONCEPTS
-
-
-def extract_place_count(question: Question) -> tuple[Question, int | None]:
-    """Return the number of decimal places that `question` asks for, and `question` without it."""
-    for number, concept in pairwise(question.parts):
-        is_count = isinstance(number, tree.Number) and concept == "decimal_places"
-        if is_count and (count := tree.get_number_value(number)) in range(MAX_PLACE_COUNT):
-            return Question(tuple(part for part in question.parts if part is not number)), int(
-                count
-            )
-    counts = [count for concept, count in PLACE_COUNTS.items() if concept in question.concepts]
-    if not counts and question.concepts & {"rounding", "decimal_places"}:
-        raise UnsupportedQuestionError("The rounding instruction has no number of places")
-    return question, counts[0] if counts else None
 
 
 def list_equations(question: Question) -> list[Relation]:
@@ -114,7 +102,7 @@ def read_assignment(equation: Relation) -> tuple[Node, Node] | None:
 def choose_variable(
     question: Question, equation: Relation, values: dict[Node, Node]
 ) -> Variable | None:
-    """Return the letter that `question` names or, if it names none, the only one without a value."""
+    """Return the letter that `question` names, or else the only one without a value."""
     letters = tree.get_variables(equation)
     parts = takewhile(lambda part: part != "in_terms_of", question.parts)
     named = list(dict.fromkeys(part for part in parts if isinstance(part, Variable)))
@@ -135,7 +123,7 @@ def substitute_values(
     formula = substitute_sides(equation, highlights)
     check_magnitude(formula)
     assignments = tuple(tree.build_equation(*item) for item in values.items())
-    arguments = {"assignments": assignments, "equation": equation}
+    arguments: dict[str, MessageArgument] = {"assignments": assignments, "equation": equation}
     step = SolverStep("equations.substitute_values", arguments, formula)
     return [step], map_sides(formula, tree.remove_highlights)
 
@@ -149,6 +137,14 @@ def build_context(question: Question, equation: Relation, variable: Variable) ->
     method = next((method for concept, method in METHODS.items() if concept in concepts), None)
     as_decimal = "decimal" in concepts or (has_decimals(equation) and "fraction" not in concepts)
     return Context(variable, as_decimal, method)
+
+
+def classify_equation(solution: Solution) -> Solution:
+    answer = solution.final_answer
+    kind = "conditional"
+    if isinstance(answer, Phrase) and answer.key != "equations.either":
+        kind = "identity" if answer.key.startswith("equations.all_reals") else "contradiction"
+    return replace(solution, final_answer=Phrase(f"equations.{kind}", {"answer": answer}))
 
 
 def check_named_method(solution: Solution, context: Context) -> None:

@@ -2,25 +2,26 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from fractions import Fraction
 
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.equations import checks, domain, root_graphs, terms
-from stepwell.solver.equations.drawing import draw_within_limits
 from stepwell.solver.equations.engine import (
     ALWAYS_TRUE,
     Context,
     join_alternatives,
     join_statements,
 )
+from stepwell.solver.equations.rounding import Rounding, round_root
 from stepwell.solver.equations.strategy import reduce_equation
 from stepwell.solver.equations.structure import get_degree
 from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.solution import Phrase, Solution, SolverStep
+from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Relation
 
+MAX_STEP_COUNT = 20
 # The first prefix that a step's message key starts with decides the topic.
 TOPICS_BY_KEY_PREFIX = {
     "exponential.equate_exponents": TopicId.EXPONENTS,
@@ -32,42 +33,36 @@ TOPICS_BY_KEY_PREFIX = {
 }
 
 
-def solve_equation(equation: Relation, context: Context, place_count: int | None) -> Solution:
-    """Solve an equation in one letter; `place_count` asks for rounded roots as well."""
+def solve_equation(equation: Relation, context: Context, rounding: Rounding | None) -> Solution:
+    """Solve an equation in one letter."""
     variable = context.variable
     degree = get_degree(equation, variable)
     reduction = reduce_equation(equation, replace(context, draws_balance=degree == 1))
     steps = [*domain.list_domain_steps(equation, context), *reduction.steps]
+    if len(steps) > MAX_STEP_COUNT:
+        raise UnsupportedQuestionError(f"Step count exceeds {MAX_STEP_COUNT}")
     if ALWAYS_TRUE in reduction.cases:
         return conclude_identity(equation, steps, context)
-    candidates = [case.sides[1] for case in reduction.cases]
+    candidates = {
+        convert_to_sympy(case.sides[1]): case.sides[1] for case in reduction.cases
+    }.values()
     roots = [c for c in candidates if is_satisfied(equation, {variable: evaluate_constant(c)})]
     rejected = [candidate for candidate in candidates if candidate not in roots]
     steps += [domain.reject_root(equation, candidate, context) for candidate in rejected]
     check = checks.check_roots(equation, variable, roots, rejected)
-    answers = [state_root(variable, root, place_count) for root in roots]
-    if rounded := [answer for answer in answers if "≈" in answer.operators]:
-        steps.append(
-            SolverStep("equations.round", {"count": str(place_count)}, join_statements(rounded))
-        )
+    answers = [state_root(variable, root, rounding) for root in roots]
+    if rounding and (rounded := [answer for answer in answers if len(answer.sides) > 2]):
+        arguments = {"precision": rounding.describe_precision()}
+        steps.append(SolverStep("equations.round", arguments, join_statements(rounded)))
+    steps += root_graphs.list_graph_steps(equation, roots, context)
     topic_id = choose_topic(steps)
-    show_roots = root_graphs.show_polynomial_roots if degree else root_graphs.show_intersections
-    if graph_step := draw_within_limits(show_roots, equation, roots, context):
-        steps.append(graph_step)
-    has_complex_roots = topic_id is TopicId.QUADRATIC_EQUATIONS or (degree or 0) > 1
+    has_complex_roots = topic_id is TopicId.QUADRATIC_EQUATIONS and not rejected
     no_roots = Phrase(f"equations.no_{'real_' if has_complex_roots else ''}solution")
-    return Solution(
-        steps, join_alternatives(answers) if roots else no_roots, check, choose_topic(steps)
-    )
+    return Solution(steps, join_alternatives(answers) if roots else no_roots, check, topic_id)
 
 
-def state_root(variable: tree.Variable, root: Node, place_count: int | None) -> Relation:
-    if place_count is None:
-        return tree.build_equation(variable, root)
-    value = tree.get_number_value(root) or evaluate_constant(root)
-    scale = 10**place_count
-    magnitude = tree.Number(Fraction(int(2 * abs(value) * scale + 1) // 2, scale), place_count)
-    rounded = tree.Negation(magnitude) if value < 0 else magnitude
+def state_root(variable: tree.Variable, root: Node, rounding: Rounding | None) -> Relation:
+    rounded = round_root(root, rounding) if rounding else root
     if rounded == root:
         return tree.build_equation(variable, root)
     is_exact = tree.get_number_value(rounded) == tree.get_number_value(root)

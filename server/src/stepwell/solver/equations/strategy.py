@@ -31,6 +31,7 @@ from stepwell.solver.equations.structure import (
     get_degree,
     has_variable,
     list_kernels,
+    list_terms,
 )
 from stepwell.solver.tree import Relation
 
@@ -76,6 +77,14 @@ def isolate_single_kernel(equation: Relation, context: Context) -> Rewrite | Non
     return None
 
 
+def undo_operations(formula: Relation, context: Context) -> Rewrite | None:
+    """P = 2(l + w)  ->  P/2 = l + w, unless a term without the unknown needs expanding first"""
+    others = (term for term in list_terms(formula) if not has_variable(term, context.variable))
+    if any(isinstance(term, tree.Product) and tidying.has_brackets(term) for term in others):
+        return None
+    return isolate_single_kernel(formula, context)
+
+
 def isolate_function(relation: Relation, context: Context) -> Rewrite | None:
     """2√x + 1 = x  ->  2√x = x - 1, for the first kernel that is not a polynomial"""
     kernels = list_kernels(relation, context.variable)
@@ -115,7 +124,7 @@ TIDYING_RULES: list[Rule] = [
     tidying.clear_decimals,
 ]
 LINEAR_RULES: list[Rule] = [*TIDYING_RULES, balancing.isolate_variable]
-FORMULA_RULES: list[Rule] = [tidying.simplify_terms, isolate_single_kernel, *LINEAR_RULES]
+FORMULA_RULES: list[Rule] = [tidying.simplify_terms, undo_operations, *LINEAR_RULES]
 ROOT_RULES: list[Rule] = [
     tidying.simplify_terms,
     tidying.collect_like_terms,

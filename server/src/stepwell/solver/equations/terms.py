@@ -22,7 +22,7 @@ def split_coefficient(term: Node) -> tuple[Fraction, Node]:
             return -coefficient, core
         case tree.Product(factors):
             coefficients, cores = zip(*map(split_coefficient, factors), strict=True)
-            return math.prod(coefficients), multiply_nodes(*cores)
+            return Fraction(math.prod(coefficients)), multiply_nodes(*cores)
         case tree.Quotient(top, bottom) | tree.Division(top, bottom):
             dividend, numerator = split_coefficient(top)
             divisor, denominator = split_coefficient(bottom)
@@ -102,11 +102,15 @@ def negate_terms(terms: Iterable[Node]) -> list[Node]:
 def order_for_reading(side: Node) -> Node:
     """√5 + 3  ->  3 + √5, and -a + b  ->  b - a"""
     terms = tree.get_terms(side)
-    if tree.contains_type(side, tree.Root) and not tree.get_variables(side):
-        return tree.build_sum(sorted(terms, key=lambda term: tree.contains_type(term, tree.Root)))
+    if is_irrational_constant(side):
+        return tree.build_sum(sorted(terms, key=is_irrational_constant))
     if not isinstance(terms[0], tree.Negation):
         return side
     return tree.build_sum(sorted(terms, key=lambda term: isinstance(term, tree.Negation)))
+
+
+def is_irrational_constant(node: Node) -> bool:
+    return tree.contains_type(node, tree.Root, tree.Logarithm) and not tree.get_variables(node)
 
 
 def build_polynomial(expression: sympy.Expr, *, as_decimal: bool = False) -> Node:
@@ -129,6 +133,13 @@ def build_value(expression: sympy.Expr, *, as_decimal: bool = False) -> Node:
     if isinstance(numerator, tree.Negation):
         return tree.Negation(divide_nodes(numerator.operand, denominator))
     return divide_nodes(numerator, denominator)
+
+
+def evaluate_exactly(node: Node) -> sympy.Expr:
+    """SymPy leaves a logarithm such as log_4 8 unevaluated unless its numbers are factorised."""
+    value = convert_to_sympy(node)
+    expanded = sympy.expand(sympy.expand_log(value, factor=True) if value.has(sympy.log) else value)
+    return expanded if expanded.is_Rational else value
 
 
 def has_only_negative_terms(expression: sympy.Expr) -> bool:

@@ -13,7 +13,13 @@ from stepwell.solver.inequalities.intervals import IntervalTest
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.solution import Phrase, VisualBuilder
 from stepwell.solver.tree import Relation
-from stepwell.visuals import NumberLineInterval, NumberLinePoint, NumberLineSpec, TableRow, TableSpec
+from stepwell.visuals import (
+    NumberLineInterval,
+    NumberLinePoint,
+    NumberLineSpec,
+    TableRow,
+    TableSpec,
+)
 
 
 def label_piece(piece: sympy.Set, context: Context, translate: Translator) -> str:
@@ -58,7 +64,10 @@ def locate_bound(bound: sympy.Expr) -> float | None:
 
 def build_row(cells: list[str], test: IntervalTest, translate: Translator) -> TableRow:
     return TableRow(
-        cells=[*cells, translate(Phrase(f"inequalities.{'passes' if test.is_solution else 'fails'}"))],
+        cells=[
+            *cells,
+            translate(Phrase(f"inequalities.{'passes' if test.is_solution else 'fails'}")),
+        ],
         highlighted=test.is_solution,
         mark="tick" if test.is_solution else "cross",
     )
@@ -87,7 +96,9 @@ def draw_sign_table(tests: Sequence[IntervalTest], context: Context) -> VisualBu
     return prepare_visual(build_spec)
 
 
-def draw_value_table(inequality: Relation, tests: Sequence[IntervalTest], context: Context) -> VisualBuilder:
+def draw_value_table(
+    inequality: Relation, tests: Sequence[IntervalTest], context: Context
+) -> VisualBuilder:
     """Tabulate each side of `inequality` that contains the unknown."""
     variable = context.variable
     indices = [
@@ -102,7 +113,10 @@ def draw_value_table(inequality: Relation, tests: Sequence[IntervalTest], contex
     return prepare_visual(
         lambda translate: build_table(
             [variable.name, *list_labels(inequality)],
-            [build_row([format_label(t.value), *list_labels(t.result)], t, translate) for t in tests],
+            [
+                build_row([format_label(t.value), *list_labels(t.result)], t, translate)
+                for t in tests
+            ],
             translate,
         )
     )

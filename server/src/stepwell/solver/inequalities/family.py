@@ -10,35 +10,55 @@ from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.equations import checks, domain
 from stepwell.solver.equations.drawing import draw_within_limits
-from stepwell.solver.equations.engine import ALWAYS_TRUE, Context, join_alternatives
+from stepwell.solver.equations.engine import ALWAYS_TRUE, Context, Method, join_alternatives
 from stepwell.solver.equations.family import SOLVING_CONCEPTS, asks_for_solutions
 from stepwell.solver.equations.structure import get_degree, has_decimals, is_algebraic
 from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
 from stepwell.solver.inequalities import diagrams, intervals
 from stepwell.solver.inequalities.strategy import reduce_compound
 from stepwell.solver.question import Question
-from stepwell.solver.solution import Family, MessageArgument, PassedCheck, Phrase, Solution, SolverStep
+from stepwell.solver.solution import (
+    Family,
+    MessageArgument,
+    PassedCheck,
+    Phrase,
+    Solution,
+    SolverStep,
+)
 from stepwell.solver.tree import Node, Relation
 
 MAX_CHAIN_LENGTH = 2
-CONCEPTS = SOLVING_CONCEPTS | {"inequality", "interval_notation", "number_line", "graph"}
+CONCEPTS = SOLVING_CONCEPTS | {
+    "inequality",
+    "interval_notation",
+    "number_line",
+    "graph",
+    "graphing",
+}
 
 
 def solve_inequality_question(question: Question) -> Solution | None:
     letters = tree.get_variables(*question.statements)
     statements = [item for item in question.statements if item not in letters]
-    inequalities = [item for item in statements if isinstance(item, Relation) and is_supported(item)]
+    inequalities = [
+        item for item in statements if isinstance(item, Relation) and is_supported(item)
+    ]
     if not inequalities or inequalities != statements or len(letters) != 1:
         return None
     connective = read_connective(question, inequalities)
     if connective is None or not asks_for_solutions(question):
         return None
-    context = Context(letters[0], has_decimals(*inequalities))
+    method = Method.GRAPHING if "graphing" in question.concepts else None
+    context = Context(letters[0], has_decimals(*inequalities), method)
     reduction = reduce_compound(inequalities, connective, context)
     solution_set = intervals.convert_to_set(reduction.cases)
     check = check_solution_set(inequalities, connective, solution_set, context)
-    steps = [*reduction.steps, *list_closing_steps(inequalities, solution_set, context)]
-    answer = state_answer(solution_set, context, "interval_notation" in question.concepts)
+    as_intervals = "interval_notation" in question.concepts
+    steps = [
+        *reduction.steps,
+        *list_closing_steps(inequalities, solution_set, context, as_intervals),
+    ]
+    answer = state_answer(solution_set, context, as_intervals)
     return Solution(steps, answer, check, TopicId.INEQUALITIES) if steps else None
 
 
@@ -48,7 +68,9 @@ def is_supported(relation: Relation) -> bool:
     return is_monotonic and len(relation.operators) <= MAX_CHAIN_LENGTH and is_algebraic(relation)
 
 
-def read_connective(question: Question, inequalities: Sequence[Node]) -> Literal["and", "or"] | None:
+def read_connective(
+    question: Question, inequalities: Sequence[Node]
+) -> Literal["and", "or"] | None:
     """A list or a brace means "and". A mixture of "and" and "or" is ambiguous."""
     first, last = (question.parts.index(item) for item in (inequalities[0], inequalities[-1]))
     or_count = question.parts[first:last].count("or")
@@ -58,11 +80,11 @@ def read_connective(question: Question, inequalities: Sequence[Node]) -> Literal
 
 
 def list_closing_steps(
-    inequalities: Sequence[Relation], solution_set: sympy.Set, context: Context
+    inequalities: Sequence[Relation], solution_set: sympy.Set, context: Context, as_intervals: bool
 ) -> list[SolverStep]:
     if solution_set.is_empty:
         return []
-    notation = intervals.format_interval_notation(solution_set, context)
+    notation = intervals.format_interval_notation(solution_set, context) if as_intervals else None
     number_line = draw_within_limits(diagrams.draw_number_line, solution_set, context)
     bounds = intervals.list_bounds(solution_set)
     remarks = tuple(
@@ -72,7 +94,10 @@ def list_closing_steps(
         )
         for bound in bounds
     )
-    arguments = {"remarks": remarks or (Phrase("inequalities.whole_line"),)}
+    arguments: dict[str, MessageArgument] = {
+        "remarks": remarks or Phrase("inequalities.whole_line"),
+        "caption": Phrase("inequalities.interval_caption") if as_intervals else "",
+    }
     steps = [SolverStep("inequalities.show_number_line", arguments, notation, number_line)]
     match inequalities:
         case [inequality] if bounds and needs_value_table(inequality, context):
@@ -84,7 +109,9 @@ def needs_value_table(inequality: Relation, context: Context) -> bool:
     """A sign analysis has its own table, and an inequality such as x > 3 needs none."""
     if tree.contains_type(inequality, tree.Absolute):
         return not domain.list_denominators(inequality, context)
-    return get_degree(inequality, context.variable) == 1 and context.variable not in inequality.sides
+    return (
+        get_degree(inequality, context.variable) == 1 and context.variable not in inequality.sides
+    )
 
 
 def list_value_table_steps(
@@ -120,7 +147,9 @@ def check_solution_set(
         for item in inequalities
         if is_satisfied(item, {variable: evaluate_constant(example)})
     ]
-    description = Phrase("inequalities.check_values", {"example": tree.build_equation(variable, example)})
+    description = Phrase(
+        "inequalities.check_values", {"example": tree.build_equation(variable, example)}
+    )
     return PassedCheck(description, formulas)
 
 

@@ -8,10 +8,16 @@ import sympy
 
 from stepwell.solver import tree
 from stepwell.solver.equations import terms
-from stepwell.solver.equations.engine import ALWAYS_TRUE, Context, join_statements, map_sides, substitute_sides
+from stepwell.solver.equations.engine import (
+    ALWAYS_TRUE,
+    Context,
+    join_statements,
+    map_sides,
+    substitute_sides,
+)
 from stepwell.solver.equations.truth import is_satisfied
-from stepwell.solver.solution import Phrase
 from stepwell.solver.printing import format_latex
+from stepwell.solver.solution import Phrase
 from stepwell.solver.symbolic import convert_from_sympy, convert_to_sympy
 from stepwell.solver.tree import Node, Relation, RelationOperator
 
@@ -47,7 +53,7 @@ def convert_case(case: Relation) -> sympy.Set:
 
 def list_pieces(solution_set: sympy.Set) -> list[sympy.Set]:
     """Return the intervals and single points of `solution_set` from left to right."""
-    pieces = []
+    pieces: list[sympy.Set] = []
     for part in solution_set.args if solution_set.is_Union else [solution_set]:
         pieces += [part] if part.is_Interval else map(sympy.FiniteSet, part)
     return sorted(pieces, key=lambda piece: piece.inf)
@@ -114,7 +120,9 @@ def choose_test_value(start: sympy.Expr, end: sympy.Expr) -> sympy.Expr:
     return integer if integer < end else sympy.expand((start + end) / 2)
 
 
-def run_test(inequality: Relation, start: sympy.Expr, end: sympy.Expr, context: Context) -> IntervalTest:
+def run_test(
+    inequality: Relation, start: sympy.Expr, end: sympy.Expr, context: Context
+) -> IntervalTest:
     value = build_bound(choose_test_value(start, end), context)
     substituted = substitute_sides(inequality, {context.variable: value})
     return IntervalTest(

@@ -10,8 +10,8 @@ from stepwell.solver import tree
 from stepwell.solver.equations import domain, terms
 from stepwell.solver.equations.drawing import draw_within_limits
 from stepwell.solver.equations.engine import (
-    ALWAYS_TRUE,
     Context,
+    Method,
     Rewrite,
     join_alternatives,
     join_statements,
@@ -24,7 +24,7 @@ from stepwell.solver.equations.strategy import reduce_equation
 from stepwell.solver.equations.structure import get_degree
 from stepwell.solver.inequalities import intervals
 from stepwell.solver.inequalities.diagrams import draw_sign_table
-from stepwell.solver.solution import Phrase, SolverStep
+from stepwell.solver.solution import MessageArgument, Phrase, SolverStep
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Relation
 
@@ -48,11 +48,17 @@ def analyse_polynomial(inequality: Relation, context: Context) -> Rewrite:
     table_step, choice_step = testing.steps
     graph = draw_within_limits(draw_polynomial, inequality.sides[0], roots, context)
     steps = [
-        SolverStep("inequalities.solve_related_equation", {"expression": equation.sides[0]}, equation),
+        SolverStep(
+            "inequalities.solve_related_equation", {"expression": equation.sides[0]}, equation
+        ),
         *solving.steps,
-        table_step,
-        replace(choice_step, build_visual=graph),
     ]
+    if context.method is Method.GRAPHING and graph:
+        steps.append(
+            replace(choice_step, message_key="inequalities.read_graph", build_visual=graph)
+        )
+    else:
+        steps += [table_step, replace(choice_step, build_visual=graph)]
     return Rewrite(steps, testing.cases)
 
 
@@ -100,7 +106,9 @@ def state_critical_values(
     zeros: Sequence[sympy.Expr], poles: Sequence[sympy.Expr], context: Context
 ) -> SolverStep:
     def list_equations(values: Sequence[sympy.Expr]) -> list[Relation]:
-        return [tree.build_equation(context.variable, intervals.build_bound(v, context)) for v in values]
+        return [
+            tree.build_equation(context.variable, intervals.build_bound(v, context)) for v in values
+        ]
 
     def describe_zeros(values: Sequence[sympy.Expr]) -> Phrase:
         if not values:
@@ -126,7 +134,7 @@ def select_intervals(
     passed = (test.interval for test in tests if test.is_solution)
     cases = intervals.convert_to_cases(sympy.Union(*passed, sympy.FiniteSet(*end_points)), context)
     extent, formula = intervals.describe_extent(cases)
-    arguments = {
+    arguments: dict[str, MessageArgument] = {
         "expression": inequality.sides[0],
         "sign": Phrase(f"inequalities.{SIGN_NAMES[operator]}"),
         "extent": extent,

@@ -15,14 +15,13 @@ from stepwell.solver.equations.engine import (
     Rule,
     apply_first_rule,
     join_statements,
-    mirror_relation,
     reduce_cases,
     rewrite_as_cases,
 )
 from stepwell.solver.equations.rules import balancing, tidying
 from stepwell.solver.equations.structure import get_degree, has_variable
 from stepwell.solver.inequalities import intervals, sign_analysis
-from stepwell.solver.solution import Phrase, SolverStep
+from stepwell.solver.solution import MessageArgument, Phrase, SolverStep
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Relation
 
@@ -61,7 +60,11 @@ def remove_absolute_value(inequality: Relation, context: Context) -> Rewrite | N
     content, value, is_less = absolute.operand, convert_to_sympy(bound), operator in "<≤"
     if value.is_negative or (value == 0 and operator in "<≥"):
         extent = Phrase(f"inequalities.{'nowhere' if is_less else 'everywhere'}")
-        arguments = {"absolute": absolute, "statement": inequality, "extent": extent}
+        arguments: dict[str, MessageArgument] = {
+            "absolute": absolute,
+            "statement": inequality,
+            "extent": extent,
+        }
         step = SolverStep("inequalities.compare_absolute_value", arguments, None)
         return Rewrite([step], [] if is_less else [ALWAYS_TRUE])
     if value == 0 and is_less:

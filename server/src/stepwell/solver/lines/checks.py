@@ -44,7 +44,10 @@ def check_slope(slope: Node | None, points: Sequence[Point]) -> PassedCheck:
     (x1, y1), (x2, y2) = first.coordinates, second.coordinates
     arguments = {"first": first, "second": second}
     if slope is None:
-        statement, description = tree.build_equation(x1, x2), Phrase("lines.check_vertical", arguments)
+        statement, description = (
+            tree.build_equation(x1, x2),
+            Phrase("lines.check_vertical", arguments),
+        )
     else:
         run = terms.build_value(convert_to_sympy(x2) - convert_to_sympy(x1))
         statement = tree.build_equation(tree.Sum((y1, tree.Product((slope, run), True))), y2)

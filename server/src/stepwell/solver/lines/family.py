@@ -6,8 +6,6 @@ from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.equations import graphs
 from stepwell.solver.equations.drawing import draw_within_limits
-from stepwell.solver.equations.engine import Context, substitute_sides
-from stepwell.solver.equations.strategy import reduce_equation
 from stepwell.solver.lines import checks, rules
 from stepwell.solver.lines.reading import (
     SLOPE,
@@ -64,7 +62,7 @@ def solve_line_question(question: Question) -> Solution | None:
     steps, slope, check = derivation
     if givens.points and (has_template or concepts & EQUATION_CONCEPTS):
         return find_equation(givens, steps, slope)
-    if "slope" not in concepts or check is None:
+    if "slope" not in concepts or axes or check is None:
         return None
     lines = givens.lines or [rules.derive_equation(givens.points[0], slope, givens.as_decimal)[1]]
     return conclude(steps, state_slope(slope), check, lines, givens.points)
@@ -74,7 +72,9 @@ def is_intercept_given(givens: Givens, axis: Node) -> bool:
     return any(point.coordinates[axis == X] == tree.ZERO for point in givens.points)
 
 
-def derive_slope(givens: Givens, qualifiers: list[str]) -> tuple[list[SolverStep], Node | None, PassedCheck | None] | None:
+def derive_slope(
+    givens: Givens, qualifiers: list[str]
+) -> tuple[list[SolverStep], Node | None, PassedCheck | None] | None:
     """Return the steps, the slope and, unless it was given, its check."""
     match givens.counts, qualifiers:
         case (1, 1, 0), []:
@@ -110,7 +110,9 @@ def find_equation(givens: Givens, steps: list[SolverStep], slope: Node | None) -
     equation_steps, equation = rules.derive_equation(point, slope, givens.as_decimal)
     checks.check_slope(slope, checks.find_two_points(equation))
     check = checks.check_points(equation, givens.points)
-    return conclude([*steps, *equation_steps], equation, check, [equation, *givens.lines], givens.points)
+    return conclude(
+        [*steps, *equation_steps], equation, check, [equation, *givens.lines], givens.points
+    )
 
 
 def rewrite_equation(givens: Givens) -> Solution:
@@ -119,7 +121,9 @@ def rewrite_equation(givens: Givens) -> Solution:
     return conclude(steps, equation, check, [equation], [])
 
 
-def find_intercepts(givens: Givens, axes: Sequence[tree.Variable], with_slope: bool) -> Solution | None:
+def find_intercepts(
+    givens: Givens, axes: Sequence[tree.Variable], with_slope: bool
+) -> Solution | None:
     (line,) = givens.lines
     if not all(get_coefficients(line)[axis == Y] for axis in axes):
         return None

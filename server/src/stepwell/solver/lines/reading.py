@@ -7,7 +7,7 @@ import sympy
 from stepwell.solver import tree
 from stepwell.solver.equations import terms
 from stepwell.solver.equations.structure import get_degree, has_decimals, is_algebraic
-from stepwell.solver.question import CONNECTIVES, Question, parse_maths
+from stepwell.solver.question import CONNECTIVES, Question
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Point, Relation, Variable
 

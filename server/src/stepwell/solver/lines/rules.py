@@ -1,10 +1,11 @@
 """Steps that find the slope and the equation of a line. A vertical line has the slope None."""
 
 from collections.abc import Mapping
+from dataclasses import replace
 
 from stepwell.solver import tree
 from stepwell.solver.equations import terms
-from stepwell.solver.equations.engine import Context, map_sides
+from stepwell.solver.equations.engine import Context, substitute_sides
 from stepwell.solver.equations.rules.tidying import expand_brackets
 from stepwell.solver.equations.strategy import reduce_equation
 from stepwell.solver.lines.reading import SLOPE, X, Y, get_coefficients
@@ -17,7 +18,9 @@ def write_difference(minuend: Node, subtrahend: Node) -> Node:
     return tree.Sum((minuend, tree.Negation(subtrahend)))
 
 
-def derive_slope_from_points(first: Point, second: Point, as_decimal: bool) -> tuple[list[SolverStep], Node | None]:
+def derive_slope_from_points(
+    first: Point, second: Point, as_decimal: bool
+) -> tuple[list[SolverStep], Node | None]:
     """(x₁, y₁), (x₂, y₂)  ->  m = (y₂ - y₁)/(x₂ - x₁)"""
     differences = list(map(write_difference, second.coordinates, first.coordinates))
     run, rise = (terms.build_value(convert_to_sympy(d), as_decimal=as_decimal) for d in differences)
@@ -27,8 +30,13 @@ def derive_slope_from_points(first: Point, second: Point, as_decimal: bool) -> t
     if run == tree.ZERO:
         return [*steps, SolverStep("lines.zero_run", {"rise": rise}, None)], None
     slope = terms.build_value(convert_to_sympy(quotient), as_decimal=as_decimal)
-    chain = tree.build_equation(SLOPE, *([quotient] if quotient != slope else []), tree.Highlight(slope))
-    return [*steps, SolverStep("lines.divide_rise_by_run", {"rise": rise, "run": run}, chain)], slope
+    chain = tree.build_equation(
+        SLOPE, *([quotient] if quotient != slope else []), tree.Highlight(slope)
+    )
+    return [
+        *steps,
+        SolverStep("lines.divide_rise_by_run", {"rise": rise, "run": run}, chain),
+    ], slope
 
 
 def rearrange_line(line: Relation, as_decimal: bool) -> tuple[list[SolverStep], Relation]:
@@ -38,24 +46,32 @@ def rearrange_line(line: Relation, as_decimal: bool) -> tuple[list[SolverStep], 
     value = solving.cases[0].sides[1]
     expanded = terms.build_polynomial(convert_to_sympy(value), as_decimal=as_decimal)
     steps = list(solving.steps)
-    if expanded != value:
-        formula = tree.build_equation(subject, tree.Highlight(expanded))
+    formula = tree.build_equation(subject, tree.Highlight(expanded))
+    if steps and expanded != value:
+        steps[-1] = replace(steps[-1], formula=formula)
+    elif expanded != value:
         steps.append(SolverStep("lines.write_slope_intercept_form", {"value": value}, formula))
     return steps, tree.build_equation(subject, expanded)
 
 
-def derive_slope_from_line(line: Relation, as_decimal: bool) -> tuple[list[SolverStep], Node | None]:
+def derive_slope_from_line(
+    line: Relation, as_decimal: bool
+) -> tuple[list[SolverStep], Node | None]:
     steps, equation = rearrange_line(line, as_decimal)
     a, b, _ = get_coefficients(line)
     if b == 0:
         return [*steps, SolverStep("lines.recognise_vertical", {"line": equation}, None)], None
     slope = terms.build_value(-a / b, as_decimal=as_decimal)
-    reason = Phrase(f"lines.{'coefficient_is_slope' if a else 'line_is_horizontal'}", {"line": equation})
+    reason = Phrase(
+        f"lines.{'coefficient_is_slope' if a else 'line_is_horizontal'}", {"line": equation}
+    )
     formula = tree.build_equation(SLOPE, tree.Highlight(slope))
     return [*steps, SolverStep("lines.read_slope", {"reason": reason}, formula)], slope
 
 
-def derive_related_slope(slope: Node | None, is_parallel: bool, as_decimal: bool) -> tuple[list[SolverStep], Node | None]:
+def derive_related_slope(
+    slope: Node | None, is_parallel: bool, as_decimal: bool
+) -> tuple[list[SolverStep], Node | None]:
     """m  ->  m for a parallel line, and -1/m for a perpendicular one"""
     related: Node | None
     if is_parallel:
@@ -72,25 +88,39 @@ def derive_related_slope(slope: Node | None, is_parallel: bool, as_decimal: bool
     return [SolverStep("lines.relate_slopes", arguments, formula)], related
 
 
-def derive_equation(point: Point, slope: Node | None, as_decimal: bool) -> tuple[list[SolverStep], Relation]:
+def derive_equation(
+    point: Point, slope: Node | None, as_decimal: bool
+) -> tuple[list[SolverStep], Relation]:
     """(x₁, y₁), m  ->  y - y₁ = m(x - x₁)  ->  y = mx + c"""
     x, y = point.coordinates
     if slope is None or convert_to_sympy(slope) == 0:
         name, value = (X, x) if slope is None else (Y, y)
         direction = Phrase(f"lines.{'vertical' if slope is None else 'horizontal'}")
-        arguments = {"direction": direction, "point": point, "name": name, "value": value}
+        arguments: dict[str, MessageArgument] = {
+            "direction": direction,
+            "point": point,
+            "name": name,
+            "value": value,
+        }
         return state_equation("lines.fix_coordinate", arguments, name, value)
     if x == tree.ZERO:
         value = terms.build_polynomial(
             convert_to_sympy(tree.Sum((tree.Product((slope, X)), y))), as_decimal=as_decimal
         )
         return state_equation("lines.use_intercept", {"slope": slope, "intercept": y}, Y, value)
-    shown = tree.build_equation(
-        write_difference(Y, tree.Highlight(y)),
-        terms.build_term(terms.split_coefficient(slope)[0], write_difference(X, tree.Highlight(x)), as_decimal=as_decimal),
+    return apply_point_slope_form(point, slope, as_decimal)
+
+
+def apply_point_slope_form(
+    point: Point, slope: Node, as_decimal: bool
+) -> tuple[list[SolverStep], Relation]:
+    run, rise = (
+        terms.add_terms([name, tree.negate_term(value)])
+        for name, value in zip((X, Y), point.coordinates, strict=True)
     )
-    steps = [SolverStep("lines.apply_point_slope_form", {"slope": slope, "point": point}, shown)]
-    equation = map_sides(shown, tree.remove_highlights)
+    equation = tree.build_equation(rise, terms.multiply_terms(slope, run, as_decimal=as_decimal))
+    arguments = {"slope": slope, "point": point}
+    steps = [SolverStep("lines.apply_point_slope_form", arguments, tree.Highlight(equation))]
     if expansion := expand_brackets(equation, Context(X, as_decimal)):
         steps, equation = [*steps, *expansion.steps], expansion.cases[0]
     rearranging_steps, result = rearrange_line(equation, as_decimal)
@@ -109,6 +139,12 @@ def derive_intercept(line: Relation, axis: Node, as_decimal: bool) -> tuple[Solv
     a, b, c = get_coefficients(line)
     other, coefficient = (Y, a) if axis == X else (X, b)
     value = terms.build_value(-c / coefficient, as_decimal=as_decimal)
-    arguments = {"axis": axis, "other": other, "equation": substitute_sides(line, {other: tree.ZERO})}
-    step = SolverStep("lines.find_intercept", arguments, tree.build_equation(axis, tree.Highlight(value)))
+    arguments = {
+        "axis": axis,
+        "other": other,
+        "equation": substitute_sides(line, {other: tree.ZERO}),
+    }
+    step = SolverStep(
+        "lines.find_intercept", arguments, tree.build_equation(axis, tree.Highlight(value))
+    )
     return step, Point((value, tree.ZERO) if axis == X else (tree.ZERO, value))

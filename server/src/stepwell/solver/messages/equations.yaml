@@ -163,7 +163,7 @@ rules:
     example: Solve 6/(x - 1) = 3
     en:
       title: Note the excluded values
-      body: A denominator is $0$ when <variable> is <values>, so that cannot be a solution.
+      body: 'A denominator is $0$ when <variable> is <values>. You cannot divide by $0$, so:'
       why: Division by $0$ is undefined, so the equation has no meaning at these values.
       simple: You can never divide by $0$. Write down the values that would make that happen.
       hint: Which values make a denominator $0$?
@@ -203,7 +203,7 @@ rules:
     example: Solve 1/(x - 2) + 1/(x + 2) = 6/(x^2 - 4)
     en:
       title: Factorise the denominators
-      body: Use <equalities>.
+      body: 'This shows which factors they share: <equalities>.'
       why: The lowest common denominator needs each factor only as often as it appears in any one denominator.
       simple: Breaking the denominators into factors shows which pieces they share.
       hint: Can any denominator be factorised?
@@ -303,19 +303,19 @@ rules:
     example: Solve x^2 = 7 to 2 decimal places
     en:
       title: Round the answer
-      body: Work out the exact value on a calculator, then round it to <count> d.p.
+      body: Work out the exact value on a calculator, then round it to <precision>
       why: Rounding only at the end stops small errors from building up.
       simple: 'Look at the next digit: $5$ or more rounds up.'
       hint: What is the first digit that you will not keep?
     zh-Hans:
       title: 取近似值
-      body: 用计算器算出数值，再四舍五入保留 <count> 位小数。
+      body: 用计算器算出数值，再四舍五入，保留 <precision>。
       why: 到最后一步才取近似值，误差不会累积。
       simple: 看下一位数字，满 $5$ 就进一。
       hint: 要舍去的第一位数字是几？
     zh-Hant:
       title: 取近似值
-      body: 用計算機算出數值，再四捨五入到小數點後第 <count> 位。
+      body: 用計算機算出數值，再四捨五入，取 <precision>。
       why: 到最後一步才取近似值，誤差不會累積。
       simple: 看下一位數字，滿 $5$ 就進位。
       hint: 要捨去的第一位數字是多少？
@@ -341,6 +341,26 @@ rules:
       hint: 兩個圖形在哪裡一樣高？
 
 phrases:
+  decimal_places:
+    en: '<count> d.p.'
+    zh-Hans: '<count> 位小数'
+    zh-Hant: '<count> 位小數'
+  significant_figures:
+    en: '<count> s.f.'
+    zh-Hans: '<count> 位有效数字'
+    zh-Hant: '<count> 位有效數字'
+  conditional:
+    en: '<answer> (a conditional equation)'
+    zh-Hans: '<answer>（条件等式）'
+    zh-Hant: '<answer>（條件等式）'
+  identity:
+    en: '<answer> (an identity)'
+    zh-Hans: '<answer>（恒等式）'
+    zh-Hant: '<answer>（恆等式）'
+  contradiction:
+    en: '<answer> (a contradiction)'
+    zh-Hans: '<answer>（矛盾方程）'
+    zh-Hant: '<answer>（矛盾方程式）'
   either:
     en: '<a> or <b>'
     zh-Hans: '<a> 或 <b>'
@@ -406,7 +426,7 @@ phrases:
     zh-Hans: 有一部分在实数范围内没有意义
     zh-Hant: 有一部分在實數範圍內沒有意義
   graphs_meet:
-    en: meet only where <variable> is a solution
+    en: meet at each solution
     zh-Hans: 相交，交点的横坐标就是方程的解
     zh-Hant: 相交，交點的橫坐標就是方程式的解
   graphs_miss:

@@ -279,23 +279,43 @@ rules:
       why: 測試值滿足不等式，整個區間就都是解；端點只有本身滿足不等式時才能取。
       simple: 保留通過檢驗的區間，再判斷端點能不能取。
       hint: 哪些區間通過了檢驗？端點能取嗎？
+  read_graph:
+    example: 'Solve graphically: x^2 - 4x + 3 < 0'
+    en:
+      title: Read the answer from the graph
+      body: Sketch the graph of <expression> and see where its height is <sign>. <extent>.
+      why: An expression is positive where its graph is above the horizontal axis, and negative where it is below.
+      simple: Above the axis means positive, and below it means negative.
+      hint: Do you need the part of the curve above the axis or below it?
+    zh-Hans:
+      title: 从图象读出解集
+      body: 画出 <expression> 的图象，看纵坐标在哪里<sign>。<extent>。
+      why: 图象在横轴上方时式子为正，在横轴下方时式子为负。
+      simple: 在横轴上方就是正，在下方就是负。
+      hint: 要找的是图象在横轴上方还是下方的部分？
+    zh-Hant:
+      title: 從圖形讀出解
+      body: 畫出 <expression> 的圖形，看縱坐標在哪裡<sign>。<extent>。
+      why: 圖形在橫軸上方時式子為正，在橫軸下方時式子為負。
+      simple: 在橫軸上方就是正，在下方就是負。
+      hint: 要找的是圖形在橫軸上方還是下方的部分？
   show_number_line:
     example: Solve 2x + 1 ≥ 7
     en:
       title: Show it on a number line
-      body: 'Shade the solutions: <remarks>. In interval notation:'
+      body: 'Shade the solutions: <remarks>.<caption>'
       why: A filled dot or a square bracket includes an end point. A hollow dot or a round bracket leaves it out.
       simple: Colour in every number that works. Fill in the dot only if that exact number works too.
       hint: Does the end point itself satisfy the inequality?
     zh-Hans:
       title: 在数轴上表示
-      body: 画出解集：<remarks>。用区间表示为：
+      body: 画出解集：<remarks>。<caption>
       why: 实心点和方括号表示包含端点，空心点和圆括号表示不包含端点。
       simple: 把满足的数都涂上。端点本身也满足时才画实心点。
       hint: 端点本身满足不等式吗？
     zh-Hant:
       title: 在數線上圖示
-      body: 畫出解的範圍：<remarks>。用區間表示為：
+      body: 畫出解的範圍：<remarks>。<caption>
       why: 實心點和中括號表示包含端點，空心點和小括號表示不包含端點。
       simple: 把滿足的數都塗上。端點本身也滿足時才畫實心點。
       hint: 端點本身滿足不等式嗎？
@@ -321,6 +341,10 @@ rules:
       hint: 從答案裡挑一個數，它滿足原不等式嗎？
 
 phrases:
+  interval_caption:
+    en: ' In interval notation:'
+    zh-Hans: 用区间表示为：
+    zh-Hant: 用區間表示為：
   here:
     en: That is true for these values
     zh-Hans: 符合的范围如下

@@ -3,7 +3,7 @@ rules:
     example: Solve 2x + 3^2 = 15
     en:
       title: Simplify
-      body: Work out <equalities>.
+      body: 'Work out what you can: <equalities>.'
       why: Replacing a term with one of equal value changes how it looks, not what is true.
       simple: Do any small calculation first, so there is less to keep track of.
       hint: Is there a term that you can already work out?

@@ -60,7 +60,7 @@ rules:
       simple: 這條直線只向上、不向右，所以沒有斜率。
       hint: 分母是多少？
   write_slope_intercept_form:
-    example: Find the slope of the line 2x + 3y = 6
+    example: Find the slope of the line y = 6 - 2x
     en:
       title: Write it in slope–intercept form
       body: Write <value> with the $x$ term first and the number last.

@@ -39,23 +39,43 @@ rules:
       why: 兩邊每一項都除以同一個不為 $0$ 的數，解不變。
       simple: 數字小一點、首項是正的，後面更好算。
       hint: 每一項都除以多少，首項會更簡單？
+  factorise:
+    example: Solve x^2 + 7x + 12 = 0
+    en:
+      title: Factorise
+      body: '<reason>'
+      why: 'Factorising reverses expanding: $(x + p)(x + q) = x^2 + (p + q)x + pq$. The value does not change, but a product shows when it is $0$.'
+      simple: Write the expression as two things multiplied together.
+      hint: Which two factors multiply out to give the left side?
+    zh-Hans:
+      title: 分解因式
+      body: '<reason>'
+      why: 分解因式是整式乘法的逆运算：$(x + p)(x + q) = x^2 + (p + q)x + pq$。式子的值不变，但写成乘积就能看出它何时为 $0$。
+      simple: 把式子写成两个因式相乘。
+      hint: 哪两个因式相乘等于左边？
+    zh-Hant:
+      title: 因式分解
+      body: '<reason>'
+      why: 因式分解是展開的逆運算：$(x + p)(x + q) = x^2 + (p + q)x + pq$。式子的值不變，但寫成乘積就能看出它何時為 $0$。
+      simple: 把式子寫成兩個因式相乘。
+      hint: 哪兩個因式相乘等於左邊？
   split_zero_product:
     example: Solve (x - 4)(x + 2) = 0
     en:
       title: Set each factor to zero
-      body: The product is $0$, so one of the factors <factors> must be $0$.
+      body: The product is $0$, so <factors> must be $0$.
       why: Numbers other than $0$ never multiply to give $0$. So if $ab = 0$, then $a = 0$ or $b = 0$.
       simple: The only way to get $0$ by multiplying is to multiply by $0$.
       hint: What value makes each factor equal to $0$?
     zh-Hans:
       title: 令每个因式为 0
-      body: 乘积是 $0$，所以因式 <factors> 中至少有一个是 $0$。
+      body: 乘积是 $0$，所以 <factors> 必须是 $0$。
       why: 不为 $0$ 的数相乘不可能得 $0$。所以若 $ab = 0$，则 $a = 0$ 或 $b = 0$。
       simple: 相乘得 $0$，其中一定有一个是 $0$。
       hint: 未知数取什么值时，各因式等于 $0$？
     zh-Hant:
       title: 令每個因式為 0
-      body: 乘積是 $0$，所以因式 <factors> 中至少有一個是 $0$。
+      body: 乘積是 $0$，所以 <factors> 必須是 $0$。
       why: 不為 $0$ 的數相乘不可能得到 $0$。所以若 $ab = 0$，則 $a = 0$ 或 $b = 0$。
       simple: 相乘得到 $0$，其中一定有一個是 $0$。
       hint: 未知數是什麼值時，各因式等於 $0$？
@@ -261,6 +281,22 @@ rules:
       hint: 圖形上哪些點的縱坐標是 $0$？
 
 phrases:
+  two_numbers:
+    en: Find two numbers that multiply to <product> and add to <sum>. They are <first> and <second>.
+    zh-Hans: 找两个数，积是 <product>，和是 <sum>。它们是 <first> 和 <second>。
+    zh-Hant: 找兩個數，乘積是 <product>，和是 <sum>。它們是 <first> 和 <second>。
+  common_factor:
+    en: Both terms contain <variable>, so take it outside a bracket. Dividing by it would lose a solution.
+    zh-Hans: 两项都含有 <variable>，把它提到括号外。直接除以它会丢掉一个解。
+    zh-Hant: 兩項都含有 <variable>，把它提到括號外。直接除以它會少掉一個解。
+  difference_of_squares:
+    en: 'This is a difference of two squares: the square of <first> minus the square of <second>.'
+    zh-Hans: 这是 <first> 与 <second> 的平方差。
+    zh-Hant: 這是 <first> 與 <second> 的平方差。
+  root_is_zero:
+    en: '<calculation>, so plus and minus give the same answer.'
+    zh-Hans: '<calculation>，所以取加号和减号结果相同。'
+    zh-Hant: '<calculation>，所以取加號和減號結果相同。'
   two_roots:
     en: It is positive, so there are two real roots.
     zh-Hans: 它大于 0，所以有两个不相等的实数根。

@@ -5,13 +5,13 @@ from typing import TypeAlias
 
 from stepwell.solver import tree
 from stepwell.solver.equations import terms
+from stepwell.solver.equations.domain import find_real_zeros
 from stepwell.solver.equations.engine import (
     ALWAYS_TRUE,
     join_statements,
     substitute_sides,
 )
 from stepwell.solver.equations.strategy import reduce_equation
-from stepwell.solver.equations.domain import find_real_zeros
 from stepwell.solver.equations.truth import is_satisfied
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.solution import MessageArgument, Phrase, SolverStep
@@ -30,7 +30,9 @@ def solve_by_reduction(system: System, reduce_system: Reducer) -> Outcome:
 def solve_remaining(system: System, reduce_system: Reducer, is_detailed: bool) -> Outcome:
     statements = [item for item in system.equations if not tree.get_variables(item)]
     if false_statements := [item for item in statements if not is_satisfied(item, {})]:
-        return Outcome([SolverStep("systems.inconsistent", {"statement": false_statements[0]}, None)], [])
+        return Outcome(
+            [SolverStep("systems.inconsistent", {"statement": false_statements[0]}, None)], []
+        )
     steps = [SolverStep("systems.dependent", {"statement": item}, None) for item in statements[:1]]
     if statements:
         return Outcome(steps, None)
@@ -73,7 +75,9 @@ def substitute_back(
         "variable": variable,
     }
     if is_detailed and variable not in pivot.sides:
-        shown = substitute_sides(pivot, {name: tree.Highlight(item) for name, item in known.items()})
+        shown = substitute_sides(
+            pivot, {name: tree.Highlight(item) for name, item in known.items()}
+        )
         solving = reduce_equation(equation, context)
         step = SolverStep("systems.substitute_back", arguments, shown)
         return [step, *solving.steps], [case.sides[1] for case in solving.cases]
@@ -82,6 +86,10 @@ def substitute_back(
     results = [tree.build_equation(variable, tree.Highlight(value)) for value in values]
     if equation == pivot and variable in pivot.sides:
         return [], values
-    remark = Phrase(f"systems.{'gives_values' if values else 'gives_no_value'}", {"equation": equation})
+    remark = Phrase(
+        f"systems.{'gives_values' if values else 'gives_no_value'}", {"equation": equation}
+    )
     formula = join_statements(results) if results else None
-    return [SolverStep("systems.find_other_unknown", arguments | {"remark": remark}, formula)], values
+    return [
+        SolverStep("systems.find_other_unknown", arguments | {"remark": remark}, formula)
+    ], values

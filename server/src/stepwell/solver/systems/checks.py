@@ -1,31 +1,16 @@
 """Checks the solutions of a system without the rules that found them."""
 
-from collections.abc import Callable, Sequence
-from functools import partial, reduce
+from collections.abc import Sequence
 
 import sympy
 
-from stepwell.curriculum import TopicId
-from stepwell.solver import tree
-from stepwell.solver.equations import checks, terms
-from stepwell.solver.equations.drawing import draw_within_limits
-from stepwell.solver.equations.engine import join_statements
-from stepwell.solver.equations.family import (
-    SOLVING_CONCEPTS,
-    asks_for_solutions,
-    list_equations,
-    read_assignment,
-)
-from stepwell.solver.equations.structure import get_degree, has_decimals
+from stepwell.solver.equations import checks
 from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
-from stepwell.solver.question import Question
-from stepwell.solver.solution import Family, MessageArgument, PassedCheck, Phrase, Solution, SolverStep
-from stepwell.solver.systems.back_substitution import solve_by_reduction
-from stepwell.solver.systems.elimination import reduce_by_elimination
-from stepwell.solver.systems.matrices import solve_with_determinants, solve_with_matrix
-from stepwell.solver.systems.model import Assignment, Outcome, Reduction, System, list_assignments
-from stepwell.solver.systems.plotting import draw_system
-from stepwell.solver.systems.substitution import reduce_by_substitution
+from stepwell.solver.solution import (
+    PassedCheck,
+    Phrase,
+)
+from stepwell.solver.systems.model import Assignment, System
 
 SHEAR = sympy.Rational(37, 97)
 
@@ -38,9 +23,14 @@ def find_general_solution(system: System) -> list[tuple[sympy.Expr, ...]]:
 
 def check_solutions(system: System, solutions: Sequence[Assignment] | None) -> PassedCheck:
     """Require each solution to fit, and another method to find the same number of solutions."""
-    checks.require(count_solutions(system) == (solutions if solutions is None else len(solutions)), "solution count")
+    checks.require(
+        count_solutions(system) == (solutions if solutions is None else len(solutions)),
+        "solution count",
+    )
     if not solutions:
-        return PassedCheck(Phrase(f"systems.check_{'infinite' if solutions is None else 'none'}"), [])
+        return PassedCheck(
+            Phrase(f"systems.check_{'infinite' if solutions is None else 'none'}"), []
+        )
     formulas = []
     for solution in solutions:
         values = {variable: evaluate_constant(solution[variable]) for variable in system.variables}
@@ -61,5 +51,3 @@ def count_solutions(system: System) -> int | None:
     resultant = sympy.Poly(sympy.resultant(first, second, y), x)
     checks.require(not resultant.is_zero, "the curves overlap")
     return len(resultant.intervals())
-
-

@@ -7,7 +7,7 @@ import sympy
 from stepwell.solver import tree
 from stepwell.solver.equations import terms
 from stepwell.solver.equations.engine import join_statements
-from stepwell.solver.solution import Phrase, SolverStep
+from stepwell.solver.solution import MessageArgument, Phrase, SolverStep
 from stepwell.solver.systems.model import (
     Reduction,
     System,
@@ -40,7 +40,9 @@ def reduce_by_elimination(system: System) -> Reduction | None:
     return Reduction(steps, remaining, system.equations[pivot_index], variable)
 
 
-def find_only_monomial(symbol: sympy.Symbol, polynomials: Sequence[sympy.Poly]) -> sympy.Expr | None:
+def find_only_monomial(
+    symbol: sympy.Symbol, polynomials: Sequence[sympy.Poly]
+) -> sympy.Expr | None:
     """Return the power of `symbol` if it is the only form in which `symbol` occurs."""
     monomials = {
         term.as_coeff_Mul()[1]
@@ -57,12 +59,16 @@ def compute_multipliers(first: sympy.Integer, second: sympy.Integer) -> tuple[in
     return int(multiple // abs(first)), int(multiple // abs(second))
 
 
-def estimate_work(polynomials: Sequence[sympy.Poly], monomial: sympy.Expr, pivot_index: int) -> tuple[int, ...]:
+def estimate_work(
+    polynomials: Sequence[sympy.Poly], monomial: sympy.Expr, pivot_index: int
+) -> tuple[int, ...]:
     """Prefer few equations to change, few and small multipliers, and adding to subtracting."""
     coefficients = [polynomial.coeff_monomial(monomial) for polynomial in polynomials]
     pivot = coefficients.pop(pivot_index)
     others = [coefficient for coefficient in coefficients if coefficient]
-    multipliers = [item for other in others for item in compute_multipliers(pivot, other) if item > 1]
+    multipliers = [
+        item for other in others for item in compute_multipliers(pivot, other) if item > 1
+    ]
     subtraction_count = sum(bool(pivot * other > 0) for other in others)
     return len(others), len(multipliers), subtraction_count, sum(multipliers)
 
@@ -90,7 +96,9 @@ def eliminate_from_pair(
     return [*steps, step], result
 
 
-def list_scaling_steps(scalings: Sequence[tuple[sympy.Poly, int]], monomial: sympy.Expr) -> list[SolverStep]:
+def list_scaling_steps(
+    scalings: Sequence[tuple[sympy.Poly, int]], monomial: sympy.Expr
+) -> list[SolverStep]:
     actions = tuple(
         Phrase("systems.scaling", {"equation": build_standard_equation(item), "factor": factor})
         for item, factor in scalings
@@ -98,6 +106,9 @@ def list_scaling_steps(scalings: Sequence[tuple[sympy.Poly, int]], monomial: sym
     )
     equations = ((build_standard_equation(item * factor), factor) for item, factor in scalings)
     shown = (tree.Highlight(equation) if factor > 1 else equation for equation, factor in equations)
-    arguments = {"actions": actions, "unknown": terms.build_polynomial(monomial)}
+    arguments: dict[str, MessageArgument] = {
+        "actions": actions,
+        "unknown": terms.build_polynomial(monomial),
+    }
     step = SolverStep("systems.match_coefficients", arguments, join_statements(shown, "system"))
     return [step] if actions else []

@@ -3,11 +3,9 @@
 from collections.abc import Callable, Sequence
 from functools import partial, reduce
 
-import sympy
-
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
-from stepwell.solver.equations import checks, terms
+from stepwell.solver.equations import terms
 from stepwell.solver.equations.drawing import draw_within_limits
 from stepwell.solver.equations.engine import join_statements
 from stepwell.solver.equations.family import (
@@ -17,10 +15,15 @@ from stepwell.solver.equations.family import (
     read_assignment,
 )
 from stepwell.solver.equations.structure import get_degree, has_decimals
-from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.question import Question
-from stepwell.solver.solution import Family, MessageArgument, PassedCheck, Phrase, Solution, SolverStep
+from stepwell.solver.solution import (
+    Family,
+    MessageArgument,
+    Phrase,
+    Solution,
+    SolverStep,
+)
 from stepwell.solver.systems.back_substitution import solve_by_reduction
 from stepwell.solver.systems.checks import check_solutions, find_general_solution
 from stepwell.solver.systems.elimination import reduce_by_elimination
@@ -65,7 +68,9 @@ def list_rearranging_steps(system: System) -> list[SolverStep]:
         else:
             value = terms.build_polynomial(symbol - polynomial.as_expr() / coefficient)
             shown.append(tree.build_equation(output, tree.Highlight(value)))
-    step = SolverStep("systems.rearrange_for_graph", {"variable": output}, join_statements(shown, "system"))
+    step = SolverStep(
+        "systems.rearrange_for_graph", {"variable": output}, join_statements(shown, "system")
+    )
     return [] if shown == system.equations else [step]
 
 
@@ -74,6 +79,7 @@ METHODS: dict[str, Callable[[System], Outcome]] = {
     "elimination": partial(solve_by_reduction, reduce_system=reduce_by_elimination),
     "matrix": solve_with_matrix,
     "cramers_rule": solve_with_determinants,
+    "graphing": solve_by_graphing,
     "graph": solve_by_graphing,
 }
 
@@ -83,12 +89,14 @@ def solve_system_question(question: Question) -> Solution | None:
     if system is None or (question.concepts & LINEAR_METHODS and not system.is_linear()):
         return None
     method = next((concept for concept in METHODS if concept in question.concepts), None)
-    outcome = METHODS[method](system) if method else solve_by_reduction(system, reduce_by_easiest_method)
+    outcome = (
+        METHODS[method](system) if method else solve_by_reduction(system, reduce_by_easiest_method)
+    )
     check = check_solutions(system, outcome.solutions)
     steps = list(outcome.steps)
     if outcome.solutions is None:
         steps.append(describe_family(system))
-    if method != "graph":
+    if not any(step.message_key == "systems.draw_graphs" for step in steps):
         steps += show_graph("systems.show_graph", system, outcome.solutions)
     return Solution(steps, state_answer(outcome.solutions), check, TopicId.SIMULTANEOUS_EQUATIONS)
 
@@ -113,15 +121,20 @@ def read_system(question: Question) -> System | None:
     return system if is_supported else None
 
 
-def show_graph(message_key: str, system: System, solutions: Sequence[Assignment] | None) -> list[SolverStep]:
-    graph = len(system.variables) == 2 and draw_within_limits(draw_system, system, solutions or [])
-    if not graph:
+def show_graph(
+    message_key: str, system: System, solutions: Sequence[Assignment] | None
+) -> list[SolverStep]:
+    is_planar = len(system.variables) == 2
+    graph = draw_within_limits(draw_system, system, solutions or []) if is_planar else None
+    if graph is None:
         return []
     points = tuple(tree.Point(tuple(item[v] for v in system.variables)) for item in solutions or ())
     if solutions is None:
         relationship = "same_line"
     else:
-        relationship = f"{'lines' if system.is_linear() else 'curves'}_{'meet' if points else 'miss'}"
+        relationship = (
+            f"{'lines' if system.is_linear() else 'curves'}_{'meet' if points else 'miss'}"
+        )
     arguments = {"relationship": Phrase(f"systems.{relationship}", {"points": points})}
     return [SolverStep(message_key, arguments, None, graph)]
 

@@ -8,7 +8,7 @@ from stepwell.solver import tree
 from stepwell.solver.equations import terms
 from stepwell.solver.equations.engine import join_statements
 from stepwell.solver.printing import format_latex
-from stepwell.solver.solution import SolverStep
+from stepwell.solver.solution import MessageArgument, SolverStep
 from stepwell.solver.systems.back_substitution import solve_by_reduction
 from stepwell.solver.systems.elimination import reduce_by_elimination
 from stepwell.solver.systems.model import (
@@ -50,7 +50,11 @@ def format_augmented(matrix: sympy.Matrix, changed_rows: Collection[int] = ()) -
 def solve_with_matrix(system: System) -> Outcome:
     steps, system = write_in_standard_form(system)
     matrix = build_augmented_matrix(system)
-    steps.append(SolverStep("systems.write_matrix", {"variables": tuple(system.variables)}, format_augmented(matrix)))
+    steps.append(
+        SolverStep(
+            "systems.write_matrix", {"variables": tuple(system.variables)}, format_augmented(matrix)
+        )
+    )
     rank = 0
     for column in range(len(system.variables)):
         if any(matrix[rank:, column]):
@@ -62,7 +66,9 @@ def solve_with_matrix(system: System) -> Outcome:
         message_key = "systems.inconsistent" if constant else "systems.dependent"
         step = SolverStep(message_key, {"statement": statement}, None)
         return Outcome([*steps, step], [] if constant else None)
-    solution: Assignment = dict(zip(system.variables, map(terms.build_value, matrix[:, -1]), strict=True))
+    solution: Assignment = dict(
+        zip(system.variables, map(terms.build_value, matrix[:, -1]), strict=True)
+    )
     formula = join_statements(list_assignments(solution), "list")
     return Outcome([*steps, SolverStep("systems.read_matrix", {}, formula)], [solution])
 
@@ -75,7 +81,9 @@ def make_pivot(matrix: sympy.Matrix, row: int, column: int) -> list[SolverStep]:
     if source != row:
         matrix.row_swap(row, source)
         arguments = {"row": str(row + 1), "other": str(source + 1)}
-        steps.append(SolverStep("systems.swap_rows", arguments, format_augmented(matrix, (row, source))))
+        steps.append(
+            SolverStep("systems.swap_rows", arguments, format_augmented(matrix, (row, source)))
+        )
     if (divisor := matrix[row, column]) != 1:
         matrix[row, :] /= divisor
         steps.append(
@@ -97,7 +105,10 @@ def clear_column(matrix: sympy.Matrix, row: int, column: int) -> list[SolverStep
         target, source = (tree.Variable(f"R_{number + 1}") for number in (index, row))
         total = tree.Sum((target, terms.build_term(terms.convert_to_fraction(factor), source)))
         operations.append(rf"${format_latex(total)} \to {target.name}$")
-    arguments = {"column": str(column + 1), "operations": tuple(operations)}
+    arguments: dict[str, MessageArgument] = {
+        "column": str(column + 1),
+        "operations": tuple(operations),
+    }
     step = SolverStep("systems.clear_column", arguments, format_augmented(matrix, factors))
     return [step] if factors else []
 
@@ -106,7 +117,9 @@ def solve_with_determinants(system: System) -> Outcome:
     steps, system = write_in_standard_form(system)
     augmented = build_augmented_matrix(system)
     coefficients, determinant = augmented[:, :-1], augmented[:, :-1].det()
-    steps.append(SolverStep("systems.compute_determinant", {}, format_determinant("D", coefficients)))
+    steps.append(
+        SolverStep("systems.compute_determinant", {}, format_determinant("D", coefficients))
+    )
     if determinant == 0:
         steps.append(SolverStep("systems.zero_determinant", {}, None))
         return solve_by_reduction(system, reduce_by_elimination).prepend_steps(steps)
@@ -119,15 +132,18 @@ def solve_with_determinants(system: System) -> Outcome:
         steps.append(SolverStep("systems.replace_column", {"variable": variable}, formula))
         solution[variable] = terms.build_value(replaced.det() / determinant)
         quotient = tree.Quotient(terms.build_value(replaced.det()), terms.build_value(determinant))
-        quotients.append(tree.build_equation(variable, quotient, tree.Highlight(solution[variable])))
+        quotients.append(
+            tree.build_equation(variable, quotient, tree.Highlight(solution[variable]))
+        )
     arguments = {"determinant": terms.build_value(determinant)}
     step = SolverStep("systems.divide_determinants", arguments, join_statements(quotients, "list"))
     return Outcome([*steps, step], [solution])
 
 
 def format_determinant(name: str, matrix: sympy.Matrix) -> str:
-    value = format_value(matrix.det(), is_highlighted=True)
-    return rf"{name} = \begin{{vmatrix}} {format_rows(matrix)} \end{{vmatrix}} = {format_latex(expand_first_row(matrix))} = {value}"
+    value = tree.Highlight(terms.build_value(matrix.det()))
+    calculation = format_latex(tree.build_equation(expand_first_row(matrix), value))
+    return rf"{name} = \begin{{vmatrix}} {format_rows(matrix)} \end{{vmatrix}} = {calculation}"
 
 
 def expand_first_row(matrix: sympy.Matrix) -> tree.Node:

@@ -30,7 +30,9 @@ class System:
 
     def list_polynomials(self) -> list[sympy.Poly]:
         """Return left minus right for each equation."""
-        return [sympy.Poly(terms.compute_difference(item), *self.symbols) for item in self.equations]
+        return [
+            sympy.Poly(terms.compute_difference(item), *self.symbols) for item in self.equations
+        ]
 
     def is_linear(self) -> bool:
         return all(polynomial.is_linear for polynomial in self.list_polynomials())
@@ -70,11 +72,15 @@ def write_in_standard_form(system: System) -> tuple[list[SolverStep], System]:
     if equations == list(system.equations):
         return [], system
     pairs = list(zip(system.equations, equations, strict=True))
-    shown = (after if before == after else highlight_changes(before, after) for before, after in pairs)
+    shown = (
+        after if before == after else highlight_changes(before, after) for before, after in pairs
+    )
     arguments = {"equations": tuple(before for before, after in pairs if before != after)}
     step = SolverStep("systems.write_in_standard_form", arguments, join_statements(shown, "system"))
     return [step], replace(system, equations=equations)
 
 
 def list_assignments(solution: Assignment) -> tuple[Relation, ...]:
-    return tuple(tree.build_equation(name, solution[name]) for name in tree.get_variables(*solution))
+    return tuple(
+        tree.build_equation(name, solution[name]) for name in tree.get_variables(*solution)
+    )

@@ -20,10 +20,14 @@ def draw_system(system: System, solutions: Sequence[Assignment]) -> VisualBuilde
     return draw_equations(system, [graphs.mark_point(item[x], item[y]) for item in solutions])
 
 
-def draw_equations(system: System, points: list[GraphPoint], guides: Sequence[graphs.Curve] = ()) -> VisualBuilder:
+def draw_equations(
+    system: System, points: list[GraphPoint], guides: Sequence[graphs.Curve] = ()
+) -> VisualBuilder:
     forms = [list_output_coefficients(item, system) for item in system.list_polynomials()]
     breaks = [value for form in forms for value in find_breaks(form)]
-    intercepts = filter(None, (solve_for_output(form, sign, 0) for form in forms for sign in (1, -1)))
+    intercepts = filter(
+        None, (solve_for_output(form, sign, 0) for form in forms for sign in (1, -1))
+    )
     x_range, y_range = (
         graphs.build_range([-MIN_EXTENT, MIN_EXTENT, *values, *(p.position[axis] for p in points)])
         for axis, values in enumerate((breaks, intercepts))
@@ -56,7 +60,9 @@ def solve_for_output(form: Sequence[sympy.Poly], sign: int, x: float) -> float |
     return (-b + sign * math.sqrt(discriminant)) / (2 * a) if discriminant >= 0 else None
 
 
-def plot_equation(form: Sequence[sympy.Poly], window: tuple[Range, Range], label: str | None, tone: Tone) -> graphs.Curve:
+def plot_equation(
+    form: Sequence[sympy.Poly], window: tuple[Range, Range], label: str | None, tone: Tone
+) -> graphs.Curve:
     a, b, c = form
     x_range, y_range = window
     if a.is_zero and b.is_zero:
@@ -65,7 +71,9 @@ def plot_equation(form: Sequence[sympy.Poly], window: tuple[Range, Range], label
         coefficients = [graphs.round_coordinate(-item / b.LC()) for item in c.all_coeffs()]
         return PolynomialCurve(coefficients=coefficients, label=label, tone=tone)
     else:
-        functions = (partial(solve_for_output, form, sign) for sign in ((1,) if a.is_zero else (1, -1)))
+        functions = (
+            partial(solve_for_output, form, sign) for sign in ((1,) if a.is_zero else (1, -1))
+        )
         breaks = find_breaks(form)
         branches = [item for f in functions for item in graphs.sample_branches(f, x_range, breaks)]
     return SampledCurve(branches=branches, label=label, tone=tone)

@@ -26,6 +26,7 @@ balance_property: [
   division and multiplication properties,
   等式的性质, 等量公理, 移项, 移項, 移項法則,
 ]
+classify: [classify, conditional equation, an identity, contradiction]
 subject: [make, subject, rearrange, transpose, isolate]
 in_terms_of: [in terms of]
 clearing: [clearing, clear, 去分母]
@@ -39,6 +40,10 @@ quadratic_formula: [quadratic formula, 求根公式, 公式解]
 formula: [formula, formulas, 公式, 公式法]
 rounding: [approximate, approximate it, approximation, round, rounding, rounded, correct, 保留, 精确到, 四捨五入, 四舍五入]
 decimal_places: [decimal place, decimal places, d.p., dp, 位小数, 位小數]
+significant_figures: [
+  significant figure, significant figures, significant digits, s.f., sf, sig figs,
+  位有效数字, 位有效數字, 个有效数字,
+]
 tenths: [one decimal place, nearest tenth, 一位小数, 一位小數, 十分位, 到小數點後第一位, 至小數點後第一位]
 hundredths: [two decimal places, nearest hundredth, 两位小数, 兩位小數, 百分位, 到小數點後第二位, 至小數點後第二位]
 thousandths: [three decimal places, nearest thousandth, 三位小数, 三位小數, 千分位, 到小數點後第三位, 至小數點後第三位]

@@ -9,4 +9,5 @@ matrix: [
   矩阵, 矩陣, 增广矩阵, 增廣矩陣, 高斯消元法, 高斯消去法,
 ]
 cramers_rule: [cramer's rule, cramers rule, determinants, 克拉默法则, 克莱姆法则, 克拉瑪公式]
-graph: [graph, graphs, graphing, graphically, 图象法, 图像法, 图解法, 圖解法]
+graph: [graph, graphs]
+graphing: [graphing, graphically, 图象法, 图像法, 图解法, 圖解法]

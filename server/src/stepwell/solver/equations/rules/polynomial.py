@@ -9,6 +9,7 @@ from stepwell.solver.equations import terms
 from stepwell.solver.equations.engine import (
     Context,
     Rewrite,
+    join_alternatives,
     reverse_operators,
     rewrite_as_cases,
     rewrite_sides,
@@ -16,23 +17,28 @@ from stepwell.solver.equations.engine import (
 from stepwell.solver.equations.operations import Operation, build_removal, describe_operation
 from stepwell.solver.equations.structure import get_degree, has_variable
 from stepwell.solver.factorization import factor_expression
+from stepwell.solver.solution import Phrase, SolverStep
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Relation
 
 
 def make_side_zero(relation: Relation, context: Context) -> Rewrite | None:
-    """A = B  ->  A - B = 0, with the highest power first"""
-    left, right = relation.sides
-    if right == tree.ZERO:
+    """A = B  ->  A - B = 0"""
+    left, moved_terms = map(tree.get_terms, relation.sides)
+    if relation.sides[1] == tree.ZERO:
         return None
-    moved_terms = list(tree.get_terms(right))
     total = terms.add_terms(
-        [*tree.get_terms(left), *terms.negate_terms(moved_terms)], as_decimal=context.as_decimal
+        [*left, *terms.negate_terms(moved_terms)], as_decimal=context.as_decimal
     )
-    ordered = sorted(tree.get_terms(total), key=lambda t: -(get_degree(t, context.variable) or 0))
     action = describe_operation(build_removal(moved_terms), relation)
-    sides = (tree.build_sum(ordered), tree.ZERO)
+    sides = (order_by_degree(total, context), tree.ZERO)
     return rewrite_sides("quadratic.make_side_zero", relation, sides, action=action)
+
+
+def order_by_degree(side: Node, context: Context) -> Node:
+    return tree.build_sum(
+        sorted(tree.get_terms(side), key=lambda term: -(get_degree(term, context.variable) or 0))
+    )
 
 
 def divide_by_common_factor(relation: Relation, context: Context) -> Rewrite | None:
@@ -46,7 +52,10 @@ def divide_by_common_factor(relation: Relation, context: Context) -> Rewrite | N
 
 def divide_each_term(relation: Relation, divisor: sympy.Rational, context: Context) -> Rewrite:
     factor = terms.convert_to_fraction(1 / divisor)
-    sides = [terms.scale_terms(s, factor, as_decimal=context.as_decimal) for s in relation.sides]
+    sides = [
+        order_by_degree(terms.scale_terms(side, factor, as_decimal=context.as_decimal), context)
+        for side in relation.sides
+    ]
     operand = terms.build_value(divisor, as_decimal=context.as_decimal)
     if divisor > 0 or relation.operators == ("=",):
         return rewrite_sides("quadratic.divide_each_term", relation, sides, divisor=operand)
@@ -56,18 +65,45 @@ def divide_each_term(relation: Relation, divisor: sympy.Rational, context: Conte
     )
 
 
-def factorise_left_side(relation: Relation, _context: Context) -> Rewrite | None:
+def factorise_left_side(relation: Relation, context: Context) -> Rewrite | None:
     """x² - 2x - 3 = 0  ->  (x - 3)(x + 1) = 0"""
-    if not terms.is_reducible(terms.compute_difference(relation)):
+    polynomial = terms.compute_difference(relation)
+    if not terms.is_reducible(polynomial):
         return None
 
     def build_relation(left: Node) -> Relation:
         return replace(relation, sides=(left, tree.ZERO))
 
     derivation = factor_expression(relation.sides[0])
-    if not derivation.steps:
+    steps = derivation.embed(build_relation)
+    if steps and (
+        reason := summarise_factorisation(sympy.Poly(polynomial, context.symbol), context)
+    ):
+        formula = build_relation(tree.Highlight(derivation.result))
+        whiteboard = next((step.build_visual for step in steps if step.build_visual), None)
+        steps = [SolverStep("quadratic.factorise", {"reason": reason}, formula, whiteboard)]
+    return Rewrite(steps, [build_relation(derivation.result)]) if steps else None
+
+
+def summarise_factorisation(polynomial: sympy.Poly, context: Context) -> Phrase | None:
+    """Return one sentence for a quadratic that factorises at sight; None if it needs steps."""
+    if polynomial.degree() != 2 or not polynomial.domain.is_ZZ:
         return None
-    return Rewrite(derivation.embed(build_relation), [build_relation(derivation.result)])
+    a, b, c = map(int, polynomial.all_coeffs())
+    if c == 0:
+        return Phrase("quadratic.common_factor", {"variable": context.variable})
+    if b == 0:
+        first, second = sympy.sqrt(a) * context.symbol, sympy.sqrt(-c)
+        return Phrase(
+            "quadratic.difference_of_squares",
+            {"first": terms.build_value(first), "second": terms.build_value(second)},
+        )
+    if a != 1:
+        return None
+    first, second = sorted(-int(root) for root in sympy.roots(polynomial, multiple=True))
+    return Phrase(
+        "quadratic.two_numbers", {"product": c, "sum": b, "first": first, "second": second}
+    )
 
 
 def split_zero_product(equation: Relation, context: Context) -> Rewrite | None:
@@ -81,7 +117,9 @@ def split_zero_product(equation: Relation, context: Context) -> Rewrite | None:
     cases = [tree.build_equation(tree.Highlight(base), tree.ZERO) for base in bases]
     if len(bases) == 1:
         return rewrite_as_cases("quadratic.use_repeated_factor", cases, factor=bases[0])
-    splitting = rewrite_as_cases("quadratic.split_zero_product", cases, factors=tuple(bases))
+    splitting = rewrite_as_cases(
+        "quadratic.split_zero_product", cases, factors=join_alternatives(bases)
+    )
     polynomials = [
         sympy.Poly(convert_to_sympy(base), context.symbol)
         for base in bases
@@ -94,7 +132,9 @@ def split_zero_product(equation: Relation, context: Context) -> Rewrite | None:
     )
     solved = [tree.build_equation(context.variable, tree.Highlight(root)) for root in roots]
     if all(polynomial.is_monic for polynomial in polynomials):
-        return rewrite_as_cases("quadratic.split_zero_product", solved, factors=tuple(bases))
+        return rewrite_as_cases(
+            "quadratic.split_zero_product", solved, factors=join_alternatives(bases)
+        )
     solving = rewrite_as_cases("quadratic.solve_each_factor", solved, variable=context.variable)
     return Rewrite([*splitting.steps, *solving.steps], solving.cases)
 

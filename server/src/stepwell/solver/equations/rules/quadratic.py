@@ -100,8 +100,9 @@ def apply_quadratic_formula(equation: Relation, context: Context) -> Rewrite | N
     root = sympy.sqrt(discriminant)
     values = dict.fromkeys(terms.build_value((-b + sign * root) / (2 * a)) for sign in (1, -1))
     simplified = terms.build_value(root)
+    outcome = "is_zero" if root == 0 else "stays" if simplified == radical else "simplifies"
     remark = Phrase(
-        "quadratic.root_stays" if simplified == radical else "quadratic.root_simplifies",
+        f"quadratic.root_{outcome}",
         {"radical": radical, "calculation": tree.build_equation(radical, simplified)},
     )
     cases = [tree.build_equation(context.variable, tree.Highlight(value)) for value in values]

@@ -1,6 +1,7 @@
 """Finds the substitution that turns an equation into a quadratic or a linear one."""
 
 from dataclasses import dataclass
+from fractions import Fraction
 
 import sympy
 
@@ -41,11 +42,11 @@ def match_powers(kernels: list[Node], new: Variable, context: Context) -> Substi
     """x⁴ and x²  ->  u² and u"""
     if len(kernels) != 2:
         return None
-    low, high = sorted(kernels, key=lambda kernel: abs(get_constant_exponent(kernel) or 1))
-    low_exponent, high_exponent = (get_constant_exponent(kernel) or 1 for kernel in (low, high))
+    exponents = {kernel: get_constant_exponent(kernel) or Fraction(1) for kernel in kernels}
+    low, high = sorted(kernels, key=lambda kernel: abs(exponents[kernel]))
     if low == context.variable or get_base(low) != get_base(high):
         return None
-    if high_exponent != 2 * low_exponent:
+    if exponents[high] != 2 * exponents[low]:
         return None
     return Substitution(low, {high: tree.Power(new, tree.TWO), low: new})
 

@@ -2,6 +2,7 @@
 
 import math
 from collections import Counter
+from functools import partial
 
 from stepwell.solver import tree
 from stepwell.solver.equations import terms
@@ -59,7 +60,7 @@ def simplify_term(term: Node, context: Context) -> Node | None:
     )
     if variables and not is_monomial:
         return None
-    value = convert_to_sympy(term)
+    value = terms.evaluate_exactly(term)
     if tree.contains_type(term, tree.Logarithm, tree.Constant) and not value.is_Rational:
         return None
     forms = [terms.build_value(value, as_decimal=flag) for flag in (context.as_decimal, False)]
@@ -95,11 +96,9 @@ def replace_terms(side: Node, changes: dict[Node, Node]) -> Node:
 def expand_brackets(relation: Relation, context: Context) -> Rewrite | None:
     """a(x + b)  ->  ax + ab"""
     changes = {
-        term: terms.build_polynomial(convert_to_sympy(term), as_decimal=context.as_decimal)
+        term: expand_term(term, context)
         for term in list_terms(relation)
-        if has_variable(term, context.variable)
-        and has_brackets(term)
-        and not tree.contains_type(term, tree.Logarithm)
+        if tree.get_variables(term) and has_brackets(term) and not has_logarithm_of_unknown(term)
     }
     if not changes:
         return None
@@ -109,6 +108,19 @@ def expand_brackets(relation: Relation, context: Context) -> Rewrite | None:
         return rewrite_sides("linear.remove_brackets", relation, sides)
     equalities = tuple(tree.build_equation(term, changes[term]) for term in products)
     return rewrite_sides("linear.expand_brackets", relation, sides, equalities=equalities)
+
+
+def expand_term(term: Node, context: Context) -> Node:
+    """A number times one bracket keeps the order of its terms; inner brackets wait a step."""
+    coefficient, core = terms.split_coefficient(term)
+    if isinstance(core, tree.Sum):
+        return terms.scale_terms(core, coefficient, as_decimal=context.as_decimal)
+    return terms.build_polynomial(convert_to_sympy(term), as_decimal=context.as_decimal)
+
+
+def has_logarithm_of_unknown(term: Node) -> bool:
+    logarithms = (node for node in tree.walk_tree(term) if isinstance(node, tree.Logarithm))
+    return bool(tree.get_variables(*logarithms))
 
 
 def has_brackets(term: Node) -> bool:
@@ -124,19 +136,22 @@ def has_brackets(term: Node) -> bool:
 
 def collect_like_terms(relation: Relation, context: Context) -> Rewrite | None:
     """ax + bx  ->  (a + b)x"""
-    equalities = tuple(
-        tree.build_equation(tree.Sum(group), terms.add_terms(group, as_decimal=context.as_decimal))
-        for side in relation.sides
-        for group in terms.group_like_terms(tree.get_terms(side)).values()
-        if len(group) > 1
-    )
-    if not equalities:
+    add_terms = partial(terms.add_terms, as_decimal=context.as_decimal)
+    groups = [group for side in relation.sides for group in list_combinable_groups(side)]
+    if not groups:
         return None
-    sides = (
-        terms.add_terms(tree.get_terms(side), as_decimal=context.as_decimal)
-        for side in relation.sides
-    )
+    sides = (add_terms(tree.get_terms(side)) for side in relation.sides)
+    equalities = tuple(tree.build_equation(tree.Sum(group), add_terms(group)) for group in groups)
     return rewrite_sides("linear.collect_like_terms", relation, sides, equalities=equalities)
+
+
+def list_combinable_groups(side: Node) -> list[tuple[Node, ...]]:
+    """Return each group of like terms, or the whole of `side` if it only has a 0 to drop."""
+    if not isinstance(side, tree.Sum):
+        return []
+    groups = [group for group in terms.group_like_terms(side.terms).values() if len(group) > 1]
+    has_zero = any(terms.split_coefficient(term)[0] == 0 for term in side.terms)
+    return groups or ([side.terms] if has_zero else [])
 
 
 def clear_fractions(relation: Relation, context: Context) -> Rewrite | None:
