@@ -1,0 +1,82 @@
+import { FUNCTION_NAME_PATTERN, normalizeNotation } from './notation';
+import { removeDigitGrouping } from './quantity';
+import { parseStatement, removeConnectives, type Statement } from './statement';
+import type { MarkableItem } from './types';
+import { parseUnit } from './unitNames';
+
+export interface AnswerKey extends Statement {
+  /** The letters that are variables, and therefore not units, in an answer to this key. */
+  variables: string;
+  /** The item's `unit` in normalised notation, or "". */
+  unit: string;
+}
+
+const LEAD_IN_PATTERN = /^(?:(?:the )?answer(?: is)?|ans\b|about|答案?[是为為]?|大?[约約]) ?:? ?/;
+const BRACKETED_UNIT_PATTERN = /(?<=\d) ?\(([a-z\u4e00-\u9fff]+(?:\^[23])?)\)$/;
+const INTERVAL_PATTERN = /(?:[a-z] ?∈ ?)?([[(])([^,]+),([^,]+?)([\])])(?= ?(?:$|∪|u|or|或))/g;
+const UNMISTAKABLE_INTERVAL_PATTERN = /∞|^\[.*,|,.*\]$/;
+const EULER_NUMBER_PATTERN = /(?<![a-z])e(?![a-z]|[-+]?\d)/;
+const INFINITY_PATTERN = /∞|inf/;
+
+export function parseAnswerKey({
+  answerType,
+  answerKey,
+  unit,
+}: MarkableItem): AnswerKey | undefined {
+  const keyText = normalizeNotation(answerKey);
+  const text = UNMISTAKABLE_INTERVAL_PATTERN.test(keyText)
+    ? convertIntervals(keyText, 'x')
+    : keyText;
+  const isNumber = answerType === 'number';
+  const variables = isNumber ? (EULER_NUMBER_PATTERN.exec(text)?.[0] ?? '') : listVariables(text);
+  const statement = parseStatement(isNumber ? removeDigitGrouping(text, ',') : text, variables);
+  return statement && { ...statement, variables, unit: normalizeNotation(unit ?? '') };
+}
+
+/** Parses a student's answer. The shape of `key` resolves notation with several meanings. */
+export function parseAnswer(answer: string, key: AnswerKey): Statement | undefined {
+  const text = normalizeNotation(answer.trim().replace(/[\r\n]+/g, ';'))
+    .replace(LEAD_IN_PATTERN, '')
+    .replace(/ ?[.。]$/, '')
+    .replace(BRACKETED_UNIT_PATTERN, ' $1');
+
+  if (key.parts.some((part) => part.kind === 'relation')) {
+    return parseStatement(convertIntervals(text, key.variables.charAt(0)), key.variables);
+  }
+  if (key.parts.length > 1 || key.parts[0]?.kind === 'tuple') {
+    return parseStatement(text, key.variables);
+  }
+  const ungroupedText = removeDigitGrouping(removeUnlistedUnit(text, key.unit), ',');
+  // "1,75" may be a decimal or two answers.
+  return /^[^(]*\d,\d/.test(ungroupedText)
+    ? undefined
+    : parseStatement(ungroupedText, key.variables);
+}
+
+/** Removes an item's own `unit` when it is one that `parseUnit` does not know, such as dB. */
+function removeUnlistedUnit(text: string, unit: string): string {
+  const isUnlisted = unit !== '' && text.endsWith(unit) && parseUnit(unit) === undefined;
+  return isUnlisted ? text.slice(0, -unit.length) : text;
+}
+
+function listVariables(keyText: string): string {
+  const valueText = keyText.replace(/(?<=[\w)]) ([a-z][\w^/]*)$/, (match, suffix: string) =>
+    parseUnit(suffix) === undefined ? match : '',
+  );
+  return removeConnectives(valueText)
+    .replace(FUNCTION_NAME_PATTERN, '')
+    .replace(/[^a-z]/g, '');
+}
+
+/** Rewrites "[1, 3)" as "1<=x<3" and "(2, ∞)" as "2<x". */
+function convertIntervals(text: string, variable: string): string {
+  return text
+    .replace(/(?<=[\])]) ?u ?(?=[[(].*,)/g, '∪')
+    .replace(INTERVAL_PATTERN, (_, opening, lower: string, upper: string, closing) =>
+      [
+        INFINITY_PATTERN.test(lower) ? '' : `${lower}${opening === '[' ? '<=' : '<'}`,
+        variable,
+        INFINITY_PATTERN.test(upper) ? '' : `${closing === ']' ? '<=' : '<'}${upper}`,
+      ].join(''),
+    );
+}

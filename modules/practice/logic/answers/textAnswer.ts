@@ -1,0 +1,51 @@
+import { normalizeCharacters } from './notation';
+import type { MarkableItem, Verdict } from './types';
+
+/** Each pattern matches the wordings of one conclusion, after `normalizeText`. */
+const CONCLUSION_PATTERNS = [
+  /^(?:no(?:real)?(?:solution|root)s?|none|∅|(?:方程式?)?(?:[无無]|[没沒]有)(?:[实實][数數]?)?[解根])$/,
+  /^(?:infinite(?:lymany)?(?:solutions)?|有?[无無](?:[数數]|[穷窮限]多?)[个個组組]?解)$/,
+  /^(?:allreal(?:number)?s|(?:全[体體]|所有|任意|一切)[实實][数數])$/,
+  /^(?:undefined|notdefined|[无無]意[义義]|未定[义義])$/,
+];
+const SYNONYM_PATTERNS = [
+  ...CONCLUSION_PATTERNS,
+  /^(?:yes|true|是的?|[对對]|正[确確])$/,
+  /^(?:no|false|不是|否|不[对對]|[错錯][误誤]?)$/,
+];
+const ENGLISH_LEAD_IN_PATTERN =
+  /^(?:(?:it|there|they|the answer)(?:'s| is| are| has) )?(?:(?:an?|the) )?/;
+const CHINESE_LEAD_IN_PATTERN = /^(?:答案?[是为為:]+|它?是(?=..))/;
+/** Nouns that an answer may repeat from the prompt, as in "isosceles triangle". */
+const CATEGORY_PATTERN = /(?:triangle|angle|number|line|correlation|circuit)s?$|三角形$|角$/;
+const IGNORED_CHARACTER_PATTERN = /[\s,;!?'"“”。、「」『』()$]|\.(?!\d)|(?<=[a-z])-(?=[a-z])/g;
+
+/** True for wording such as "no solution", which can answer a numeric question. */
+export function isConclusion(text: string): boolean {
+  const normalizedText = normalizeText(text);
+  return CONCLUSION_PATTERNS.some((pattern) => pattern.test(normalizedText));
+}
+
+export function markText({ answerKey, prompt }: MarkableItem, answerText: string): Verdict {
+  const key = normalizeText(answerKey);
+  const answer = normalizeText(answerText);
+  if (answer === '') return 'invalid';
+
+  const promptText = normalizeCharacters(prompt);
+  const removeCategory = (text: string) =>
+    text.replace(CATEGORY_PATTERN, (noun) => (promptText.includes(noun) ? '' : noun));
+  const isMatch =
+    [answer, removeCategory(answer)].includes(key) ||
+    answer === removeCategory(key) ||
+    SYNONYM_PATTERNS.some((pattern) => pattern.test(key) && pattern.test(answer));
+  return isMatch ? 'correct' : 'incorrect';
+}
+
+export function normalizeText(text: string): string {
+  return normalizeCharacters(text)
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(ENGLISH_LEAD_IN_PATTERN, '')
+    .replace(CHINESE_LEAD_IN_PATTERN, '')
+    .replace(IGNORED_CHARACTER_PATTERN, '');
+}

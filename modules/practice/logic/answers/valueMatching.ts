@@ -1,0 +1,89 @@
+import { Mul, Rational } from '@khanacademy/kas';
+
+import { areEquivalent } from './equivalence';
+import { isConstant, listTerms, type Expression } from './expression';
+import { listRequiredForms, PRIME_FACTOR_REQUEST } from './forms';
+import { FUNCTION_NAME_PATTERN } from './notation';
+import { isAnyNumeral, isNumeral, listNumbers } from './numerals';
+import { parseQuantity, type Quantity } from './quantity';
+import { countPendingOperations } from './simplicity';
+import type { Question } from './types';
+import { parseUnit } from './unitNames';
+import { isSuffixAccepted } from './units';
+
+const PERCENTAGE_REQUEST =
+  /percentage|(?:what|a|the|in|to|many) per ?cent|(?:in|what|多少|[几幾(?_]) ?%|百分(?:之[几幾多]|[比数數率])|[质質]量分[数數]/;
+const PROPORTION_REQUEST = /(?:as|to) a (?:decimal|fraction)|[成为為用](?:最[简簡])?[小分][数數]/;
+const PROSE_PATTERN = /\b[a-z]{2,}\b|[^\w\s+\-*/^(){}[\]|.\\]|\.(?!\d)/g;
+
+/** True when `answer` equals `key`, with a fitting unit, in the requested form. */
+export function matchesValue(key: Quantity, answer: Quantity, question: Question): boolean {
+  const { prompt, unit } = question;
+  const forms = listRequiredForms(question, key);
+
+  if (isPercentage(answer) !== isPercentage(key) && !requestsPercentage(question)) {
+    const isSameProportion = areEquivalent(getProportion(key), getProportion(answer));
+    if (isSameProportion) return forms.length === 0 && isAnyNumeral(answer);
+    if (isPercentage(answer)) return false;
+  }
+  return (
+    areEquivalent(key.expression, answer.expression) &&
+    (isPercentage(answer) || isSuffixAccepted(answer.suffix, key.suffix || unit, prompt)) &&
+    forms.every(({ isMet }) => isMet(answer, key)) &&
+    isEvaluated(key, answer, prompt) &&
+    !repeatsQuestion(key, answer, prompt)
+  );
+}
+
+function requestsPercentage({ prompt, unit }: Question): boolean {
+  if (unit !== '') return unit === '%';
+  return PERCENTAGE_REQUEST.test(prompt) && !PROPORTION_REQUEST.test(prompt);
+}
+
+function isPercentage({ suffix }: Quantity): boolean {
+  return suffix !== '' && parseUnit(suffix) === '%';
+}
+
+function getProportion(quantity: Quantity): Expression {
+  const { expression } = quantity;
+  return isPercentage(quantity) ? new Mul(expression, new Rational(1, 100)) : expression;
+}
+
+/** A numeric answer must be a result, not a calculation that leads to it. */
+function isEvaluated(key: Quantity, answer: Quantity, prompt: string): boolean {
+  if (!isConstant(key.expression) || isAnyNumeral(answer)) return true;
+  if (isAnyNumeral(key) || !isConstant(answer.expression)) return false;
+  return (
+    PRIME_FACTOR_REQUEST.test(prompt) ||
+    countPendingOperations(answer.expression) <= countPendingOperations(key.expression)
+  );
+}
+
+/** True when `answer` is an expression from the prompt, in any order of terms, and `key` is not. */
+function repeatsQuestion(key: Quantity, answer: Quantity, prompt: string): boolean {
+  const answerLayout = describeLayout(answer.expression);
+  if (isNumeral(answer, 'decimal') || answerLayout === describeLayout(key.expression)) return false;
+  // A fraction among other data may be the answer by coincidence.
+  if (isAnyNumeral(answer) && listNumbers(prompt).length > listNumbers(answer.text).length) {
+    return false;
+  }
+  return listPromptExpressions(prompt, answer.expression.getVars().join('')).some(
+    (expression) => describeLayout(expression) === answerLayout,
+  );
+}
+
+function listPromptExpressions(prompt: string, variables: string): Expression[] {
+  const isMath = (word: string) =>
+    [...word.replace(FUNCTION_NAME_PATTERN, '')].every((letter) => variables.includes(letter));
+  return prompt
+    .replace(PROSE_PATTERN, (word) => (isMath(word) ? word : '\n'))
+    .split('\n')
+    .flatMap((text) => parseQuantity(text.trim(), variables)?.expression ?? []);
+}
+
+function describeLayout(expression: Expression): string {
+  return listTerms(expression)
+    .map((term) => term.normalize().print())
+    .sort()
+    .join('+');
+}

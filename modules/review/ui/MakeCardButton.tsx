@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '@/components/Button';
+import { showToast } from '@/components/Toast';
+import { getErrorMessage } from '@/lib/api/errors';
+import type { Step } from '@/lib/api/generated';
+import { useEnqueueMutation } from '@/lib/sync/useEnqueueMutation';
+import { playHaptic } from '@/lib/theme/haptics';
+
+import { useCardsQuery } from '../data/queries';
+import { buildCardBack, buildCardFront } from '../logic/cardFaces';
+import { createSchedule } from '../logic/schedule';
+
+interface MakeCardButtonProps extends Pick<ButtonProps, 'variant' | 'size' | 'className'> {
+  source: { questionId: string } | { itemId: string };
+  /** The question, as rich text. */
+  front: string;
+  /** The answer, as rich text. */
+  back: string;
+  steps: readonly Step[];
+}
+
+export function MakeCardButton({
+  source,
+  front,
+  back,
+  steps,
+  ...buttonProps
+}: MakeCardButtonProps) {
+  const { t } = useTranslation();
+  const { data: cards } = useCardsQuery();
+  const { mutate: enqueueAction, isPending, isSuccess } = useEnqueueMutation();
+
+  const isFromQuestion = 'questionId' in source;
+  const cardId = isFromQuestion ? source.questionId : source.itemId;
+  const isSaved = cards?.some((card) => card.id === cardId) ?? isSuccess;
+
+  function makeCard() {
+    enqueueAction(
+      {
+        kind: 'card.create',
+        cardId,
+        front: buildCardFront(front),
+        back: buildCardBack(back, steps),
+        sourceQuestionId: isFromQuestion ? cardId : null,
+        schedule: createSchedule(new Date()),
+      },
+      {
+        onSuccess: () => playHaptic('success'),
+        onError: (error) => showToast({ message: getErrorMessage(error, t), isError: true }),
+      },
+    );
+  }
+
+  return (
+    <Button
+      {...buttonProps}
+      icon={isSaved ? 'checkmark-circle' : 'layers'}
+      label={t(isSaved ? 'review.cardSaved' : 'review.makeCard')}
+      isDisabled={isSaved}
+      isLoading={isPending}
+      onPress={makeCard}
+    />
+  );
+}
