@@ -4,8 +4,8 @@ import re
 
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.printing import format_latex
+from stepwell.solver.reading.labels import QUESTION_NUMBER
 from stepwell.solver.reading.normalization import (
-    QUESTION_NUMBER,
     SUBSCRIPTS,
     SUPERSCRIPTS,
     normalize_spacing,
@@ -20,9 +20,10 @@ MARKDOWN_SYNTAX = re.compile(
 )
 CHINESE_CHARACTER = re.compile(r"[\u4e00-\u9fff]")
 FULL_WIDTH_PUNCTUATION = str.maketrans(",:;?!", "，：；？！")
-# Maths that reads better as typed: "20%", "9.8 m/s²", "vitamin C" and "1914-1918".
+# Maths that reads better as typed: "20%", "9.8 m/s²", "vitamin C", "H₂O" and "1914-1918".
 PLAIN_TEXT = re.compile(
     r"[\d.]+(?:%|°[CF]| [A-Za-z](?:/[a-z]+)?(?:\^\{?-?\d\}?)?)?|[A-Z]|(1\d|20)\d\d-(1\d|20)\d\d"
+    r"|.*[A-Z][a-z]?_\{.*"
 )
 MATHS_LINE = re.compile(r"^ ?\$([^$\n]+)\$[ .。]*$", re.MULTILINE)
 SCRIPT_CHARACTERS = {

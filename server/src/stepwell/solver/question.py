@@ -7,7 +7,8 @@ from functools import cached_property
 from stepwell.solver import tree
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.limits import MAX_QUESTION_LENGTH
-from stepwell.solver.reading.normalization import normalize_text, remove_labels
+from stepwell.solver.reading.labels import remove_labels
+from stepwell.solver.reading.normalization import normalize_text
 from stepwell.solver.reading.parser import parse_statement
 from stepwell.solver.reading.segments import split_segments
 from stepwell.solver.reading.separators import remove_thousands_separators
@@ -16,13 +17,14 @@ from stepwell.solver.tree import Node
 
 CONNECTIVES = frozenset({"and", "or", "of", "to", "from", "by", "for", "is", "when", "what", "as"})
 NOUN = "noun"
-ANSWER_BLANK = re.compile(r"= ?(?:\?|_+|\( *\)|□)?(?=\$*[ .。?]*$)")
 
 
 @dataclass(frozen=True)
 class Question:
     parts: tuple[str | Node, ...]
     """Concept names and statements in reading order, without fillers and punctuation."""
+    text: str = ""
+    """The normalised text without labels, for a family that depends on the punctuation."""
 
     @cached_property
     def statements(self) -> tuple[Node, ...]:
@@ -43,9 +45,9 @@ def read_question(text: str) -> Question:
     """Read all of `text`, or raise UnsupportedQuestionError."""
     if len(text) > MAX_QUESTION_LENGTH:
         raise UnsupportedQuestionError(f"Question length exceeds {MAX_QUESTION_LENGTH}")
-    text = ANSWER_BLANK.sub("", remove_labels(normalize_text(text)))
+    text = remove_thousands_separators(remove_labels(normalize_text(text)))
     parts: list[str | Node] = []
-    for segment in split_segments(remove_thousands_separators(text)):
+    for segment in split_segments(text):
         parts += (
             [parse_statement(segment.text)] if segment.is_maths else find_concepts(segment.text)
         )
@@ -56,7 +58,7 @@ def read_question(text: str) -> Question:
             tree.substitute_nodes(part, renames) if isinstance(part, Node) else part
             for part in parts
         ]
-    return Question(tuple(parts))
+    return Question(tuple(parts), text)
 
 
 def parse_maths(text: str) -> Node:
@@ -70,9 +72,9 @@ def parse_maths(text: str) -> Node:
 def remove_nouns(question: Question) -> list[str | Node]:
     """Drop nouns that describe the maths; decline "the logarithm of 100" and "is √8 a surd"."""
     outline = question.outline
-    is_only_task = question.concepts == {NOUN} and f"of {NOUN}" not in outline
     has_relation = any(isinstance(item, tree.Relation) for item in question.statements)
-    if (is_only_task and not has_relation) or re.search(f"{NOUN} of #|# of {NOUN}", outline):
+    is_only_task = question.concepts == {NOUN} and f"of {NOUN}" not in outline and not has_relation
+    if is_only_task or re.search(f"{NOUN} of #|# of {NOUN}", outline):
         raise UnsupportedQuestionError("A noun in the question may name an unsupported task")
     return [part for part in question.parts if part != NOUN]
 

@@ -161,6 +161,15 @@ def classify_topic(items: Sequence[Node]) -> TopicId:
 
 DIVISIBILITY_FAMILY = Family(
     TASK_CONCEPTS
-    | {"prime_factors", "factor", "list_multiples", "number", "fraction", "calculate", "convert"},
+    | {
+        "prime_factors",
+        "factor",
+        "list_multiples",
+        "number",
+        "fraction",
+        "calculate",
+        "convert",
+        "index_form",
+    },
     solve_divisibility,
 )

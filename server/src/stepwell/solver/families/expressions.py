@@ -31,6 +31,7 @@ TASK_CONCEPTS = frozenset(
         "expand",
         "convert",
         "number",
+        "integers",
         "solve",
         "absolute_signs",
         "assume_positive",

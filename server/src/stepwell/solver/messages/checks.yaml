@@ -5,8 +5,8 @@ phrases:
     zh-Hant: 把題目和答案分別算成小數，結果一致。
   recalculated:
     en: We calculated the question again, separately from these steps, and got the same value.
-    zh-Hans: 不用上面的步骤重新计算题目，得到相同的值。
-    zh-Hant: 不用上面的步驟重新計算題目，得到相同的值。
+    zh-Hans: 另外把题目独立计算一次，得到相同的值。
+    zh-Hant: 另外把題目獨立計算一次，得到相同的值。
   inverse_operation:
     en: Working backwards from the answer gives the number in the question.
     zh-Hans: 从答案倒着算回去，正好得到题目中的数。

@@ -17,23 +17,6 @@ CHARACTER_REPLACEMENTS = str.maketrans(
     | dict.fromkeys("⁄∕", "/")
     | {"∗": "*", "∣": "|", "【": "[", "】": "]", "〔": "[", "〕": "]"}
 )
-QUESTION_NUMBER = re.compile(
-    r"""^(?:
-        (?:question|problem|exercise|ex\.?|no\.|\#)\s*\d+[a-z]?\s*[.):]?\s
-        | q\.?\s?\d+[a-z]?(?:\s*[.):]|\s(?!\s*[-+=*/]))
-        | 第\s*\w{1,3}\s*[题題][.:、]?
-        | \d{1,3}[a-z]?\)
-        | \d{1,3}\.(?:\s|(?=[a-z]{3}|[\u4e00-\u9fff]))
-        | [\d一二三四五六七八九十]{1,3}、(?![^\u4e00-\u9fff]*、)
-        | [a-h][.)]\s
-        # "(2) (3)" and "(a) - 1" are maths, so a bracketed label must precede a word or an operand.
-        | \((?:\d{1,2}|[a-h]|[ivx]{2,4}|i)\)(?:\s+(?=[\w$\\√|])|(?=[a-z]{5}|[\u4e00-\u9fff]))
-    )\s*(?=\S)""",
-    re.IGNORECASE | re.VERBOSE,
-)
-MARK_ALLOCATION = re.compile(
-    r"[(\[]\s*(?:total:?\s*|本题|本題|共)?\d+\s*(?:marks?|points?|pts?|分)\s*[)\]]", re.IGNORECASE
-)
 
 
 def normalize_text(text: str) -> str:
@@ -53,9 +36,3 @@ def normalize_text(text: str) -> str:
 def normalize_spacing(line: str) -> str:
     visible = (item for item in line if item.isspace() or unicodedata.category(item)[0] != "C")
     return " ".join("".join(visible).split())
-
-
-def remove_labels(text: str) -> str:
-    """Remove the question number, the part label and the mark allocation from normalised text."""
-    without_number = QUESTION_NUMBER.sub("", MARK_ALLOCATION.sub(" ", text).strip())
-    return QUESTION_NUMBER.sub("", without_number)

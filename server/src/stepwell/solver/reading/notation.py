@@ -39,6 +39,7 @@ SPELLINGS = [
         ("lg", "log"),
         (r"log([0-9]+)(?= ?\(| [0-9a-z])", r"log_\1"),
         ("pi", "π"),
+        (r"(?<![A-Za-z]{3})(?<=[A-Za-z])_\{(\d)\}", r"_\1 "),
         (r"\^ ?(?:°|\{ ?° ?\})", "°"),
         (r"\^\{('+)\}", r"\1"),
         (r"\\frac ?(\w) ?(\w)", r"\\frac{\1}{\2}"),
@@ -50,6 +51,9 @@ AMBIGUOUS_NOTATIONS = {
     "marker character in the input": re.compile("[⟦⟧⌊⌋@ⅆⅅ;]"),
     "exponent without brackets, as in e^2x": re.compile(r"(?:e|(?<![\^\d])\d+)\^-?\d+[a-z]"),
     "radicand without brackets, as in √4x": re.compile(r"√ ?[\d.a-z]*\d[a-hj-z]|√ ?[a-z]{2}"),
+    "label or factor, as in x = 5 (2)": re.compile(
+        r"(?:(?<![_\d])\d+|(?<![a-z_])[a-z]|[-+]\w+\)) \(\d\) ?$"
+    ),
     "fractional exponent without brackets, as in x^1/2": re.compile(r"\^-?1/\d"),
 }
 MIXED_NUMBER = re.compile(

@@ -13,11 +13,11 @@ OPERATION_CONCEPTS = frozenset(
     | {"squared", "cubed", "square_root", "cube_root", "reciprocal", "additive_inverse"}
     | {"absolute_value", "power_of"}
 )
-STRUCTURAL_WORDS = OPERATION_CONCEPTS | CONNECTIVES | {"#", "number"}
+STRUCTURAL_WORDS = OPERATION_CONCEPTS | CONNECTIVES | {"#", "number", "integers"}
 INTERROGATIVE = re.compile(r"^what (is |(?=#))| (is|is what|what)$")
 # Words that may surround a complete expression without changing it, as in "Add or subtract: …".
 BARE_EXPRESSION = re.compile(
-    r"((add|subtract|difference|multiply|divide|number|and|or|of|to|as|from|by|for) )*"
+    r"((add|subtract|difference|multiply|divide|number|integers|and|or|of|to|as|from|by|for) )*"
     r"#( (of|to|as|and))*"
 )
 

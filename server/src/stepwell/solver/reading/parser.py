@@ -142,7 +142,10 @@ class TreeBuilder(Transformer[Token, Node]):
         return tree.MixedNumber(*map(int, marker.rstrip("⌋").replace("⌊", ",").split(",")))
 
     def root(self, radical: Token, radicand: Node) -> Node:
-        return tree.Root(radicand, int(radical.strip("√[]") or 2))
+        index = radical.strip("√[]") or "2"
+        if index.isalpha():
+            return tree.Power(radicand, tree.Quotient(tree.ONE, tree.Variable(index)))
+        return tree.Root(radicand, int(index))
 
     def percent(self, operand: Node) -> Node:
         return tree.Percent(operand)

@@ -15,6 +15,7 @@ DELIMITED_MATHS = re.compile(
     r"|(?<!\\)\$(?![\d.,]+ [A-Za-z]{2,} )((?:\\.|[^$\\])+)\$(?!\d)",
     re.DOTALL,
 )
+DELIMITED_AXIS_NAME = re.compile(r"\$([xy])\$(?=-[ a-z]| ?(?:轴|軸|截距))")
 LATEX_TEXT = re.compile(r"\\(?:text|textrm|mbox) ?\{([^{}]*)\}")
 LATEX_LAYOUT = [
     (re.compile(pattern), replacement)
@@ -25,6 +26,7 @@ LATEX_LAYOUT = [
         (r"\\q?quad|\\[,;:! ]|~", " "),
         (r"&(?= ?[=<>])", ""),
         (r"\\(?:mathrm|mathit|mathbf|operatorname) ?\{([^{}]*)\}", r" \1"),
+        (rf"\\text ?\{{([-+\d.% ]+|{FUNCTION_PATTERN})\}}", r" \1"),
         (r"\{,\}", ","),
         (r"\\\$", "$"),
     )
@@ -35,6 +37,7 @@ TOKEN = re.compile(
         | (?:[ckm]m|kg)\b(?:\^\{?[23]\}?)?                 # cm^2
         | [A-Za-z]{2,}'[a-z]+ | I'[a-z]+                   # Pascal's
         | (?<=in\ terms\ of\ )i\b
+        | \b[xy]-(?=\ and\ [xy]-) | [xy](?=\ ?(?:轴|軸|截距))  # x- and y-intercepts
         | (?:[a-z]\.){2,}                                  # d.p.
     )
     | (?P<maths>\\[A-Za-z]+|\\[%{}]|[0-9]*\.[0-9]+|[0-9]+|[-+±*×·÷/^_=<>≤≥≠≈|√∛∜∫%°α-ω∞])
@@ -46,6 +49,10 @@ NAME_PATTERN = rf"(?:{FUNCTION_PATTERN}|sqrt|cbrt|pi)"
 MATHS_NAME = re.compile(rf"x?{NAME_PATTERN}x?", re.IGNORECASE)
 JUXTAPOSED_NAME = re.compile(rf"[a-z]{{0,2}}{NAME_PATTERN}[abnrt-z]?", re.IGNORECASE)
 HYPHENATED_WORD = re.compile(r"(?<![\w^])[A-Za-z]+(?:-[A-Za-z]+)+(?![\w^(])")
+# Before any other word, "a" is the article.
+WORDS_AFTER_VARIABLE = frozenset(
+    {"and", "or", "when", "where", "if", "is", "for", "in", "the", "using", "by", "from", "to"}
+)
 OPERATOR = "[-+±*×·÷/^_=<>≤≥≠√∫]"
 
 
@@ -57,6 +64,7 @@ class Segment:
 
 def split_segments(text: str) -> list[Segment]:
     """Split `text` so that each maths segment is one statement; separators are prose."""
+    text = DELIMITED_AXIS_NAME.sub(r"\1", text)
     segments: list[Segment] = []
     position = 0
     for match in DELIMITED_MATHS.finditer(text):
@@ -117,7 +125,7 @@ def is_maths_word(token: re.Match[str]) -> bool:
     )
     if word in ("a", "A", "I") and not follows_operator:
         next_word = re.match(r" ([A-Za-z]{2,}|\$?\d)", after)
-        return next_word is None or next_word[1] in ("and", "or", "when", "if", "is", "for", "in")
+        return next_word is None or next_word[1] in WORDS_AFTER_VARIABLE
     is_differential = re.fullmatch("d[r-z]", word) and re.search(r"∫|\\int", token.string)
     if len(word) == 1 or is_differential or MATHS_NAME.fullmatch(word):
         return True

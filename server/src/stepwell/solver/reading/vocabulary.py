@@ -10,7 +10,10 @@ from stepwell.solver.reading.normalization import CIRCLED_LABELS
 FILLER = "filler"
 MAX_PHRASE_WORD_COUNT = 12
 # An English word, or any other single character (Chinese has no spaces) except punctuation.
-WORD = re.compile(rf"""[a-z]+(?:'[a-z]+)?|[^\s.,;:?!"'()\[\]。、「」{CIRCLED_LABELS}-]""")
+# A hyphen that does not follow a letter may be a minus sign, so it counts as an unknown word.
+WORD = re.compile(
+    rf"""[a-z]+(?:'[a-z]+)?|[^\s.,;:?!"'()\[\]。、「」{CIRCLED_LABELS}-]|(?<![a-z])-"""
+)
 
 
 def split_words(text: str) -> tuple[str, ...]:

@@ -17,7 +17,7 @@ filler: [
 ]
 
 # Connectives: every family accepts them, and reads their position from Question.outline.
-and: [and, 和, 与, 與, 且, 并, 並, 并且, 並且, 及]
+and: [and, as well as, 和, 与, 與, 且, 并, 並, 并且, 並且, 及]
 or: [or, 或, 或者]
 of: [of, 的]
 to: [to, into]
@@ -35,7 +35,7 @@ simplify: [
   化简, 化簡, 简化, 簡化, 最简, 最簡, 约分, 約分,
 ]
 convert: [
-  convert, change, rewrite, turn,
+  convert, converting, change, changing, rewrite, rewriting, turn,
   化成, 化为, 化為, 写成, 寫成, 改写, 改寫, 转换, 轉換, 转换成, 轉換成, 表示, 表示成,
 ]
 fraction: [fraction, fractions, 分数, 分數]

@@ -1,15 +1,17 @@
 noun: [
-  whole numbers, integers, monomial, monomials, binomial, binomials, trinomial, trinomials,
+  monomial, monomials, binomial, binomials, trinomial, trinomials,
   polynomial, polynomials, conjugate, conjugates, rational, radical, radicals, surd, surds,
   square roots, cube roots, higher roots, complex fraction, complex fractions, complex rational,
   complex number, complex numbers, logarithm, logarithms, exponents, indices,
   property, properties, law, laws, rule, rules, pattern, patterns, definition,
+  property of, properties of, laws of, rules of, definition of,
   多项式, 多項式, 单项式, 單項式, 整式, 分式, 根式, 二次根式, 对数, 對數,
 ]
 
 filler: [
   operation, operations, pair, pairs, set, several, either, choose, variable expression, numerical,
   mixed practice, translate, phrase, phrases, model, draw a picture, completely, fully,
+  write down, diagram, illustrate, fraction circles, fraction bar, counters,
   as far as possible, as much as possible, 运算, 運算,
   # Laws and methods that the steps follow, or that do not affect the answer
   order of operations, bodmas, bidmas, pemdas, commutative, associative, distributive,
@@ -42,7 +44,10 @@ expand: [
 add: [add, sum, 之和]
 subtract: [subtract]
 difference: [difference, 差]
-multiply: [multiply, product, square each binomial, square the binomial, 积, 積, 乘积, 乘積]
+multiply: [
+  multiply, product, square each binomial, square the binomial, square the following binomial,
+  积, 積, 乘积, 乘積,
+]
 divide: [divide, quotient, long division, 商]
 plus: [plus, increased by, added to, 加, 加上]
 minus: [minus, decreased by, take away, 减, 減, 减去, 減去]
@@ -75,6 +80,7 @@ assume_positive: [
   assume all variables are greater than or equal to zero, assume all variables are nonnegative,
   assume all variables represent positive real numbers,
 ]
+integers: [integers, whole numbers]
 substitute: [substitute, 代入]
 function: [function, functions, 函数, 函數]
 
@@ -89,7 +95,8 @@ factor: [
   factorizing, factorisation, factorization, grouping, trial and error, ac method, undo foil,
   difference of squares, differences of squares, difference of two squares, perfect square trinomial,
   perfect square trinomials, sums and differences of cubes, sum of cubes, difference of cubes,
-  sum or difference of cubes, 因式分解, 分解因式, 十字相乘法, 十字交乘法, 分组分解法, 分組分解,
+  sum or difference of cubes, 因式分解, 因式分解法, 分解因式,
+  十字相乘法, 十字交乘法, 分组分解法, 分組分解,
 ]
 general_form: [of the form]
 common_factor: [

@@ -1,0 +1,48 @@
+"""Removes the labels and layout of a worksheet, which could be misread as maths."""
+
+import re
+
+QUESTION_NUMBER = re.compile(
+    r"""^(?:
+        (?:question|problem|exercise|ex\.?|no\.|\#)\s*\d+[a-z]?\s*[.):]?\s
+        | q\.?\s?\d+[a-z]?(?:\s*[.):]|\s(?!\s*[-+=*/]))
+        | 第\s*\w{1,3}\s*[题題][.:、]?
+        | \d{1,3}[a-z]?\)
+        | \d{1,3}\.(?:\s|(?=[a-z]{3}|[\u4e00-\u9fff]))
+        | [\d一二三四五六七八九十]{1,3}、(?![^\u4e00-\u9fff]*、)
+        | [a-h][.)]\s
+        # "(2) (3)" and "(a) - 1" are maths, so a bracketed label must precede a word or an operand.
+        | \((?:\d{1,2}|[a-h]|[ivx]{2,4}|i)\)(?:\s+(?=[\w$\\√|])|(?=[a-z]{5}|[\u4e00-\u9fff]))
+    )\s*(?=\S)""",
+    re.IGNORECASE | re.VERBOSE,
+)
+MARK_ALLOCATION = re.compile(
+    r"[(\[]\s*(?:total:?\s*|本题|本題|共)?\d+\s*(?:marks?|points?|pts?|分)\s*[)\]]", re.IGNORECASE
+)
+ANSWER_BLANK = re.compile(r"= ?(?:\?|_+|\( *\)|□)?(?=\$*[ .。?]*$)")
+ITEM_COUNT = re.compile(r"(?<=[a-z] )\d+ (?=(?:[a-z]+ )?(?:values|numbers|fractions|results) ?:)")
+POINT_NAME = re.compile(r"(?<![A-Za-z\d])[A-Z] ?(?=(?:\\left)?\([^(),]+,[^(),]+\))")
+SYSTEM_BRACES = re.compile(
+    r"(?<![^\s:$\u4e00-\u9fff])\\?\{((?:[^{}=]|\{[^{}]*\})+=(?:[^{}]|\{[^{}]*\})*?)(?:\\?\}|$)"
+)
+EQUATION_LABEL = re.compile(
+    r"(=[^=\n]*?[\w)}$])(?: |[ .]{2,}| ?-{2,} ?)[(\[]([1-4])[)\]](?=[ .]*(?:$|[,;]|and\b))",
+    re.MULTILINE,
+)
+UNSEPARATED_VALUE = re.compile(r"(\bevaluate\b[^=]*[\d)]) (?=[a-z] ?=)", re.IGNORECASE)
+
+
+def remove_labels(text: str) -> str:
+    """`text` must be normalised."""
+    for pattern in (MARK_ALLOCATION, ITEM_COUNT, POINT_NAME, ANSWER_BLANK):
+        text = pattern.sub(" ", text).strip()
+    # A part label can follow the question number, as in "3. (a)".
+    text = QUESTION_NUMBER.sub("", QUESTION_NUMBER.sub("", text))
+    text = UNSEPARATED_VALUE.sub(r"\1, ", text)
+    return remove_equation_labels(SYSTEM_BRACES.sub(r"\1", text))
+
+
+def remove_equation_labels(text: str) -> str:
+    """Only labels that count up from (1) are removed: a lone "5 (2)" may be a product."""
+    numbers = "".join(match[2] for match in EQUATION_LABEL.finditer(text))
+    return EQUATION_LABEL.sub(r"\1", text) if numbers in ("12", "123", "1234") else text
