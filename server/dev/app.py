@@ -7,19 +7,24 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.environment import FAKE_MODEL_BASE_URL
 from dev.fake_language_model import FakeLanguageModel
+from dev.identity_provider import LocalIdentityProviders
+from dev.mail_sink import MailSink
 from dev.routes import billing, mail, papers, review, study, users
 from stepwell.app import create_app
 from stepwell.config import Settings
 from stepwell.providers.container import create_providers
 
 
-def create_dev_app() -> FastAPI:
+def create_dev_app(mail_sink: MailSink) -> FastAPI:
     settings = Settings()
-    providers = create_providers(settings)
+    providers = replace(
+        create_providers(settings), identity_providers=LocalIdentityProviders(settings)
+    )
     if settings.model_base_url == FAKE_MODEL_BASE_URL:
-        providers = replace(providers, language_model=FakeLanguageModel())
+        providers = replace(providers, language_model=FakeLanguageModel(settings.vision_model_name))
 
     app = create_app(settings, providers)
+    app.state.mail_sink = mail_sink
     for routes in (billing, mail, papers, review, study, users):
         app.include_router(routes.router, prefix="/dev", include_in_schema=False)
     # The browser preview is served from another origin; a phone needs no CORS.

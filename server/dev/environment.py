@@ -20,5 +20,9 @@ def apply_default_environment(media_directory: Path, smtp_port: int) -> None:
         "MODEL_NAME": "sample",
         "BILLING_WEBHOOK_SECRET": "development-only-billing-secret-0000",
     }
+    apply_defaults(defaults)
+
+
+def apply_defaults(defaults: dict[str, str]) -> None:
     for name, value in defaults.items():
         os.environ[name] = os.environ.get(name) or value

@@ -3,10 +3,13 @@
 import asyncio
 from datetime import UTC, datetime
 
+import structlog
 from celery import Celery
 
+from stepwell import broker_tasks
 from stepwell.accounts import tasks as account_tasks
 from stepwell.auth import tasks as auth_tasks
+from stepwell.billing import tasks as billing_tasks
 from stepwell.config import Settings
 from stepwell.database import build_driver_url, open_standalone_session
 from stepwell.papers import tasks as paper_tasks
@@ -22,6 +25,8 @@ from stepwell.usage import tasks as usage_tasks
 PERIODIC_TASKS = [
     *account_tasks.PERIODIC_TASKS,
     *auth_tasks.PERIODIC_TASKS,
+    *billing_tasks.PERIODIC_TASKS,
+    *broker_tasks.PERIODIC_TASKS,
     *paper_tasks.PERIODIC_TASKS,
     *practice_tasks.PERIODIC_TASKS,
     *question_tasks.PERIODIC_TASKS,
@@ -30,6 +35,8 @@ PERIODIC_TASKS = [
     *tutor_tasks.PERIODIC_TASKS,
     *usage_tasks.PERIODIC_TASKS,
 ]
+
+logger = structlog.get_logger()
 
 
 def create_celery_app(settings: Settings) -> Celery:
@@ -41,11 +48,21 @@ def create_celery_app(settings: Settings) -> Celery:
 
 
 def schedule_task(app: Celery, task: PeriodicTask, settings: Settings) -> None:
-    @app.task(name=task.function.__name__, ignore_result=True, shared=False)
-    def run_in_event_loop() -> None:
-        asyncio.run(run_task(task, settings))
+    task_name = task.function.__name__
 
-    app.add_periodic_task(task.interval.total_seconds(), run_in_event_loop.s())
+    @app.task(name=task_name, ignore_result=True, shared=False)
+    def run_in_event_loop() -> None:
+        try:
+            asyncio.run(run_task(task, settings))
+        except Exception:
+            # Celery's own failure log would include the exception's message, which can quote rows.
+            logger.exception("task_failed", task=task_name)
+        else:
+            logger.info("task_finished", task=task_name)
+
+    interval_seconds = task.interval.total_seconds()
+    # `expires` discards the runs that queue up while no worker is running.
+    app.add_periodic_task(interval_seconds, run_in_event_loop.s(), expires=interval_seconds)
 
 
 async def run_task(task: PeriodicTask, settings: Settings) -> None:

@@ -26,6 +26,13 @@ def format_exception_without_message(exc_info: ExcInfo) -> str:
     return "".join(traceback.format_tb(stack)) + exception_type.__qualname__
 
 
+def redact_library_record(record: logging.LogRecord) -> bool:
+    """Keep only the first line, because asyncio appends an exception's message below it."""
+    record.msg, record.args = record.getMessage().partition("\n")[0], None
+    # Uvicorn logs each WebSocket handshake with the client's IP address and query string.
+    return '"WebSocket ' not in record.msg
+
+
 def configure_logging() -> None:
     processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
@@ -37,10 +44,10 @@ def configure_logging() -> None:
     structlog.configure(
         processors,
         logger_factory=structlog.WriteLoggerFactory(sys.stderr),
-        cache_logger_on_first_use=True,
     )
 
     library_handler = logging.StreamHandler()
+    library_handler.addFilter(redact_library_record)
     library_handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
             processors=[structlog.stdlib.ProcessorFormatter.remove_processors_meta, *processors]

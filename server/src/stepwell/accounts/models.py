@@ -16,12 +16,14 @@ class User(SQLModel, table=True):
             "uq_users_active_email",
             "email",
             unique=True,
-            postgresql_where=text("deletion_requested_at IS NULL"),
+            postgresql_where=text("deletion_requested_at IS NULL AND is_email_verified"),
         ),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     email: str
+    # False when a provider did not verify `email`: no other sign-in method can reach the account.
+    is_email_verified: bool = True
     locale: Locale = Field(sa_type=build_enum_type(Locale))
     timezone: str
     reminder_time: str | None = None

@@ -1,12 +1,16 @@
+from contextlib import suppress
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from stepwell.accounts.models import User
 from stepwell.auth.sessions import authenticate_session, decode_session_id
 from stepwell.dependencies import AppSettings, CurrentTime, DbSession
+
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
@@ -25,3 +29,16 @@ async def get_authenticated_user(
 
 
 AuthenticatedUser = Annotated[User, Depends(get_authenticated_user)]
+
+
+async def get_client_network(request: Request) -> str:
+    """Return the subject of per-IP limits: an IPv4 address, or the /64 of an IPv6 address."""
+    host = request.client.host if request.client else ""
+    with suppress(ValueError):
+        address = IPv6Address(host)
+        network = IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+        return str(address.ipv4_mapped or network)
+    return host
+
+
+ClientNetwork = Annotated[str, Depends(get_client_network)]

@@ -6,7 +6,7 @@ from uuid import UUID
 import jwt
 from pydantic import SecretStr
 from sqlalchemy import bindparam
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stepwell.accounts.models import User
@@ -34,6 +34,10 @@ def start_session(db_session: AsyncSession, user: User, secret: SecretStr, now: 
     auth_session = AuthSession(user_id=user.id, expires_at=now + SESSION_LIFETIME)
     db_session.add(auth_session)
     return encode_token(auth_session.id, secret)
+
+
+async def revoke_session(db_session: AsyncSession, session_id: UUID) -> None:
+    await db_session.exec(delete(AuthSession).where(col(AuthSession.id) == session_id))
 
 
 def load_key(secret: SecretStr) -> jwt.Key:

@@ -26,11 +26,25 @@ class EntitlementState(StrEnum):
     EXPIRED = "expired"
 
 
-class Entitlement(SQLModel, table=True):
-    __tablename__ = "entitlements"
+class OrderStatus(StrEnum):
+    """Of two events with the same timestamp, the one whose status is listed later wins."""
 
-    user_id: UUID = define_user_id_field(primary_key=True)
-    state: EntitlementState = Field(sa_type=build_enum_type(EntitlementState))
+    ACTIVE = "active"
+    GRACE = "grace"
+    CANCELLED = "cancelled"
+    EXPIRED = "expired"
+    REFUNDED = "refunded"
+
+
+class StoreOrder(SQLModel, table=True):
+    """The latest known state of one store subscription. Entitlements are derived from it."""
+
+    __tablename__ = "store_orders"
+
+    id: str = Field(primary_key=True)
+    # None after the account's deletion, until a restore attaches the order to another account.
+    user_id: UUID | None = define_user_id_field(index=True)
+    status: OrderStatus = Field(sa_type=build_enum_type(OrderStatus))
     plan: SubscriptionPlan = Field(sa_type=build_enum_type(SubscriptionPlan))
     expires_at: datetime
-    store_order_id: str = Field(unique=True)
+    last_event_at: datetime

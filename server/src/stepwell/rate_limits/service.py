@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from hashlib import sha256
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import case, col
+from sqlmodel import case, col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stepwell.errors import DomainError, ErrorBody
@@ -36,13 +36,17 @@ class RateLimitedError(DomainError):
         return RateLimitErrorBody(code=self.code, message=str(self), reset_at=self.reset_at)
 
 
+def compute_key_hash(limit: RateLimit, subject: object) -> str:
+    return sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+
+
 async def enforce_rate_limit(
     db_session: AsyncSession, limit: RateLimit, subject: object, now: datetime
 ) -> None:
     """Count one request by `subject`, or raise RateLimitedError. The caller must commit."""
     is_expired = col(RateLimitWindow.expires_at) <= now
     new_window = insert(RateLimitWindow).values(
-        key_hash=sha256(f"{limit.name}:{subject}".encode()).hexdigest(),
+        key_hash=compute_key_hash(limit, subject),
         request_count=1,
         expires_at=now + limit.window,
     )
@@ -60,3 +64,15 @@ async def enforce_rate_limit(
     request_count, expires_at = result.one()
     if request_count > limit.max_request_count:
         raise RateLimitedError(limit, expires_at)
+
+
+async def refund_rate_limit(db_session: AsyncSession, limit: RateLimit, subject: object) -> None:
+    """Uncount one request that failed through no fault of `subject`. The caller must commit."""
+    await db_session.exec(
+        update(RateLimitWindow)
+        .where(
+            col(RateLimitWindow.key_hash) == compute_key_hash(limit, subject),
+            col(RateLimitWindow.request_count) > 0,
+        )
+        .values(request_count=RateLimitWindow.request_count - 1)
+    )
