@@ -4,6 +4,8 @@ import { UiProviders } from '@/components/UiProviders';
 import { useStartup } from '@/lib/useStartup';
 import { useSessionStore } from '@/state/session';
 
+export { CrashScreen as ErrorBoundary } from '@/modules/crash/ui/CrashScreen';
+
 export default function RootLayout() {
   const isReady = useStartup();
   const isSignedIn = useSessionStore((session) => session.token !== null);

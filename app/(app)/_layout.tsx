@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { AccountProvider } from '@/lib/account/AccountProvider';
 import { BackgroundSync } from '@/lib/sync/BackgroundSync';
+import { AccountEffects } from '@/modules/settings/ui/AccountEffects';
 import { useSessionStore } from '@/state/session';
 
 // A deep link opens above the tabs, so that Back has a destination.
@@ -14,6 +15,7 @@ export default function SignedInLayout() {
   return (
     <AccountProvider key={token} accountId={account.id} token={token}>
       <BackgroundSync />
+      <AccountEffects />
       <Stack screenOptions={{ headerShown: false }} />
     </AccountProvider>
   );

@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { WelcomeScreen } from '@/modules/onboarding/ui/WelcomeScreen';
 
 export default function WelcomeRoute() {
-  const { t } = useTranslation();
-  return <Text className="p-4">{t('common.appName')}</Text>;
+  return <WelcomeScreen />;
 }

@@ -1,4 +1,5 @@
 import { createSessionApi } from '@/lib/api/sessionApi';
+import { unavailableBilling } from '@/lib/services/billing';
 import { nativeServices } from '@/lib/services/nativeServices';
 import type { Services } from '@/lib/services/services';
 import type { TokenStorage } from '@/lib/services/tokenStorage';
@@ -23,6 +24,8 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     ...nativeServices,
     apiUrl: API_URL,
     api: createSessionApi(API_URL, tokenStorage),
+    billing: unavailableBilling,
+    reportError: jest.fn(),
     tokenStorage,
     ...overrides,
   };

@@ -1,0 +1,5 @@
+import { PlansScreen } from '@/modules/plans/ui/PlansScreen';
+
+export default function PlansRoute() {
+  return <PlansScreen />;
+}

@@ -1,0 +1,5 @@
+import { SettingsScreen } from '@/modules/settings/ui/SettingsScreen';
+
+export default function SettingsRoute() {
+  return <SettingsScreen />;
+}

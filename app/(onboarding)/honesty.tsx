@@ -1,0 +1,5 @@
+import { HonestyScreen } from '@/modules/onboarding/ui/HonestyScreen';
+
+export default function HonestyRoute() {
+  return <HonestyScreen />;
+}

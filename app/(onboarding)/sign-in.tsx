@@ -1,0 +1,5 @@
+import { SignInScreen } from '@/modules/onboarding/ui/SignInScreen';
+
+export default function SignInRoute() {
+  return <SignInScreen />;
+}
