@@ -16,6 +16,7 @@ def build_question_base(question: Question) -> QuestionBase:
     return QuestionBase(
         id=question.id,
         source=QuestionSource.PHOTO if question.scan_id else QuestionSource.TYPED,
+        scan_id=question.scan_id,
         final_text=question.final_text,
         rich_text=question.rich_text,
         subject=question.subject,
@@ -28,7 +29,6 @@ def build_question_read(question: Question, scan: Scan | None) -> QuestionRead:
     return QuestionRead(
         **dict(build_question_base(question)),
         topic_name=TOPICS[question.topic_id].name if question.topic_id else None,
-        scan_id=question.scan_id,
         image_url=f"/scans/{scan.id}/image" if scan else None,
         crop_rect=CropRect.model_validate(scan.crop_rect) if scan else None,
         ocr_text=scan.ocr_text if scan else None,

@@ -55,6 +55,7 @@ class QuestionSource(StrEnum):
 class QuestionBase(ApiModel):
     id: UUID
     source: QuestionSource
+    scan_id: UUID | None
     final_text: str
     rich_text: Annotated[str, Field(description="`finalText` as the server reads it.")]
     subject: Subject
@@ -69,7 +70,6 @@ class QuestionSummary(QuestionBase):
 
 class QuestionRead(QuestionBase):
     topic_name: LocalizedText | None
-    scan_id: UUID | None
     image_url: str | None
     crop_rect: CropRect | None
     ocr_text: str | None

@@ -1,0 +1,119 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { QueryFallback } from '@/components/QueryFallback';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { ApiError } from '@/lib/api/errors';
+import { useHistoryQuery } from '@/modules/history/data/queries';
+import { StepListSkeleton } from '@/modules/steps/ui/StepListSkeleton';
+
+import { useQuestionQuery } from '../data/queries';
+import { useSolveState } from '../data/solve';
+import { selectSolutionView } from '../logic/solutionView';
+import { QuestionCard } from './QuestionCard';
+import { SolutionFooter } from './SolutionFooter';
+import { SolutionMenu } from './SolutionMenu';
+import { SolutionSteps } from './SolutionSteps';
+import { UnsolvedScreen } from './UnsolvedScreen';
+
+/** A malformed ID in a link gives "invalid_request". */
+const MISSING_ERROR_CODES = ['not_found', 'invalid_request'];
+
+function SolvingProgress() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Banner
+        isLoading
+        tone="primary"
+        title={t('solution.solving.title')}
+        message={t('solution.solving.message')}
+      />
+      <OfflineBanner message={t('solution.solving.offline')} />
+      <StepListSkeleton />
+    </>
+  );
+}
+
+function MissingQuestionScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header title={t('solution.title')} />}>
+      <EmptyState
+        illustration="search"
+        title={t('solution.missing.title')}
+        message={t('solution.missing.message')}
+        action={{
+          label: t('solution.missing.action'),
+          onPress: () => router.dismissTo('/history'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+export function SolutionScreen({ questionId }: { questionId: string }) {
+  const { t } = useTranslation();
+  const { isSolving, error: requestError } = useSolveState(questionId);
+  const query = useQuestionQuery(questionId, { enabled: !isSolving });
+  const historyItem = useHistoryQuery().data?.find(({ id }) => id === questionId);
+  const detail = query.data;
+  const question = detail ?? historyItem;
+  const view = selectSolutionView({
+    detail,
+    historyItem,
+    isSolving,
+    hasRequestError: requestError !== null,
+  });
+
+  const isUnknown =
+    query.error instanceof ApiError && MISSING_ERROR_CODES.includes(query.error.code);
+  if (isUnknown && !isSolving && historyItem?.status !== 'unconfirmed') {
+    return <MissingQuestionScreen />;
+  }
+
+  const solvedQuestion = view.kind === 'ready' ? view.question : undefined;
+  const header = (
+    <Header
+      title={t('solution.title')}
+      subtitle={
+        solvedQuestion && t('solution.stepCount', { count: solvedQuestion.solution.steps.length })
+      }
+      actions={
+        question &&
+        view.kind !== 'solving' && <SolutionMenu questionId={questionId} detail={detail} />
+      }
+    />
+  );
+
+  if (question && view.kind === 'unsolved') {
+    return (
+      <UnsolvedScreen
+        header={header}
+        question={question}
+        reason={view.reason}
+        requestError={requestError}
+      >
+        <QuestionCard question={question} />
+      </UnsolvedScreen>
+    );
+  }
+  return (
+    <Screen header={header} footer={solvedQuestion && <SolutionFooter question={solvedQuestion} />}>
+      {question && <QuestionCard question={question} />}
+      {solvedQuestion && <SolutionSteps solution={solvedQuestion.solution} />}
+      {view.kind === 'solving' && <SolvingProgress />}
+      {view.kind === 'unloaded' && (
+        <QueryFallback query={query}>
+          {!question && <Skeleton className="h-24 rounded-card" />}
+          <StepListSkeleton />
+        </QueryFallback>
+      )}
+    </Screen>
+  );
+}
