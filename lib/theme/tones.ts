@@ -16,8 +16,8 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-const MEDIUM_SCORE = 0.5;
-const HIGH_SCORE = 0.75;
+export const MEDIUM_SCORE = 0.5;
+export const HIGH_SCORE = 0.75;
 
 /** Returns the colour of a ring or bar for a `score` from 0 to 1. */
 export function getScoreColor(score: number): ColorToken {
