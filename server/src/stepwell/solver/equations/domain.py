@@ -100,8 +100,16 @@ def reject_root(equation: Relation, root: Node, context: Context) -> SolverStep:
 
 def is_rational(relation: Relation, context: Context) -> bool:
     """Return whether `relation` consists of polynomials and of fractions of polynomials."""
+    return is_piecewise_rational(relation, context) and not any(
+        isinstance(node, tree.Absolute) and has_variable(node, context.variable)
+        for node in tree.walk_tree(relation)
+    )
+
+
+def is_piecewise_rational(relation: Relation, context: Context) -> bool:
+    """Return whether `relation` is defined everywhere except at `find_excluded_values`."""
     for node in tree.walk_tree(relation):
-        is_function = isinstance(node, tree.Root | tree.Absolute | tree.Logarithm | tree.Function)
+        is_function = isinstance(node, tree.Root | tree.Logarithm)
         if isinstance(node, tree.Power):
             is_function = not convert_to_sympy(node.exponent).is_Integer
         if is_function and has_variable(node, context.variable):

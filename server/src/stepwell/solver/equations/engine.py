@@ -1,6 +1,7 @@
 """The types that rules share, and the engine that applies rules until every case is solved."""
 
 from collections.abc import Callable, Iterable, Mapping, Sequence
+from contextlib import suppress
 from dataclasses import dataclass, replace
 from enum import Enum, auto
 from functools import reduce
@@ -13,7 +14,7 @@ from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.solution import MessageArgument, Phrase, SolverStep
 from stepwell.solver.tree import Node, Relation, RelationOperator, Variable
 
-MAX_REWRITE_COUNT = 30
+MAX_STEP_COUNT = 18
 REVERSED_OPERATORS: dict[RelationOperator, RelationOperator] = {
     "=": "=",
     "<": ">",
@@ -119,23 +120,27 @@ def mirror_relation(relation: Relation) -> Relation:
 
 
 def apply_first_rule(rules: Iterable[Rule], relation: Relation, context: Context) -> Rewrite:
-    for rule in rules:
-        if rewrite := rule(relation, context):
-            return rewrite
+    # SymPy rejects a coefficient such as √a, which a formula in several letters can have.
+    with suppress(sympy.PolynomialError):
+        for rule in rules:
+            if rewrite := rule(relation, context):
+                return rewrite
     raise UnsupportedQuestionError("No rule applies to the relation")
 
 
 def reduce_cases(cases: Sequence[Relation], context: Context, advance: Rule) -> Rewrite:
     """Apply `advance`, which returns None for a solved case, until every case is solved."""
     steps: list[SolverStep] = []
-    for _ in range(MAX_REWRITE_COUNT):
+    for _ in range(MAX_STEP_COUNT):
+        if len(steps) > MAX_STEP_COUNT:
+            break
         rewrites = [advance(case, context) for case in cases]
         if not any(rewrites):
             return Rewrite(steps, list(dict.fromkeys(cases)))
         rewrite = merge_rewrites(rewrites) or reduce_separately(cases, context, advance)
         steps += rewrite.steps
         cases = rewrite.cases
-    raise UnsupportedQuestionError(f"Rewrite count exceeds {MAX_REWRITE_COUNT}")
+    raise UnsupportedQuestionError(f"Step count exceeds {MAX_STEP_COUNT}")
 
 
 def merge_rewrites(rewrites: Sequence[Rewrite | None]) -> Rewrite | None:

@@ -35,7 +35,9 @@ DEPENDENT_CONCEPTS = frozenset(
 SOLVING_CONCEPTS = DEPENDENT_CONCEPTS | {"solve", "equation", "calculate", "balance_property"}
 """Concepts that questions about inequalities and systems have as well."""
 CONCEPTS = (
-    SOLVING_CONCEPTS | ROUNDING_CONCEPTS | {"zeros", "classify", "subject", "in_terms_of", *METHODS}
+    SOLVING_CONCEPTS
+    | ROUNDING_CONCEPTS
+    | {"zeros", "classify", "proportion", "subject", "in_terms_of", *METHODS}
 )
 
 

@@ -21,7 +21,6 @@ from stepwell.solver.solution import Phrase, Solution, SolverStep
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Relation
 
-MAX_STEP_COUNT = 20
 # The first prefix that a step's message key starts with decides the topic.
 TOPICS_BY_KEY_PREFIX = {
     "exponential.equate_exponents": TopicId.EXPONENTS,
@@ -39,8 +38,6 @@ def solve_equation(equation: Relation, context: Context, rounding: Rounding | No
     degree = get_degree(equation, variable)
     reduction = reduce_equation(equation, replace(context, draws_balance=degree == 1))
     steps = [*domain.list_domain_steps(equation, context), *reduction.steps]
-    if len(steps) > MAX_STEP_COUNT:
-        raise UnsupportedQuestionError(f"Step count exceeds {MAX_STEP_COUNT}")
     if ALWAYS_TRUE in reduction.cases:
         return conclude_identity(equation, steps, context)
     candidates = {

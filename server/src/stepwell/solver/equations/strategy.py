@@ -61,10 +61,16 @@ def select_rules(equation: Relation, context: Context) -> Sequence[Rule]:
         case 0:
             return [tidying.decide_numeric_statement]
         case 1:
-            return FORMULA_RULES if len(tree.get_variables(equation)) > 1 else LINEAR_RULES
+            return select_linear_rules(equation)
         case 2:
             return QUADRATIC_RULES.get(context.method, QUADRATIC_RULES[None])
     return HIGHER_DEGREE_RULES
+
+
+def select_linear_rules(relation: Relation) -> Sequence[Rule]:
+    """A coefficient such as (a + b) or (1 + π) is divided out, not expanded."""
+    is_irrational = tree.contains_type(relation, tree.Constant, tree.Root, tree.Logarithm)
+    return FORMULA_RULES if is_irrational or len(tree.get_variables(relation)) > 1 else LINEAR_RULES
 
 
 def isolate_single_kernel(equation: Relation, context: Context) -> Rewrite | None:
@@ -80,7 +86,8 @@ def isolate_single_kernel(equation: Relation, context: Context) -> Rewrite | Non
 def undo_operations(formula: Relation, context: Context) -> Rewrite | None:
     """P = 2(l + w)  ->  P/2 = l + w, unless a term without the unknown needs expanding first"""
     others = (term for term in list_terms(formula) if not has_variable(term, context.variable))
-    if any(isinstance(term, tree.Product) and tidying.has_brackets(term) for term in others):
+    products = (term for term in others if isinstance(term, tree.Product))
+    if any(tree.get_variables(term) and tidying.has_brackets(term) for term in products):
         return None
     return isolate_single_kernel(formula, context)
 

@@ -100,13 +100,13 @@ def negate_terms(terms: Iterable[Node]) -> list[Node]:
 
 
 def order_for_reading(side: Node) -> Node:
-    """√5 + 3  ->  3 + √5, and -a + b  ->  b - a"""
-    terms = tree.get_terms(side)
+    """-a + b  ->  b - a, and √5 + 3  ->  3 + √5"""
+    terms = list(tree.get_terms(side))
+    if isinstance(terms[0], tree.Negation):
+        terms.sort(key=lambda term: isinstance(term, tree.Negation))
     if is_irrational_constant(side):
-        return tree.build_sum(sorted(terms, key=is_irrational_constant))
-    if not isinstance(terms[0], tree.Negation):
-        return side
-    return tree.build_sum(sorted(terms, key=lambda term: isinstance(term, tree.Negation)))
+        terms.sort(key=is_irrational_constant)
+    return tree.build_sum(terms)
 
 
 def is_irrational_constant(node: Node) -> bool:
@@ -127,6 +127,8 @@ def build_value(expression: sympy.Expr, *, as_decimal: bool = False) -> Node:
     if expression.is_Rational or (as_decimal and expression.is_polynomial()):
         return order_for_reading(build_polynomial(expression, as_decimal=as_decimal))
     top, bottom = sympy.fraction(sympy.together(expression))
+    if bottom.is_algebraic and not bottom.is_Rational:
+        top, bottom = sympy.fraction(sympy.together(sympy.expand(sympy.radsimp(expression))))
     if bottom.is_Add and any(map(has_only_negative_terms, (top, bottom))):
         top, bottom = -top, -bottom
     numerator, denominator = (order_for_reading(build_polynomial(part)) for part in (top, bottom))

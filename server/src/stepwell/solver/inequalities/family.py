@@ -50,6 +50,8 @@ def solve_inequality_question(question: Question) -> Solution | None:
         return None
     method = Method.GRAPHING if "graphing" in question.concepts else None
     context = Context(letters[0], has_decimals(*inequalities), method)
+    if not all(domain.is_piecewise_rational(item, context) for item in inequalities):
+        return None
     reduction = reduce_compound(inequalities, connective, context)
     solution_set = intervals.convert_to_set(reduction.cases)
     check = check_solution_set(inequalities, connective, solution_set, context)

@@ -48,7 +48,7 @@ def select_rules(inequality: Relation, context: Context) -> Sequence[Rule]:
         case None:
             return NON_POLYNOMIAL_RULES
         case 1:
-            return strategy.LINEAR_RULES
+            return strategy.select_linear_rules(inequality)
     return POLYNOMIAL_RULES
 
 

@@ -26,6 +26,7 @@ balance_property: [
   division and multiplication properties,
   等式的性质, 等量公理, 移项, 移項, 移項法則,
 ]
+proportion: [proportion, proportions, cross multiplying, cross multiplication, 比例, 比例式]
 classify: [classify, conditional equation, an identity, contradiction]
 subject: [make, subject, rearrange, transpose, isolate]
 in_terms_of: [in terms of]

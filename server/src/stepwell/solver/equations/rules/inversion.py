@@ -80,7 +80,12 @@ def raise_to_power(equation: Relation, context: Context) -> Rewrite | None:
     index = get_root_index(kernel)
     if index == 1 or (radical != kernel and not has_variable(other, variable)):
         return None
-    if kernel in (get_kernel(term, variable) for term in tree.get_terms(other)):
+    other_roots = [
+        n for n in tree.walk_tree(other) if get_root_index(n) > 1 and has_variable(n, variable)
+    ]
+    # Raising a sum leaves as many roots as before, unless it squares a single square root.
+    leaves_fewer_roots = not other_roots or [index, *map(get_root_index, other_roots)] == [2, 2]
+    if kernel in other_roots or (isinstance(other, tree.Sum) and not leaves_fewer_roots):
         return None
     if index % 2 == 0 and convert_to_sympy(other).is_negative:
         return reject_negative_value(radical, other)

@@ -5,6 +5,7 @@ from stepwell.solver.equations import terms
 from stepwell.solver.equations.engine import Context, Rewrite, rewrite_as_cases, rewrite_sides
 from stepwell.solver.equations.rules.balancing import move_terms
 from stepwell.solver.equations.structure import has_variable, list_kernels, list_terms, orient_sides
+from stepwell.solver.limits import check_magnitude
 from stepwell.solver.terms import build_power
 from stepwell.solver.tree import Node, Relation
 
@@ -30,7 +31,10 @@ def convert_to_exponential(equation: Relation, context: Context) -> Rewrite | No
     logarithm, value = orient_sides(equation, lambda side: has_variable(side, context.variable))
     if not isinstance(logarithm, tree.Logarithm) or has_variable(value, context.variable):
         return None
-    power = tree.Highlight(tree.Power(logarithm.base, value))
+    power = tree.Highlight(
+        logarithm.base if value == tree.ONE else tree.Power(logarithm.base, value)
+    )
+    check_magnitude(power)
     has_unknown_base = has_variable(logarithm.base, context.variable)
     sides = (power, logarithm.argument) if has_unknown_base else (logarithm.argument, power)
     return rewrite_as_cases(

@@ -76,13 +76,12 @@ def is_plain_term(term: Node) -> bool:
     return False
 
 
-def count_symbols(term: Node) -> Counter[Node | None]:
-    """Count numbers, letters and minus signs, on which x/3 and (1/3)x agree."""
-    return Counter(
-        None if isinstance(node, tree.Negation) else node
-        for node in tree.walk_tree(term)
-        if isinstance(node, tree.Number | tree.Variable | tree.Negation) and node != tree.ONE
-    )
+def count_symbols(term: Node) -> Counter[Node | type[Node]]:
+    """Count numbers, letters, minus signs and powers, on which x/3 and (1/3)x agree."""
+    nodes = [node for node in tree.walk_tree(term) if node != tree.ONE]
+    operands = (node for node in nodes if isinstance(node, tree.Number | tree.Variable))
+    operators = (type(node) for node in nodes if isinstance(node, tree.Negation | tree.Power))
+    return Counter([*operands, *operators])
 
 
 def replace_terms(side: Node, changes: dict[Node, Node]) -> Node:
