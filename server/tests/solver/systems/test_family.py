@@ -79,6 +79,8 @@ def test_hyperbola_is_split_at_its_asymptote():
     [
         "Find x + y if x + 2y = 3 and x - y = 0",
         "Solve x + y + z = 1, x - y = 2",
+        "Write the system as an augmented matrix: x + y = 3, x - y = 1",
+        "Check that x = 3 satisfies 2x + y = 6",
         "Solve x + y = 1 or x - y = 2",
         "Solve x^2 + y^2 = 1, 2x^2 + 2y^2 = 2",
         "Solve using a matrix: y = x^2, y = 4",

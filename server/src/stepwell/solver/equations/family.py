@@ -5,9 +5,15 @@ from itertools import takewhile
 
 from stepwell.solver import tree
 from stepwell.solver.equations.engine import Context, Method, map_sides, substitute_sides
+from stepwell.solver.equations.reading import (
+    SOLVING_CONCEPTS,
+    asks_for_solutions,
+    list_equations,
+    read_assignment,
+)
 from stepwell.solver.equations.rounding import ROUNDING_CONCEPTS, extract_rounding
 from stepwell.solver.equations.solving import rearrange_formula, solve_equation
-from stepwell.solver.equations.structure import has_decimals, is_algebraic
+from stepwell.solver.equations.structure import has_decimals
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.limits import check_magnitude
 from stepwell.solver.question import Question
@@ -26,18 +32,13 @@ METHODS = {
 METHOD_RULE_KEYS = {
     Method.COMPLETING_THE_SQUARE: {"equations.take_root", "equations.never_negative"},
     Method.SQUARE_ROOT: {"equations.take_root", "equations.never_negative"},
+    Method.QUADRATIC_FORMULA: {"quadratic.compute_discriminant"},
     Method.FACTORING: {"quadratic.split_zero_product", "quadratic.use_repeated_factor"},
 }
-# Without "solve", these ask for something other than the roots.
-DEPENDENT_CONCEPTS = frozenset(
-    {"equation_detail", "factor", "simplify", "fraction", "decimal", "clearing"}
-)
-SOLVING_CONCEPTS = DEPENDENT_CONCEPTS | {"solve", "equation", "calculate", "balance_property"}
-"""Concepts that questions about inequalities and systems have as well."""
 CONCEPTS = (
     SOLVING_CONCEPTS
     | ROUNDING_CONCEPTS
-    | {"zeros", "classify", "proportion", "subject", "in_terms_of", *METHODS}
+    | {"zeros", "classify", "proportion", "function", "subject", "in_terms_of", *METHODS}
 )
 
 
@@ -63,42 +64,6 @@ def solve_equation_question(question: Question) -> Solution | None:
     if "classify" in question.concepts:
         solution = classify_equation(solution)
     return replace(solution, steps=[*steps, *solution.steps]) if steps or solution.steps else None
-
-
-def asks_for_solutions(question: Question) -> bool:
-    return "solve" in question.concepts or not question.concepts & DEPENDENT_CONCEPTS
-
-
-def list_equations(question: Question) -> list[Relation]:
-    """Return the statements other than single letters, or none unless all are equations."""
-    statements = [item for item in question.statements if not isinstance(item, Variable)]
-    if "zeros" in question.concepts and len(statements) == 1:
-        statements = [equate_to_zero(statements[0])]
-    equations = [
-        item
-        for item in statements
-        if isinstance(item, Relation) and item.operators == ("=",) and is_algebraic(item)
-    ]
-    has_alternatives = "or" in question.parts and len(statements) > 1
-    return equations if equations == statements and not has_alternatives else []
-
-
-def equate_to_zero(statement: Node) -> Node:
-    """The zeros of A, of f(x) = A and of y = A are the roots of A = 0."""
-    match statement:
-        case Relation((tree.Application(_, Variable(), 0), function), ("=",)):
-            return tree.build_equation(function, tree.ZERO)
-        case Relation((Variable() as name, function), ("=",)):
-            is_definition = name not in tree.get_variables(function)
-            return tree.build_equation(function, tree.ZERO) if is_definition else statement
-        case Relation():
-            return statement
-    return tree.build_equation(statement, tree.ZERO)
-
-
-def read_assignment(equation: Relation) -> tuple[Node, Node] | None:
-    name, value = equation.sides
-    return (name, value) if isinstance(name, Variable) and not tree.get_variables(value) else None
 
 
 def choose_variable(

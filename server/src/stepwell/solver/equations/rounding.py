@@ -27,6 +27,9 @@ class Rounding:
         return Phrase(f"equations.{self.digit_kind}", {"count": str(self.digit_count)})
 
 
+DEFAULT_ROUNDING = Rounding(5, "significant_figures")
+
+
 def extract_rounding(question: Question) -> tuple[Question, Rounding | None]:
     """Return `question` without the number of digits, and the rounding that it asks for."""
     for number, concept in pairwise(question.parts):
@@ -38,7 +41,7 @@ def extract_rounding(question: Question) -> tuple[Question, Rounding | None]:
             return question, Rounding(place_count)
     if question.concepts & ROUNDING_CONCEPTS:
         raise UnsupportedQuestionError("The rounding instruction has no number of digits")
-    return question, None
+    return question, DEFAULT_ROUNDING if "as decimal" in question.outline else None
 
 
 def round_root(root: Node, rounding: Rounding) -> Node:

@@ -11,7 +11,11 @@ from stepwell.solver import tree
 from stepwell.solver.equations import checks, domain
 from stepwell.solver.equations.drawing import draw_within_limits
 from stepwell.solver.equations.engine import ALWAYS_TRUE, Context, Method, join_alternatives
-from stepwell.solver.equations.family import SOLVING_CONCEPTS, asks_for_solutions
+from stepwell.solver.equations.reading import (
+    SOLVING_CONCEPTS,
+    asks_for_solutions,
+    list_words_between,
+)
 from stepwell.solver.equations.structure import get_degree, has_decimals, is_algebraic
 from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
 from stepwell.solver.inequalities import diagrams, intervals
@@ -74,8 +78,7 @@ def read_connective(
     question: Question, inequalities: Sequence[Node]
 ) -> Literal["and", "or"] | None:
     """A list or a brace means "and". A mixture of "and" and "or" is ambiguous."""
-    first, last = (question.parts.index(item) for item in (inequalities[0], inequalities[-1]))
-    or_count = question.parts[first:last].count("or")
+    or_count = list_words_between(question, inequalities).count("or")
     if or_count == 0:
         return "and"
     return "or" if or_count == len(inequalities) - 1 else None

@@ -6,6 +6,7 @@ from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.equations import graphs
 from stepwell.solver.equations.drawing import draw_within_limits
+from stepwell.solver.equations.reading import is_yes_or_no
 from stepwell.solver.lines import checks, rules
 from stepwell.solver.lines.reading import (
     SLOPE,
@@ -37,7 +38,17 @@ DIRECTIONS = {"horizontal": tree.ZERO, "vertical": None}
 INTERCEPT_AXES = {"x_intercept": (X,), "y_intercept": (Y,), "intercepts": (X, Y)}
 EQUATION_CONCEPTS = {"equation", "slope_intercept_form"}
 CONCEPTS = frozenset(
-    {"line", "point", "slope", "calculate", "x_axis", "y_axis", *DIRECTIONS, *INTERCEPT_AXES}
+    {
+        "line",
+        "point",
+        "origin",
+        "slope",
+        "calculate",
+        "x_axis",
+        "y_axis",
+        *DIRECTIONS,
+        *INTERCEPT_AXES,
+    }
     | RELATIONSHIPS
     | EQUATION_CONCEPTS
 )
@@ -47,7 +58,7 @@ def solve_line_question(question: Question) -> Solution | None:
     concepts = question.concepts
     has_template = any(item in SLOPE_INTERCEPT_TEMPLATES for item in question.statements)
     givens = read_givens(question) if has_template or concepts - {"calculate"} else None
-    if givens is None:
+    if givens is None or is_yes_or_no(question):
         return None
     axes = [axis for axis in (X, Y) if any(axis in INTERCEPT_AXES.get(c, ()) for c in concepts)]
     qualifiers = sorted(concepts & {*RELATIONSHIPS, *DIRECTIONS})

@@ -12,6 +12,7 @@ from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Point, Relation, Variable
 
 X, Y, SLOPE = Variable("x"), Variable("y"), Variable("m")
+ORIGIN = Point((tree.ZERO, tree.ZERO))
 AXES = {"x_axis": tree.build_equation(Y, tree.ZERO), "y_axis": tree.build_equation(X, tree.ZERO)}
 SLOPE_INTERCEPT_TEMPLATES = [
     tree.build_equation(Y, tree.Sum((tree.Product((Variable(slope), X)), Variable(intercept))))
@@ -38,6 +39,7 @@ def read_givens(question: Question) -> Givens | None:
     for part in question.parts:
         if isinstance(part, str):
             label = label if part in CONNECTIVES else part
+            givens.points += [ORIGIN] if part == "origin" else []
             givens.lines += [AXES[part]] if part in AXES else []
         elif part in SLOPE_INTERCEPT_TEMPLATES or add_statement(givens, part, label):
             label = None

@@ -8,10 +8,11 @@ from stepwell.solver import tree
 from stepwell.solver.equations import terms
 from stepwell.solver.equations.drawing import draw_within_limits
 from stepwell.solver.equations.engine import join_statements
-from stepwell.solver.equations.family import (
+from stepwell.solver.equations.reading import (
     SOLVING_CONCEPTS,
     asks_for_solutions,
     list_equations,
+    list_words_between,
     read_assignment,
 )
 from stepwell.solver.equations.structure import get_degree, has_decimals
@@ -110,7 +111,7 @@ def read_system(question: Question) -> System | None:
     if named not in ([], variables) or all(map(read_assignment, equations)):
         return None
     degrees = [get_degree(item, variable) for item in equations for variable in variables]
-    if not asks_for_solutions(question) or not set(degrees) <= {0, 1, 2}:
+    if not asks_for_common_solution(question, equations) or not set(degrees) <= {0, 1, 2}:
         return None
     system = System(equations, variables, has_decimals(*equations))
     is_supported = all(
@@ -119,6 +120,18 @@ def read_system(question: Question) -> System | None:
         for polynomial in system.list_polynomials()
     )
     return system if is_supported else None
+
+
+def asks_for_common_solution(question: Question, equations: Sequence[tree.Node]) -> bool:
+    """False for "write … as a matrix" and for "check that x = 3 satisfies …"."""
+    needs_instruction = question.concepts & {"line", *METHODS}
+    has_instruction = question.concepts & {"solve", "intersection"}
+    is_one_list = set(list_words_between(question, equations)) <= {"and", "line"}
+    return (
+        asks_for_solutions(question)
+        and is_one_list
+        and bool(has_instruction or not needs_instruction)
+    )
 
 
 def show_graph(
@@ -154,4 +167,6 @@ def state_answer(solutions: Sequence[Assignment] | None) -> MessageArgument:
     return reduce(lambda a, b: Phrase("systems.either", {"a": a, "b": b}), alternatives)
 
 
-SYSTEM_FAMILY = Family(SOLVING_CONCEPTS | {"system", *METHODS}, solve_system_question)
+SYSTEM_FAMILY = Family(
+    SOLVING_CONCEPTS | {"system", "line", "intersection", *METHODS}, solve_system_question
+)

@@ -1,22 +1,29 @@
+filler: [hence, clearly]
+
 solve: [
   solve, solving, solution, solutions, solution set, real solution, real solutions, satisfy,
   satisfies, satisfying, such that, for which,
-  解, 求解, 解出, 解集, 实数解, 實數解, 满足, 滿足,
+  解, 求解, 解出, 解集, 实数解, 實數解, 满足, 滿足, 取何值,
 ]
-zeros: [zeros, zeroes, roots of, real roots, 的根, 之根, 实数根, 實數根, 实根, 實根, 零点, 零點]
+zeros: [
+  zeros, zeroes, roots of, real roots, x intercepts,
+  的根, 之根, 实数根, 實數根, 实根, 實根, 零点, 零點,
+]
 equation: [
   equation, equations, linear, quadratic equation, quadratic equations, cubic equation,
   polynomial equation, polynomial equations, exponential equation, exponential equations,
   logarithmic equation, logarithmic equations, radical equation, radical equations,
   rational equation, rational equations, absolute value equation, absolute value equations,
-  unknown, for the variable, for the specified variable, algebraically, in general,
-  方程, 方程式, 一元一次, 一元二次, 分式方程, 分式方程式, 指数方程, 指數方程式, 对数方程, 對數方程式,
+  unknown, unknown variable, for the variable, for the specified variable, algebraically, in general,
+  方程, 方程式, 解析式, 一元一次, 一元二次, 分式方程, 分式方程式, 指数方程, 指數方程式, 对数方程, 對數方程式,
   根式方程, 根式方程式, 无理方程, 绝对值方程, 絕對值方程式, 未知数, 未知數, 关于, 關於,
 ]
 # Describes the exercise without changing how it is solved.
 equation_detail: [
   general strategy, both sides, constants, variables and constants, variables on both sides,
-  coefficients, requiring simplification, require simplification, quadratic form, by substituting back,
+  coefficients, requiring simplification, require simplification, quadratic, quadratic form,
+  one step, two step, multi step, with absolute value, using the most appropriate method,
+  by substituting back,
 ]
 balance_property: [
   property of equality, properties of equality, of equality, addition property, addition properties,

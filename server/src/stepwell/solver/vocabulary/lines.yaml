@@ -4,6 +4,7 @@ point: [
   containing, contains, joining, connecting, between, which passes through,
   点, 點, 两点, 兩點, 过, 過, 经过, 經過, 通过, 通過,
 ]
+origin: [origin, 原点, 原點]
 slope: [slope, slopes, gradient, slope formula, whose slope, whose gradient, has slope, has gradient, 斜率]
 slope_intercept_form: [slope intercept form, gradient intercept form, 斜截式]
 # No family accepts this form. Listing it keeps it from being read as "point" and "slope".

@@ -2,6 +2,7 @@ system: [
   system, systems, simultaneous, simultaneously, nonlinear, non linear, ordered pair,
   方程组, 方程組, 联立, 聯立, 二元一次, 三元一次, 二元二次,
 ]
+intersection: [point of intersection, points of intersection, intersection, 交点, 交點]
 substitution: [substitution, 代入法, 代入消元法, 代入消去法]
 elimination: [elimination, addition method, 消元法, 消去法, 加减消元法, 加減消去法, 用加减法, 用加減法]
 matrix: [
