@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { AccountProvider } from '@/lib/account/AccountProvider';
 import { BackgroundSync } from '@/lib/sync/BackgroundSync';
 import { AccountEffects } from '@/modules/settings/ui/AccountEffects';
+import { SolutionCacheSync } from '@/modules/solution/ui/SolutionCacheSync';
 import { useSessionStore } from '@/state/session';
 
 // A deep link opens above the tabs, so that Back has a destination.
@@ -16,6 +17,7 @@ export default function SignedInLayout() {
     <AccountProvider key={token} accountId={account.id} token={token}>
       <BackgroundSync />
       <AccountEffects />
+      <SolutionCacheSync />
       <Stack screenOptions={{ headerShown: false }} />
     </AccountProvider>
   );
