@@ -1,13 +1,18 @@
 """The solver's public surface. Arguments and results are picklable."""
 
 from stepwell.locales import Locale
-from stepwell.solver.catalog import fill_template, get_rule_messages, render_text
+from stepwell.solver.catalog import fill_template, get_rule_messages, load_catalogs, render_text
 from stepwell.solver.dispatch import dispatch_question
 from stepwell.solver.preview import format_preview
 from stepwell.solver.printing import format_latex
 from stepwell.solver.question import read_question
+from stepwell.solver.reading.vocabulary import get_known_words
 from stepwell.solver.solution import Formula, SolverStep
 from stepwell.steps import AnswerCheck, Explanation, Step
+
+# Loaded on import, so that forked workers share the tables and no first request pays for them.
+load_catalogs()
+get_known_words()
 
 
 def solve_question(text: str, locale: Locale) -> Explanation:

@@ -27,6 +27,7 @@ NOTATIONS = [
     ("b₁ + b_2", "b_1 + b_2"),
     (r"\sqrt[n]{x}", r"x^{\frac{1}{n}}"),
     (r"$\text{−}(x + 2)$", "-(x + 2)"),
+    ("ln cos x", r"\ln(\cos x)"),
     ("sin^2 3x", r"\sin^{2}(3x)"),
     ("sin^-1(x)", r"\arcsin x"),
     (r"³√8 + \sqrt[5]{x}", r"\sqrt[3]{8} + \sqrt[5]{x}"),
@@ -85,6 +86,11 @@ def test_ambiguous_notation_is_declined(text):
 def test_oversized_maths_is_declined(text):
     with pytest.raises(UnsupportedQuestionError, match="exceeds"):
         parse_maths(text)
+
+
+def test_function_name_is_never_read_as_letters():
+    with pytest.raises(UnsupportedQuestionError):
+        parse_maths("e^sin x")
 
 
 def test_diagram_label_uses_unicode_symbols():

@@ -25,17 +25,9 @@ from stepwell.solver.terms import add_like_terms, build_term_sum, read_terms
 from stepwell.solver.tree import Node
 
 TASK_CONCEPTS = frozenset(
-    {
-        "calculate",
-        "simplify",
-        "expand",
-        "convert",
-        "number",
-        "integers",
-        "solve",
-        "absolute_signs",
-        "assume_positive",
-    }
+    {"calculate", "simplify", "expand", "convert", "solve", "absolute_signs", "assume_positive"}
+    | {"number", "integers", "complex_numbers", "dollar"}
+    | {"product_rule", "quotient_rule", "power_rule"}
 )
 
 
@@ -58,8 +50,16 @@ def solve_expression(question: Question) -> Solution | None:
         return None
     if tree.contains_type(derivation.result, tree.Logarithm):
         return None
+    # An amount of money that is not whole cents needs rounding, which the question leaves unsaid.
+    if "dollar" in question.concepts and not is_whole_cents(derivation.result):
+        return None
     topic_id = classify_topic(expression, derivation.steps)
     return build_solution(expression, derivation, topic_id, positive_variables)
+
+
+def is_whole_cents(amount: Node) -> bool:
+    value = tree.get_number_value(amount)
+    return value is not None and (value * 100).denominator == 1
 
 
 def derive_answer(

@@ -332,7 +332,7 @@ rules:
       title: 相除
       body: 做除法：<working>。
       why: 除法是乘法的逆運算，商乘以除數就得到被除數。
-      simple: 想一想，第一個數里有幾個第二個數。
+      simple: 想一想，第一個數裡有幾個第二個數。
       hint: 除數乘以多少等於被除數？
 
   divide_unlike_signs:

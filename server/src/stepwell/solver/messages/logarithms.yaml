@@ -59,8 +59,8 @@ rules:
       title: 積的對數
       body: 積的對數等於各因數的對數之和。
       why: 對數就是指數，而底數相同的乘方相乘時指數相加。
-      simple: 對數里面的乘，到外面變成加。
-      hint: 真數里有哪些因數？
+      simple: 對數裡面的乘，到外面變成加。
+      hint: 真數裡有哪些因數？
 
   split_quotient:
     example: Expand log(x/y)
@@ -80,7 +80,7 @@ rules:
       title: 商的對數
       body: 商的對數等於分子的對數減去分母的對數。
       why: 對數就是指數，而底數相同的乘方相除時指數相減。
-      simple: 對數里面的除，到外面變成減。
+      simple: 對數裡面的除，到外面變成減。
       hint: 哪一部分前面是減號？
 
   lower_exponent:
@@ -102,7 +102,7 @@ rules:
       body: 真數的指數可以移到對數前面：<working>。
       why: 乘方是連乘，所以它的對數是連加：$\log a^{n} = n \log a$。
       simple: 指數跳到最前面。根號看作分數指數。
-      hint: 真數里有指數或根號嗎？
+      hint: 真數裡有指數或根號嗎？
 
   raise_coefficient:
     example: 'Write as a single logarithm: 2 log x + log y'

@@ -38,7 +38,7 @@ rules:
       title: 整理乘積
       body: 數字寫在前面，省略乘號：<working>。
       why: 因數的順序不影響積，乘以 $1$ 也不改變結果。
-      simple: 在代數里，並排寫就表示相乘。
+      simple: 在代數裡，並排寫就表示相乘。
       hint: 通常把哪個因數寫在最前面？
 
   split_numerator:

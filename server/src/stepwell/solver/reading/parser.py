@@ -172,7 +172,10 @@ class TreeBuilder(Transformer[Token, Node]):
         return Group(content)
 
 
-PARSER = Lark.open("grammar.lark", rel_to=__file__, parser="lalr", transformer=TreeBuilder())
+# The contextual lexer would read "sin" as three letters wherever the grammar allows no function.
+PARSER = Lark.open(
+    "grammar.lark", rel_to=__file__, parser="lalr", lexer="basic", transformer=TreeBuilder()
+)
 
 
 def parse_statement(source: str) -> Node:

@@ -13,7 +13,7 @@ filler: [
   without a calculator, without using a calculator, do not use a calculator,
   请, 請, 求, 求出, 试, 試, 下列, 下面, 以下, 各, 式, 各式, 题, 題, 式子, 算式, 代数式, 代數式, 值, 的值, 之值,
   结果, 結果, 答案, 写出, 寫出, 用, 利用, 使用, 运用, 運用, 时, 時, 则, 則, 那么, 那麼, 先, 再, 帮我, 幫我,
-  过程, 過程, 步骤, 步驟, 检验, 檢驗, 验算, 驗算, 把, 将, 將, 问, 問,
+  过程, 過程, 步骤, 步驟, 检验, 檢驗, 验算, 驗算, 把, 将, 將, 问, 問, 中,
 ]
 
 # Connectives: every family accepts them, and reads their position from Question.outline.

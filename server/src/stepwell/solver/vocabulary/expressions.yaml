@@ -2,7 +2,7 @@ noun: [
   monomial, monomials, binomial, binomials, trinomial, trinomials,
   polynomial, polynomials, conjugate, conjugates, rational, radical, radicals, surd, surds,
   square roots, cube roots, higher roots, complex fraction, complex fractions, complex rational,
-  complex number, complex numbers, logarithm, logarithms, exponents, indices,
+  logarithm, logarithms, exponents, indices,
   property, properties, law, laws, rule, rules, pattern, patterns, definition,
   property of, properties of, laws of, rules of, definition of,
   多项式, 多項式, 单项式, 單項式, 整式, 分式, 根式, 二次根式, 对数, 對數,
@@ -22,7 +22,7 @@ filler: [
   product property, quotient property, power property, product to a power, quotient to a power,
   quotient to a negative exponent, zero exponent, negative exponent, positive exponents,
   positive indices, only positive exponents, without negative exponents, by writing it as division,
-  by using the lcd, using the lcd, in terms of i, simplest radical form, simplified radical form,
+  by using the lcd, using the lcd, simplest radical form, simplified radical form,
   surd form, check by adding, check by multiplying, so that absolute values are not needed,
   do not convert any improper fractions to mixed numbers, if the trinomial cannot be factored,
   if it cannot be factored, answer prime, write prime,
@@ -80,6 +80,7 @@ assume_positive: [
   assume all variables are greater than or equal to zero, assume all variables are nonnegative,
   assume all variables represent positive real numbers,
 ]
+complex_numbers: [complex number, complex numbers, in terms of i]
 integers: [integers, whole numbers]
 substitute: [substitute, 代入]
 function: [function, functions, 函数, 函數]
