@@ -2,7 +2,6 @@ import NativeSlider from '@react-native-community/slider';
 import { View } from 'react-native';
 
 import { playHaptic } from '@/lib/theme/haptics';
-import { useTheme } from '@/lib/theme/useTheme';
 
 import { Text } from './Text';
 
@@ -30,7 +29,6 @@ export function Slider({
   formatValue = String,
   onChange,
 }: SliderProps) {
-  const { colors } = useTheme();
   return (
     <View>
       <View className="justify-center">
@@ -54,7 +52,7 @@ export function Slider({
           step={step}
           tapToSeek
           thumbSize={THUMB_SIZE}
-          thumbTintColor={colors.primary}
+          thumbImage={require('@/assets/slider-thumb.png')}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           style={{ height: TARGET_HEIGHT }}

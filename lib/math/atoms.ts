@@ -18,6 +18,8 @@ export interface Atom {
   isComplex?: boolean;
 }
 
+/** Only a leading zero tells "1,000" from the list "1, 250". */
+const THOUSANDS_GROUP_PATTERN = /^0\d\d/;
 const TERM_END_KINDS = new Set(['operand', 'fraction', 'radical', 'close']);
 const TERM_START_KINDS = new Set(['operand', 'fraction', 'radical', 'open', 'function']);
 
@@ -68,12 +70,11 @@ function needsSpaceBefore(atoms: Atom[], index: number): boolean {
   const [atom, previous, beforePrevious] = [atoms[index], atoms[index - 1], atoms[index - 2]];
   if (!atom || !previous) return false;
   if (atom.kind === 'relation' || previous.kind === 'relation') return true;
-  if (atom.kind === 'binary' || atom.kind === 'function') {
-    if (endsTerm(previous)) return true;
-  }
+  if ((atom.kind === 'binary' || atom.kind === 'function') && endsTerm(previous)) return true;
   if (previous.kind === 'binary') return endsTerm(beforePrevious);
   if (previous.kind === 'function') return atom.kind !== 'open' && atom.kind !== 'fraction';
-  return previous.kind === 'punctuation' || isMixedNumber(previous, atom);
+  if (previous.kind === 'punctuation') return !matchesText(atom, THOUSANDS_GROUP_PATTERN);
+  return isMixedNumber(previous, atom);
 }
 
 export function joinAtoms(atoms: Atom[]): MathRun[] {

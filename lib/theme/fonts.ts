@@ -23,8 +23,8 @@ const STARTUP_FONTS = {
   Inter_600SemiBold,
   Inter_700Bold,
   Inter_800ExtraBold,
-  [MATH_FONTS.upright]: require('katex/dist/fonts/KaTeX_Main-Regular.ttf'),
-  [MATH_FONTS.italic]: require('katex/dist/fonts/KaTeX_Math-Italic.ttf'),
+  [MATH_FONTS.upright]: require('@/assets/fonts/KaTeX_Main-Regular.ttf'),
+  [MATH_FONTS.italic]: require('@/assets/fonts/KaTeX_Math-Italic.ttf'),
   [MATH_FONTS.script]: NotoSerif_400Regular,
 };
 

@@ -6,6 +6,7 @@ import {
   containsPoint,
   doBoxesOverlap,
   expandBox,
+  getBoundingBox,
   getDistance,
   getUnitVector,
   movePoint,
@@ -14,12 +15,15 @@ import {
   type Point,
 } from './vectors';
 
-const LABEL_GAP = 2;
+const HORIZONTAL_GAP = 6;
+const VERTICAL_GAP = 2;
+const MARKER_REACH = 22;
 const STROKE_SAMPLE_SPACING = 4;
 const FALLBACK_GAPS = range(8, 160, 12);
 /** Costs are in points of displacement. */
-const COST_PER_COVERED_SAMPLE = 12;
+const COST_PER_COVERED_SAMPLE = 8;
 const COST_PER_RANK = 0.2;
+const AMBIGUITY_COST = 60;
 const CORNER_BIAS = 4;
 
 /** A label's nearest edge lies `gap` from `anchor` along `direction`; with none, it is centred. */
@@ -42,6 +46,7 @@ export function surroundPoint(anchor: Point, preferredAngle: number, gap: number
 export class LabelPlacer {
   readonly labels: Label[] = [];
   private readonly strokeSamples: Point[] = [];
+  private readonly markers: Point[] = [];
   private readonly occupiedBoxes: Box[] = [];
 
   constructor(private readonly bounds: Box) {}
@@ -51,14 +56,19 @@ export class LabelPlacer {
       this.strokeSamples.push(sample);
   }
 
-  addMarker([left, top]: Point, radius: number): void {
-    this.occupiedBoxes.push(expandBox({ left, top, width: 0, height: 0 }, radius));
+  addMarker(center: Point, radius: number): void {
+    this.markers.push(center);
+    this.occupiedBoxes.push(expandBox(getBoundingBox([center]), radius));
   }
 
   /** Uses the best of `placements`, or failing that the nearest free space. */
-  placeLabel(text: string | null | undefined, style: LabelStyle, placements: Placement[]): void {
+  placeLabel(
+    text: string | null | undefined,
+    style: LabelStyle,
+    placements: Placement[],
+  ): Label | undefined {
     const anchor = placements[0]?.anchor;
-    if (!text || !anchor) return;
+    if (!text || !anchor) return undefined;
     const fittedStyle = fitLabelStyle(text, style, this.bounds.width);
     const label =
       this.findBestLabel(text, fittedStyle, placements) ??
@@ -67,25 +77,37 @@ export class LabelPlacer {
         fittedStyle,
         FALLBACK_GAPS.flatMap((gap) => surroundPoint(anchor, 0, gap)),
       );
-    if (label) this.addLabel(label);
+    return label && this.addLabel(label);
   }
 
   /** Omits the label, such as an axis number, unless a placement is entirely clear. */
-  placeOptionalLabel(text: string, style: LabelStyle, placements: Placement[]): void {
-    const candidate = this.listCandidates(text, style, placements).find(({ cost }) => cost === 0);
-    if (candidate) this.addLabel(candidate.label);
+  placeOptionalLabel(text: string, style: LabelStyle, placements: Placement[]): Label | undefined {
+    for (const placement of placements) {
+      const [candidate] = this.listCandidates(text, style, [placement]);
+      if (candidate?.cost === 0) return this.addLabel(candidate.label);
+    }
+    return undefined;
   }
 
-  private addLabel(label: Label): void {
+  private addLabel(label: Label): Label {
+    const { left, width } = expandBox(label.box, HORIZONTAL_GAP);
     this.labels.push(label);
-    this.occupiedBoxes.push(expandBox(label.box, LABEL_GAP));
+    this.occupiedBoxes.push({ ...expandBox(label.box, VERTICAL_GAP), left, width });
+    return label;
+  }
+
+  /** Counts the markers that a reader might take `box` to name. */
+  private countNearbyMarkers(box: Box): number {
+    return this.markers.filter((marker) => containsPoint(expandBox(box, MARKER_REACH), marker))
+      .length;
   }
 
   private findBestLabel(text: string, style: LabelStyle, placements: Placement[]) {
-    return least(
-      this.listCandidates(text, style, placements),
-      ({ cost, rank }) => cost + rank * COST_PER_RANK,
-    )?.label;
+    const candidates = this.listCandidates(text, style, placements);
+    return least(candidates, ({ label, cost, rank }) => {
+      const ambiguityCost = this.countNearbyMarkers(label.box) > 1 ? AMBIGUITY_COST : 0;
+      return cost + rank * COST_PER_RANK + ambiguityCost;
+    })?.label;
   }
 
   private listCandidates(text: string, style: LabelStyle, placements: Placement[]) {

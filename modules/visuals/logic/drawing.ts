@@ -5,9 +5,11 @@ import type { ColorToken } from '@/lib/theme/tokens';
 
 import type { Label } from './labels';
 import {
+  expandBox,
   getAngle,
   getBoundingBox,
   getDistance,
+  getNearestPoint,
   getUnitVector,
   movePoint,
   type Box,
@@ -43,7 +45,7 @@ export const SHAPE_COLORS = {
   blue: { stroke: 'practiceAccent', fill: 'practiceSoft', text: 'practice' },
 } as const satisfies Record<NonNullable<Polygon['tone']>, Record<string, ColorToken>>;
 
-const ARROWHEAD_LENGTH = 8;
+const ARROWHEAD_LENGTH = 9;
 const ARROWHEAD_HALF_ANGLE = 0.65;
 
 function formatPoint(point: Point): string {
@@ -90,6 +92,13 @@ export function traceArrowhead(tail: Point, tip: Point): Outline {
       ARROWHEAD_LENGTH,
     );
   return tracePolyline([getBarb(-1), tip, getBarb(1)]);
+}
+
+/** Joins a pill to the point that it names. */
+export function drawLeader(point: Point, label: Label | undefined): Shape[] {
+  if (!label?.background) return [];
+  const end = getNearestPoint(expandBox(label.box, -label.box.height / 2), point);
+  return [{ ...tracePolyline([point, end]), stroke: 'warningAccent', strokeWidth: 1.5 }];
 }
 
 /** Returns bounds of `width` that are as tall as `points` and `labels`, plus `padding`. */

@@ -2,8 +2,16 @@ import { sort, ticks } from 'd3-array';
 
 import { LabelPlacer, surroundPoint, type Placement } from './LabelPlacer';
 import { clipPolyline, listBranches, type Curve } from './curves';
-import { SHAPE_COLORS, traceCircle, tracePolyline, type Drawing, type Shape } from './drawing';
-import { formatTick, type LabelStyle } from './labels';
+import {
+  drawLeader,
+  SHAPE_COLORS,
+  traceBox,
+  traceCircle,
+  tracePolyline,
+  type Drawing,
+  type Shape,
+} from './drawing';
+import { buildLabel, fitLabelStyle, formatTick, type LabelStyle } from './labels';
 import { isInRange, type GraphSpec } from './parseVisual';
 import {
   clampValue,
@@ -26,6 +34,11 @@ const CURVE_LABEL_SPACING = 16;
 const MAX_CURVE_LABEL_ANCHORS = 24;
 const HIGHLIGHTED_POINT_RADIUS = 6;
 const POINT_RADIUS = 4;
+const POINT_LABEL_GAPS = [6, 14];
+const OCTANT = Math.PI / 4;
+const LEGEND_ROW_HEIGHT = 26;
+const LEGEND_SWATCH_XS = [12, 26];
+const LEGEND_TEXT_LEFT = 33;
 
 const TICK_STYLE: LabelStyle = { font: 'medium', fontSize: 11, color: 'textMuted' };
 const AXIS_STYLE: LabelStyle = { font: 'math', fontSize: 15, color: 'textSecondary' };
@@ -122,24 +135,58 @@ function placeAxisLabels({ spec, bounds, origin: [x, y], placer }: Plot): void {
   placer.placeLabel(
     spec.xLabel,
     AXIS_STYLE,
-    surroundPoint([bounds.width - LABEL_INSET, y], 0.75 * Math.PI, 2),
+    surroundPoint([bounds.width - LABEL_INSET, y], 3 * OCTANT, 2),
   );
-  placer.placeLabel(spec.yLabel, AXIS_STYLE, surroundPoint([x, 0], 0.25 * Math.PI, 8));
+  placer.placeLabel(spec.yLabel, AXIS_STYLE, surroundPoint([x, 0], OCTANT, 8));
 }
 
-/** Prefers the ends of the curve, which are away from its roots and intersections. */
-function placeCurveLabel(curve: Curve, parts: Point[][], { bounds, placer }: Plot): void {
+function getCurveLabelStyle({ tone = 'green' }: Curve): LabelStyle {
+  return { font: 'math', fontSize: 14, color: SHAPE_COLORS[tone].text };
+}
+
+/** Prefers the ends of the curve, away from its roots. Returns false if no space is clear. */
+function placeCurveLabel(curve: Curve, parts: Point[][], { bounds, placer }: Plot): boolean {
+  if (!curve.label) return true;
   const samples = parts.flatMap((part) => samplePolyline(part, CURVE_LABEL_SPACING));
   const stride = Math.ceil(samples.length / MAX_CURVE_LABEL_ANCHORS);
   const anchors = sort(
     samples.filter((_, index) => index % stride === 0),
     (sample) => -getDistance(sample, [bounds.width / 2, bounds.height / 2]),
   );
-  placer.placeLabel(
-    curve.label,
-    { font: 'math', fontSize: 14, color: SHAPE_COLORS[curve.tone ?? 'green'].text },
-    anchors.flatMap((anchor) => surroundPoint(anchor, -Math.PI / 2, 5)),
+  const placements = anchors.flatMap((anchor) => surroundPoint(anchor, -Math.PI / 2, LABEL_INSET));
+  return (
+    placer.placeOptionalLabel(curve.label, getCurveLabelStyle(curve), placements) !== undefined
   );
+}
+
+function drawCurve({ tone = 'green', dashed }: Curve, polyline: Point[]): Shape {
+  return {
+    ...tracePolyline(polyline),
+    stroke: SHAPE_COLORS[tone].stroke,
+    strokeWidth: dashed ? 1.5 : 3,
+    isDashed: dashed,
+  };
+}
+
+/** Adds a row below `drawing` that shows the curve's stroke and label. */
+function appendLegendRow({ bounds, shapes, labels }: Drawing, curve: Curve): Drawing {
+  const row = { ...bounds, top: bounds.height, height: LEGEND_ROW_HEIGHT };
+  const centerY = row.top + row.height / 2;
+  const text = curve.label ?? '';
+  const style = fitLabelStyle(text, getCurveLabelStyle(curve), row.width - LEGEND_TEXT_LEFT);
+  const label = buildLabel(text, style, [0, centerY]);
+  return {
+    bounds: { ...bounds, height: bounds.height + row.height },
+    shapes: [
+      ...shapes,
+      { ...traceBox(row), fill: 'surfaceMuted' },
+      drawCurve(
+        curve,
+        LEGEND_SWATCH_XS.map((x) => [x, centerY]),
+      ),
+    ],
+    labels: [...labels, { ...label, box: { ...label.box, left: LEGEND_TEXT_LEFT } }],
+  };
 }
 
 function drawPoints({ spec, project, placer }: Plot): Shape[] {
@@ -153,22 +200,25 @@ function drawPoints({ spec, project, placer }: Plot): Shape[] {
   const centroid = getCentroid(points.map(({ center }) => center));
 
   for (const { center, radius } of points) placer.addMarker(center, radius);
-  for (const { label, highlighted, center, radius } of sort(
-    points,
-    (point) => !point.highlighted,
-  )) {
-    const outwardAngle = Math.round(getAngle(centroid, center) / (Math.PI / 4)) * (Math.PI / 4);
-    const placements = [radius + 4, radius + 14].flatMap((gap) =>
-      surroundPoint(center, outwardAngle, gap),
-    );
-    placer.placeLabel(label, highlighted ? HIGHLIGHTED_STYLE : POINT_STYLE, placements);
-  }
-  return points.map(({ highlighted, center, radius }) => ({
+  const leaders = sort(points, (point) => !point.highlighted).flatMap(
+    ({ label, highlighted, center, radius }) => {
+      const outwardAngle = Math.round(getAngle(centroid, center) / OCTANT) * OCTANT;
+      const placements = POINT_LABEL_GAPS.flatMap((gap) =>
+        surroundPoint(center, outwardAngle, radius + gap),
+      );
+      return drawLeader(
+        center,
+        placer.placeLabel(label, highlighted ? HIGHLIGHTED_STYLE : POINT_STYLE, placements),
+      );
+    },
+  );
+  const markers = points.map(({ highlighted, center, radius }): Shape => ({
     ...traceCircle(center, radius),
     ...(highlighted
       ? { fill: 'reward', stroke: 'highlight', strokeWidth: 2 }
       : { fill: 'primary' }),
   }));
+  return [...leaders, ...markers];
 }
 
 export function layOutGraph(spec: GraphSpec, width: number): Drawing {
@@ -186,9 +236,12 @@ export function layOutGraph(spec: GraphSpec, width: number): Drawing {
   for (const part of curves.flatMap(({ parts }) => parts)) placer.addStroke(part);
   const pointShapes = drawPoints(plot);
   placeAxisLabels(plot);
-  for (const { curve, parts } of curves) placeCurveLabel(curve, parts, plot);
   for (const { value, placement } of axisTicks) {
     if (value !== 0) placer.placeOptionalLabel(formatTick(value), TICK_STYLE, [placement]);
+  }
+  const legendCurves: Curve[] = [];
+  for (const { curve, parts } of curves) {
+    if (!placeCurveLabel(curve, parts, plot)) legendCurves.push(curve);
   }
 
   const gridShapes = axisTicks.map(({ value, line }): Shape => ({
@@ -196,18 +249,11 @@ export function layOutGraph(spec: GraphSpec, width: number): Drawing {
     stroke: value === 0 ? 'borderStrong' : 'border',
     strokeWidth: value === 0 ? 1.5 : 1,
   }));
-  const curveShapes = curves.flatMap(({ curve, parts }) =>
-    parts.map((part): Shape => ({
-      ...tracePolyline(part),
-      stroke: SHAPE_COLORS[curve.tone ?? 'green'].stroke,
-      strokeWidth: curve.dashed ? 1.5 : 3,
-      isDashed: curve.dashed,
-    })),
-  );
-  const shadeShapes = spec.curves.flatMap((curve) => traceShade(curve, plot));
-  return {
-    bounds,
-    shapes: [...shadeShapes, ...gridShapes, ...curveShapes, ...pointShapes],
-    labels: placer.labels,
-  };
+  const shapes = [
+    ...spec.curves.flatMap((curve) => traceShade(curve, plot)),
+    ...gridShapes,
+    ...curves.flatMap(({ curve, parts }) => parts.map((part) => drawCurve(curve, part))),
+    ...pointShapes,
+  ];
+  return legendCurves.reduce(appendLegendRow, { bounds, shapes, labels: placer.labels });
 }

@@ -2,6 +2,7 @@ import { range, ticks } from 'd3-array';
 
 import { LabelPlacer, type Placement } from './LabelPlacer';
 import {
+  drawLeader,
   fitBounds,
   traceArrowhead,
   traceCircle,
@@ -92,7 +93,7 @@ export function layOutNumberLine(spec: NumberLineSpec, width: number): Drawing {
       strokeWidth: 1.25,
     })),
     ...spec.intervals.flatMap(({ start, end }) =>
-      drawSpan(projectBound(start), projectBound(end), width, { stroke: 'accent', strokeWidth: 5 }),
+      drawSpan(projectBound(start), projectBound(end), width, { stroke: 'accent', strokeWidth: 4 }),
     ),
     ...spec.jumps.flatMap(({ start, end }) =>
       drawJump(projectValue(start), projectValue(end), placer),
@@ -113,8 +114,14 @@ export function layOutNumberLine(spec: NumberLineSpec, width: number): Drawing {
     );
   }
   for (const { value, label, note } of spec.points) {
-    placer.placeLabel(label, VALUE_STYLE, stackPlacements([projectValue(value), 0], 1));
-    placer.placeLabel(note, NOTE_STYLE, stackPlacements([projectValue(value), -4], -1));
+    const center: Point = [projectValue(value), 0];
+    placer.placeLabel(label, VALUE_STYLE, stackPlacements(center, 1));
+    const noteLabel = placer.placeLabel(
+      note,
+      NOTE_STYLE,
+      stackPlacements([center[0], -TICK_HALF_LENGTH], -1),
+    );
+    shapes.unshift(...drawLeader(center, noteLabel));
   }
   for (const value of tickValues) {
     placer.placeOptionalLabel(

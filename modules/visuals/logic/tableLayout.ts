@@ -1,4 +1,4 @@
-import { max, sum } from 'd3-array';
+import { max, range, sum } from 'd3-array';
 
 import { traceBox, traceCircle, tracePolyline, type Drawing, type Shape } from './drawing';
 import { buildLabel, measureLabel, type LabelStyle } from './labels';
@@ -24,18 +24,19 @@ function getCellStyle(text: string, row: Row, fontSize: number): LabelStyle {
   };
 }
 
-function measureTable(rows: Row[], columnCount: number, fontSize: number) {
-  const markWidth = rows.some(({ mark }) => mark) ? MARK_WIDTH : 0;
-  const columnWidths = Array.from({ length: columnCount }, (_, index) => {
-    const textWidth = max(rows, (row) => {
-      const text = row.cells[index] ?? '';
-      return measureLabel(text, getCellStyle(text, row, fontSize)).width;
-    });
-    return (textWidth ?? 0) + (index === columnCount - 1 ? markWidth : 0);
+function measureColumn(rows: Row[], index: number, fontSize: number): number {
+  const cellWidths = rows.map((row) => {
+    const text = row.cells[index] ?? '';
+    const markWidth = row.mark && index === row.cells.length - 1 ? MARK_WIDTH : 0;
+    return measureLabel(text, getCellStyle(text, row, fontSize)).width + markWidth;
   });
+  return max(cellWidths) ?? 0;
+}
+
+function measureTable(rows: Row[], columnCount: number, fontSize: number) {
+  const columnWidths = range(columnCount).map((index) => measureColumn(rows, index, fontSize));
   return {
     fontSize,
-    markWidth,
     columnWidths,
     minWidth: sum(columnWidths) + 2 * CELL_PADDING_EM * fontSize * columnCount,
   };
@@ -72,14 +73,17 @@ function drawMark(mark: Row['mark'], [x, y]: Point): Shape[] {
 export function layOutTable(spec: TableSpec, availableWidth: number): Drawing {
   const rows: Row[] = [{ cells: spec.headers, highlighted: false, mark: null }, ...spec.rows];
   const columnCount = spec.headers.length;
-  const { fontSize, markWidth, columnWidths, minWidth } = FONT_SIZES.map((size) =>
+  const { fontSize, columnWidths, minWidth } = FONT_SIZES.map((size) =>
     measureTable(rows, columnCount, size),
   ).reduce((chosen, smaller) => (chosen.minWidth <= availableWidth ? chosen : smaller));
   const width = Math.max(availableWidth, minWidth);
   const rowHeight = Math.round(fontSize * ROW_HEIGHT_EM);
   const columnGap = (width - sum(columnWidths)) / columnCount;
-  const getColumnLeft = (index: number) =>
-    sum(columnWidths.slice(0, index)) + columnGap * (index + 0.5);
+  const getCenterX = (index: number) =>
+    sum(columnWidths.slice(0, index)) + (columnWidths[index] ?? 0) / 2 + columnGap * (index + 0.5);
+  const lastIndex = columnCount - 1;
+  const markX =
+    getCenterX(lastIndex) - measureColumn(spec.rows, lastIndex, fontSize) / 2 + MARK_RADIUS;
 
   const shapes = rows.flatMap((row, rowIndex): Shape[] => {
     const top = rowIndex * rowHeight;
@@ -94,14 +98,13 @@ export function layOutTable(spec: TableSpec, availableWidth: number): Drawing {
         ]),
         stroke: 'border',
       },
-      ...drawMark(row.mark, [getColumnLeft(columnCount - 1) + MARK_RADIUS, top + rowHeight / 2]),
+      ...drawMark(row.mark, [markX, top + rowHeight / 2]),
     ];
   });
   const labels = rows.flatMap((row, rowIndex) =>
     columnWidths.map((columnWidth, index) => {
       const text = row.cells[index] ?? '';
-      const centerX =
-        getColumnLeft(index) + (columnWidth + (index === columnCount - 1 ? markWidth : 0)) / 2;
+      const centerX = getCenterX(index) + (row.mark && index === lastIndex ? MARK_WIDTH / 2 : 0);
       return buildLabel(text, getCellStyle(text, row, fontSize), [
         centerX,
         (rowIndex + 0.5) * rowHeight,

@@ -80,3 +80,7 @@ export function samplePolyline(polyline: readonly Point[], spacing: number): Poi
     return range(count).map((index) => interpolatePoint(start, end, index / count));
   });
 }
+
+export function getNearestPoint({ left, top, width, height }: Box, [x, y]: Point): Point {
+  return [clampValue(x, left, left + width), clampValue(y, top, top + height)];
+}

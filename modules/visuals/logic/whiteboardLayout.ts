@@ -7,6 +7,7 @@ import { expandBox, getBoundingBox, type Box, type Point } from './vectors';
 
 const MAX_FONT_SIZE = 28;
 const MIN_FONT_SIZE = 14;
+const MAX_WRAPPED_FONT_SIZE = 18;
 const PADDING = 14;
 const CELL_GAP = 5;
 const CELL_RADIUS = 10;
@@ -41,23 +42,32 @@ interface BlockArea {
 interface BlockLayout {
   strokes: Stroke[];
   bottom: number;
-  /** True when the block had to wrap or shrink its text to fit the width. */
+  /** True when a smaller font would suit the width better. */
   isCompressed: boolean;
 }
 
-function wrapSpans({ spans }: Line, maxWidth: number, fontSize: number) {
-  const rows: { text: string; style: LabelStyle; advance: number }[][] = [];
-  for (const { text, highlighted } of spans) {
-    const baseStyle: LabelStyle = highlighted
-      ? { font: 'math', fontSize, color: 'highlight', background: 'highlightSoft' }
-      : { font: 'math', fontSize, color: 'text' };
-    const style = fitLabelStyle(text, baseStyle, maxWidth);
-    const span = { text, style, advance: measureLabel(text, style).width + SPAN_GAP_EM * fontSize };
-    const row = rows.at(-1);
-    if (row && sum([...row, span], ({ advance }) => advance) <= maxWidth) row.push(span);
-    else rows.push([span]);
-  }
-  return rows;
+function measureSpan(
+  { text, highlighted }: Line['spans'][number],
+  maxWidth: number,
+  fontSize: number,
+) {
+  const baseStyle: LabelStyle = highlighted
+    ? { font: 'math', fontSize, color: 'highlight', background: 'highlightSoft' }
+    : { font: 'math', fontSize, color: 'text' };
+  const style = fitLabelStyle(text, baseStyle, maxWidth);
+  return { text, style, advance: measureLabel(text, style).width + SPAN_GAP_EM * fontSize };
+}
+
+type MeasuredSpan = ReturnType<typeof measureSpan>;
+
+/** Breaks a line that is too wide before its relation sign, or else before its last span. */
+function wrapSpans(spans: MeasuredSpan[], maxWidth: number): MeasuredSpan[][] {
+  if (spans.length === 1 || sum(spans, ({ advance }) => advance) <= maxWidth) return [spans];
+  const relationIndex = spans.findIndex(({ text }, index) => index > 0 && /^[=<>≤≥]/.test(text));
+  const breakIndex = relationIndex > 0 ? relationIndex : spans.length - 1;
+  return [spans.slice(0, breakIndex), spans.slice(breakIndex)].flatMap((row) =>
+    wrapSpans(row, maxWidth),
+  );
 }
 
 function drawArrow(tail: Point, tip: Point): Drawing {
@@ -73,7 +83,11 @@ function drawArrow(tail: Point, tip: Point): Drawing {
 }
 
 function layOutLine(line: Line, { top, width, fontSize }: BlockArea): BlockLayout {
-  const rows = wrapSpans(line, width - 2 * PADDING, fontSize);
+  const maxWidth = width - 2 * PADDING;
+  const rows = wrapSpans(
+    line.spans.map((span) => measureSpan(span, maxWidth, fontSize)),
+    maxWidth,
+  );
   const rowHeight = LINE_HEIGHT_EM * fontSize;
   const arrowBottom = top + ARROW_LENGTH_EM * fontSize;
   const textTop = line.arrow ? arrowBottom + BLOCK_GAP_EM * fontSize : top;
@@ -103,7 +117,9 @@ function layOutLine(line: Line, { top, width, fontSize }: BlockArea): BlockLayou
   return {
     strokes,
     bottom: textTop + rows.length * rowHeight,
-    isCompressed: rows.length > 1 || labels.some((label) => label.fontSize < fontSize),
+    isCompressed:
+      (rows.length > 1 && fontSize > MAX_WRAPPED_FONT_SIZE) ||
+      labels.some((label) => label.fontSize < fontSize),
   };
 }
 
