@@ -51,6 +51,10 @@ class Box:
         """Return the vertical distance to `other`, negative if the ranges overlap."""
         return max(self.top, other.top) - min(self.bottom, other.bottom)
 
+    def add_margin(self, margin: int) -> "Box":
+        left, top = max(0, self.left - margin), max(0, self.top - margin)
+        return Box(left, top, self.right + margin, self.bottom + margin)
+
     def add_offset(self, x: int, y: int) -> "Box":
         return Box(self.left + x, self.top + y, self.right + x, self.bottom + y)
 

@@ -9,6 +9,7 @@ from stepwell.ocr.characters import DOUBTFUL_CONFIDENCE, index_by_glyph
 from stepwell.ocr.geometry import Mask
 from stepwell.ocr.layout.analysis import analyse_layout
 from stepwell.ocr.layout.nodes import compute_bounds
+from stepwell.ocr.page.clutter import TextDetector
 from stepwell.ocr.page.normalisation import normalise_page
 from stepwell.ocr.reading import Reading
 from stepwell.ocr.recognition.recogniser import RecognisedRow, Recogniser
@@ -22,14 +23,15 @@ MIN_TEXT_CONFIDENCE = 0.55
 
 
 class QuestionReader:
-    """Loads the bundled model once. `read_image` may be called from several threads."""
+    """Loads the bundled models once. `read_image` may be called from several threads."""
 
     def __init__(self) -> None:
+        self._detector = TextDetector()
         self._recogniser = Recogniser()
 
     def read_image(self, image: Image.Image, locale: Locale) -> Reading:
         """`locale` decides between the Chinese scripts only when the photo does not."""
-        page = normalise_page(image)
+        page = normalise_page(image, self._detector)
         if page is None:
             return BLANK_READING
         layout = analyse_layout(page)
@@ -42,8 +44,9 @@ class QuestionReader:
         ]
         if not any(map(_is_text, lines)):
             return BLANK_READING
-        # The text alone does not state a question that has a figure.
-        return assemble_reading(lines, DOUBTFUL_CONFIDENCE if layout.has_figure else 1.0)
+        # Ink that was left unread, such as a figure, may be part of the question.
+        has_unread_ink = page.has_clutter or layout.is_doubtful
+        return assemble_reading(lines, DOUBTFUL_CONFIDENCE if has_unread_ink else 1.0)
 
 
 def _build_line(row: RecognisedRow, row_index: int, border: Mask) -> Line:

@@ -74,6 +74,8 @@ def _take_exponent(base: Node, following: list[Node], row: list[Node]) -> list[N
     """Return the prefix of `following` that is the exponent of `base`."""
     if not _can_be_base(base) or following[0].box.left - base.box.right > MAX_GAP:
         return []
+    if _is_raised_fraction(following[0], base.box):
+        return following[:1]
     has_sign = is_bar(following[0]) and len(following) > 1
     exponent = following[: 1 + has_sign]
     first = exponent[-1].box
@@ -119,10 +121,19 @@ def _is_raised(box: Box, base: Box, row: list[Node]) -> bool:
     )
 
 
+def _is_raised_fraction(node: Node, base: Box) -> bool:
+    return (
+        isinstance(node, Group)
+        and node.structure is Structure.FRACTION
+        and node.box.bottom < base.bottom
+        and node.axis_y < base.centre_y - 0.25 * GLYPH_HEIGHT
+    )
+
+
 def _is_raised_punctuation(node: Node) -> bool:
     """Return whether `node` is a quotation mark, an apostrophe or a degree sign."""
     if not isinstance(node, Glyph):
         return False
-    is_solid = node.area > 0.55 * node.mask.size or node.box.width < 0.25 * GLYPH_HEIGHT
-    min_height = (0.52 if is_solid else 0.33) * GLYPH_HEIGHT
+    is_comma_shaped = node.box.width < 0.7 * node.box.height and node.area > 0.5 * node.mask.size
+    min_height = (0.5 if is_comma_shaped else 0.3) * GLYPH_HEIGHT
     return node.box.height < min_height or is_ring(node)

@@ -2,7 +2,10 @@
 
 from statistics import median
 
+import numpy as np
+
 from stepwell.ocr.geometry import GLYPH_HEIGHT, Box
+from stepwell.ocr.glyphs import Glyph, find_glyphs
 from stepwell.ocr.layout.nodes import (
     Group,
     Node,
@@ -22,12 +25,30 @@ MIN_ISOLATION = 0.7 * GLYPH_HEIGHT
 
 def group_fractions(nodes: list[Node]) -> list[Node]:
     """Replace each bar and its operands by a group, innermost fraction first."""
-    nodes = [map_parts(node, group_fractions) for node in nodes]
+    nodes = [
+        part for node in nodes for part in _split_small_fraction(map_parts(node, group_fractions))
+    ]
     for bar in sorted(filter(is_bar, nodes), key=lambda bar: bar.box.width):
         if bar in nodes and (fraction := _build_fraction(bar, nodes)):
             members = {bar, *fraction.parts[0], *fraction.parts[1]}
             nodes = [*(node for node in nodes if node not in members), fraction]
     return nodes
+
+
+def _split_small_fraction(node: Node) -> list[Node]:
+    """Cut a fraction in small print whose digits touch the bar, or else return `node` alone."""
+    width, height = node.box.width, node.box.height
+    is_tall = height > max(1.15 * GLYPH_HEIGHT, 1.8 * width) and width > 0.3 * GLYPH_HEIGHT
+    if not isinstance(node, Glyph) or not is_tall:
+        return [node]
+    is_central = np.abs(np.arange(height) - height / 2) < 0.1 * height
+    is_bar_row = (is_central & (node.mask.mean(axis=1) > 0.85))[:, None]
+    bars, operands = (
+        find_glyphs(node.mask & rows, width // 2, node.box.left, node.box.top)
+        for rows in (is_bar_row, ~is_bar_row)
+    )
+    is_fraction = len(bars) == 1 and len(operands) == 2 and is_bar(bars[0])
+    return [*bars, *operands] if is_fraction else [node]
 
 
 def _build_fraction(bar: Node, nodes: list[Node]) -> Group | None:
@@ -89,8 +110,16 @@ def _collect_adjacent_nodes(bar: Box, spanned: list[Node]) -> list[Node]:
 def _has_fraction_spacing(numerator: Box, bar: Box, denominator: Box) -> bool:
     total_gap = denominator.top - numerator.bottom - bar.height
     # The strokes of one Chinese character, such as 量, are closer and lower in total.
-    min_height = (1.2 if total_gap > 0.25 * GLYPH_HEIGHT else 1.5) * GLYPH_HEIGHT
-    return total_gap <= MAX_TOTAL_GAP and denominator.bottom - numerator.top >= min_height
+    height = denominator.bottom - numerator.top
+    is_compact_square = total_gap < 0.25 * GLYPH_HEIGHT and height < 1.7 * bar.width
+    min_height = (1.5 if is_compact_square else 1.15) * GLYPH_HEIGHT
+    # The top stroke of a character such as 元 is far from the line above it.
+    is_top_stroke = (
+        denominator.bottom - bar.top < 1.15 * GLYPH_HEIGHT
+        and bar.top - numerator.bottom > 0.3 * GLYPH_HEIGHT
+        and denominator.width > bar.width
+    )
+    return total_gap <= MAX_TOTAL_GAP and height >= min_height and not is_top_stroke
 
 
 def _is_underlined_word(numerator: list[Node], bar: Box, denominator: list[Node]) -> bool:

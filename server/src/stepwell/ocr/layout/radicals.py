@@ -53,6 +53,7 @@ def _find_bar_start(glyph: Glyph) -> int | None:
         bottoms[vertex] > 0.85 * height
         and tops[: vertex + 1].min() > 0.3 * height
         and bottoms[0] < bottoms[vertex] - 0.15 * height
+        and bar_start - vertex > 0.2 * GLYPH_HEIGHT
         and bottoms[bar_start - 1] < 0.7 * height
     )
     return bar_start if has_tick else None

@@ -47,6 +47,18 @@ def classify_comma(glyph: Glyph) -> str | None:
     return "," if glyph.box.height > 1.15 * glyph.box.width else None
 
 
+def has_accent(glyph: Glyph) -> bool:
+    """Return whether a blank row parts the top of `glyph` from the rest."""
+    return not glyph.mask[: glyph.box.height // 3].any(axis=1).all()
+
+
+def is_angle_sign(glyph: Glyph) -> bool:
+    """Return whether `glyph` is ∠: a full base, and an upper third with ink only on the right."""
+    height, width = glyph.mask.shape
+    has_base = glyph.mask[-max(2, height // 6) :].any(axis=0).mean() > 0.9
+    return bool(has_base and not glyph.mask[: height // 3, : width // 3].any())
+
+
 def is_letter_x(glyph: Glyph) -> bool:
     """Return whether `glyph` has a narrow, central waist and reaches all four corners."""
     height, width = glyph.mask.shape
@@ -68,11 +80,11 @@ def is_vertical_stroke(glyph: Glyph) -> bool:
         return False
     rows, columns = np.nonzero(glyph.mask)
     offsets = columns - np.polyval(np.polyfit(rows, columns, 1), rows)
-    return bool(np.ptp(offsets) < glyph.area / height + 1.5)
+    return bool(np.ptp(offsets) < glyph.area / height + 2)
 
 
 def _classify_component(component: Glyph, glyph_width: int) -> str:
-    if max(component.box.width, component.box.height) < 0.5 * glyph_width:
+    if max(component.box.width, component.box.height) < 0.6 * glyph_width:
         return "."
     if is_bar(component):
         return "-"

@@ -28,7 +28,10 @@ def _split_node(node: Node) -> list[Node]:
     core = cv2.morphologyEx(node.mask.astype(np.uint8), cv2.MORPH_OPEN, kernel, borderValue=0)
     bar_mask = node.mask & (cv2.dilate(core, np.ones((3, LONG_BAR_WIDTH), np.uint8)) > 0)
     bars = find_glyphs(bar_mask, MIN_FRAGMENT_AREA, node.box.left, node.box.top)
-    letters = find_glyphs(node.mask & ~bar_mask, MIN_FRAGMENT_AREA, node.box.left, node.box.top)
+    # A descender keeps the part of the bar that it runs into, or y would become v.
+    remainder = (node.mask & ~bar_mask).astype(np.uint8)
+    extended = cv2.dilate(remainder, np.ones((7, 1), np.uint8)) > 0
+    letters = find_glyphs(node.mask & extended, MIN_FRAGMENT_AREA, node.box.left, node.box.top)
     return [*bars, *filter(is_letter_sized, letters)]
 
 

@@ -4,15 +4,17 @@ from itertools import groupby
 
 import numpy as np
 
-from stepwell.ocr.characters import Cell, Character, is_han
+from stepwell.ocr.characters import Cell, Character, is_han, join_text
 from stepwell.ocr.layout.shapes import classify_operator, is_letter_x, is_ring
+from stepwell.ocr.recognition.alignment import MAX_LETTER_WIDTH, align_cells
 from stepwell.ocr.recognition.network import BLANK, Frames
 
 CANDIDATE_COUNT = 8
 MARK_PROBABILITY = 0.8
 # Lengths in capital heights.
-MAX_LETTER_WIDTH = 1.0
+MAX_HAN_WIDTH = 1.2
 HAN_RADIUS = 0.7
+NEIGHBOUR_RADIUS = 1.5
 MAX_FRAGMENT_GAP = 0.1
 MAX_DOT_SIZE = 0.33
 
@@ -20,7 +22,7 @@ MAX_DOT_SIZE = 0.33
 def decode_frames(frames: Frames, cells: list[Cell]) -> list[Character]:
     characters = _decode_greedily(frames)
     by_cell: dict[Cell, list[Character]] = {cell: [] for cell in cells}
-    for character, cell in zip(characters, _align_cells(characters, cells), strict=True):
+    for character, cell in zip(characters, align_cells(characters, cells), strict=True):
         character.cell = cell
         by_cell[cell].append(character)
     return [
@@ -56,77 +58,64 @@ def _get_candidates(frames: Frames, frame_index: int) -> dict[str, float]:
     return {frames.alphabet[i + 1]: float(probabilities[i] / total) for i in best_indices}
 
 
-def _align_cells(characters: list[Character], cells: list[Cell]) -> list[Cell]:
-    """Return the cell of each character under the cheapest order-preserving assignment."""
-    if not characters:
-        return []
-    lefts, rights = np.array([(cell.left, cell.right) for cell in cells]).T
-    sharing_costs = np.where(rights - lefts < MAX_LETTER_WIDTH, 0.5, 0.1)
-    totals: list[np.ndarray] = []
-    for character in characters:
-        costs = np.abs(np.clip(character.position, lefts, rights) - character.position)
-        if totals:
-            best_earlier = np.r_[np.inf, np.minimum.accumulate(totals[-1])[:-1]]
-            costs += np.minimum(best_earlier, totals[-1] + sharing_costs)
-        totals.append(costs)
-    indices = [int(totals[-1].argmin())]
-    for total in reversed(totals[:-1]):
-        total[indices[-1]] += sharing_costs[indices[-1]]
-        indices.append(int(total[: indices[-1] + 1].argmin()))
-    return [cells[index] for index in reversed(indices)]
-
-
 def _resolve_cell(
     cell: Cell, own: list[Character], characters: list[Character], frames: Frames
 ) -> list[Character]:
+    """Return the characters of `cell`, given that the alignment assigned it `own`."""
     if any(is_han(character.text) for character in own):
         return own
-    preceding = [character for character in characters if character.position < cell.left]
-    mark = None if own else _classify_mark(cell)
-    if mark and preceding and preceding[-1].text.isascii() and preceding[-1].text.isalnum():
+    neighbours = [
+        character
+        for character in characters
+        if character not in own and abs(character.position - cell.centre) < NEIGHBOUR_RADIUS
+    ]
+    if not own and (mark := _classify_mark(cell, neighbours)):
         return [Character({mark: MARK_PROBABILITY}, cell, cell.centre)]
-    if any(
-        is_han(item.text) and abs(item.position - cell.centre) < HAN_RADIUS for item in characters
-    ):
-        if not own or _is_han_fragment(cell, own, characters):
-            return []
+    if any(_is_fragment(cell, own, neighbour) for neighbour in neighbours):
+        return []
     if operator := classify_operator(cell.glyph):
         return [Character({operator: 1.0}, cell, cell.centre)]
     if own:
         # Punctuation can touch the glyph before it, but never the glyph after it.
         return [*(item for item in own[:-1] if item.text not in ".,'"), own[-1]]
     is_speck = max(cell.width, cell.height) < MAX_DOT_SIZE
-    if is_speck or any(_is_fragment(cell, item.cell) for item in characters if item.cell):
-        return []
-    return [_force_character(cell, frames)]
+    return [] if is_speck else [_force_character(cell, frames)]
 
 
-def _classify_mark(cell: Cell) -> str | None:
+def _classify_mark(cell: Cell, neighbours: list[Character]) -> str | None:
     """Return the full stop or degree sign that the recogniser skipped in `cell`, if any."""
-    if cell.bottom > 0.4 and cell.gap_before < 0.25 and is_ring(cell.glyph):
+    before = join_text(item for item in neighbours if item.position < cell.centre)[-1:]
+    if not (before.isascii() and before.isalnum() and 0.6 < cell.width / cell.height < 1.6):
+        return None
+    if cell.bottom > 0.4 and cell.height > 0.2 and cell.gap_before < 0.25 and before.isdigit():
         return "°"
-    is_dot = 0.08 < cell.height < MAX_DOT_SIZE and 0.6 < cell.width / cell.height < 1.6
-    return "." if is_dot and abs(cell.bottom) < 0.15 and cell.gap_before < 0.35 else None
+    following = [item for item in neighbours if item.position > cell.centre and item.text.islower()]
+    if any(_is_fragment(cell, [], neighbour) for neighbour in following):
+        return None
+    is_dot = 0.08 < cell.height < MAX_DOT_SIZE and abs(cell.bottom) < 0.15
+    return "." if is_dot and 0 < cell.gap_before < 0.45 else None
 
 
-def _is_han_fragment(cell: Cell, own: list[Character], characters: list[Character]) -> bool:
-    """Return whether `own` is a stroke of a Chinese character that was read as punctuation."""
-    touches_han = any(
-        _measure_gap(cell, character.cell) < MAX_FRAGMENT_GAP
-        for character in characters
-        if character.cell and is_han(character.text)
+def _is_fragment(cell: Cell, own: list[Character], neighbour: Character) -> bool:
+    """Return whether `cell` is a detached part of the glyph of `neighbour`."""
+    other = neighbour.cell
+    if other is None:
+        return False
+    gap = max(cell.left, other.left) - min(cell.right, other.right)
+    total_width = cell.width + gap + other.width
+    if is_han(neighbour.text):
+        if not own:
+            return abs(neighbour.position - cell.centre) < HAN_RADIUS
+        is_clear = is_ring(cell.glyph) or any(
+            item.text in ",、。;'" or (item.confidence > 0.45 and item.text not in ".-")
+            for item in own
+        )
+        return gap < 1.5 * MAX_FRAGMENT_GAP and total_width < MAX_HAN_WIDTH and not is_clear
+    if own or classify_operator(cell.glyph):
+        return False
+    return gap < MAX_FRAGMENT_GAP and total_width < MAX_LETTER_WIDTH + 0.5 * (
+        neighbour.text in "mwMW"
     )
-    return touches_han and all(item.confidence < 0.5 and not item.text.isalnum() for item in own)
-
-
-def _measure_gap(cell: Cell, other: Cell) -> float:
-    return max(cell.left, other.left) - min(cell.right, other.right)
-
-
-def _is_fragment(cell: Cell, neighbour: Cell) -> bool:
-    """Return whether `cell` is a piece of `neighbour` that a faint hairline left detached."""
-    gap = _measure_gap(cell, neighbour)
-    return gap < MAX_FRAGMENT_GAP and cell.width + neighbour.width + gap < MAX_LETTER_WIDTH
 
 
 def _force_character(cell: Cell, frames: Frames) -> Character:

@@ -1,24 +1,17 @@
-"""The PP-OCRv4 recognition model that the rapidocr wheel bundles.
-
-It runs through onnxruntime directly, because RapidOCR returns no per-frame probabilities.
-"""
+"""Runs the PP-OCRv4 recognition model on a strip."""
 
 import unicodedata
 from dataclasses import dataclass
-from importlib.metadata import distribution
-from pathlib import Path
 
 import cv2
 import numpy as np
-import onnxruntime
 from numpy.typing import NDArray
 
 from stepwell.ocr.characters import is_han
 from stepwell.ocr.geometry import GLYPH_HEIGHT, Ink
+from stepwell.ocr.model_files import RECOGNITION_MODEL_PATH, load_model
 from stepwell.ocr.recognition.strips import BASELINE_Y
 
-MODEL_DIRECTORY = Path(str(distribution("rapidocr").locate_file("rapidocr/models")))
-RECOGNITION_MODEL_PATH = MODEL_DIRECTORY / "ch_PP-OCRv4_rec_mobile.onnx"
 INPUT_HEIGHT = 48
 FRAME_WIDTH = 8
 PADDING_PIXELS = 8
@@ -57,36 +50,32 @@ class Frames:
 
 class RecognitionNetwork:
     def __init__(self) -> None:
-        options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = 1
-        # The arena would retain the peak memory of the widest strip.
-        options.enable_cpu_mem_arena = False
-        self._session = onnxruntime.InferenceSession(
-            RECOGNITION_MODEL_PATH, options, providers=["CPUExecutionProvider"]
-        )
+        self._session = load_model(RECOGNITION_MODEL_PATH)
         dictionary = self._session.get_modelmeta().custom_metadata_map["character"].splitlines()
-        self.alphabet: list[str] = [BLANK, *dictionary, " "]
-        indices = {symbol: index for index, symbol in enumerate(self.alphabet)}
-        self._aliases = [
-            (index, indices[canonical])
-            for index, symbol in enumerate(self.alphabet)
-            if (canonical := _get_canonical_form(symbol)) != symbol and canonical in indices
-        ]
+        self._alphabet = [BLANK, *map(_get_canonical_form, dictionary), " "]
+        # Full-width and half-width forms would otherwise share the probability of one glyph.
+        first_indices: dict[str, int] = {}
+        self._aliases = {
+            index: target
+            for index, symbol in enumerate(self._alphabet)
+            if (target := first_indices.setdefault(symbol, index)) != index
+        }
         self._is_allowed = np.array(
-            [symbol.isascii() or is_han(symbol) or symbol in SYMBOLS for symbol in self.alphabet]
+            [symbol.isascii() or is_han(symbol) or symbol in SYMBOLS for symbol in self._alphabet]
         )
+        self._is_allowed[list(self._aliases)] = False
 
     def compute_frames(self, strip_ink: Ink, view: View) -> Frames:
         probabilities = self._session.run(None, {"x": _build_input(strip_ink, view)})[0][0]
-        for source, target in self._aliases:
+        for source, target in self._aliases.items():
             probabilities[:, target] += probabilities[:, source]
         pixels = (np.arange(len(probabilities)) + 0.5) * FRAME_WIDTH - PADDING_PIXELS
         positions = pixels / view.horizontal_pixels
-        return Frames(probabilities * self._is_allowed, positions, self.alphabet)
+        return Frames(probabilities * self._is_allowed, positions, self._alphabet)
 
 
 def _get_canonical_form(symbol: str) -> str:
-    if symbol in SYMBOLS:
+    if symbol in SYMBOLS or symbol.isspace():
         return symbol
     return ALIASES.get(symbol, unicodedata.normalize("NFKC", symbol))
 

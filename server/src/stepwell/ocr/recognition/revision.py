@@ -8,9 +8,9 @@ from stepwell.ocr.glyphs import Glyph
 from stepwell.ocr.layout.exponents import group_exponents, split_touching_exponent
 from stepwell.ocr.layout.nodes import Group, Node, Structure, iterate_glyphs
 
-# A base, and its exponent unless the recogniser skipped it. Two letters are part of a word.
-BASE_WITH_EXPONENT = rf"[^{HAN}%][\d°*'\"]|[^{HAN}%A-Z]|\d[A-Za-z×]\d?"
-IMPOSSIBLE_POWER = rf"[{HAN}%]|\^[÷=]|\^.*="
+# A base, and its exponent unless the recogniser skipped it. Capitals, r, v and w overhang anyway.
+BASE_WITH_EXPONENT = rf"[^{HAN}%][\d°*'\"”?>nxmkab]|[^{HAN}%A-Zrvw]|\d[A-Za-z×]\d?"
+IMPOSSIBLE_POWER = rf"[{HAN}%]|[(,.:≠±]\^|\^[÷=<>/o°。、,.·'\"]|\^.*="
 
 
 def revise_row(row: list[Node], by_glyph: CharactersByGlyph) -> list[Node]:

@@ -12,7 +12,7 @@ import cv2
 import numpy as np
 
 from stepwell.ocr.characters import Cell
-from stepwell.ocr.geometry import GLYPH_HEIGHT, Box, Ink
+from stepwell.ocr.geometry import GLYPH_HEIGHT, Ink
 from stepwell.ocr.glyphs import Glyph, merge_glyphs
 from stepwell.ocr.layout.nodes import Group, Node, Structure, compute_bounds, is_letter_sized
 
@@ -137,9 +137,9 @@ def _draw_run(page_ink: Ink, run: Run, merged: Glyph) -> Ink:
     """Return the grey ink of `merged` alone, levelled and scaled onto the strip's baseline."""
     kernel = np.ones((2 * HALO_PIXELS - 1,) * 2, np.uint8)
     mask = cv2.dilate(np.pad(merged.mask, HALO_PIXELS).astype(np.uint8), kernel)
-    left, top = merged.box.left - HALO_PIXELS, merged.box.top - HALO_PIXELS
-    patch = page_ink[Box(left, top, left + mask.shape[1], top + mask.shape[0]).slices] * mask
-    baseline = run.intercept + run.slope * left - top
+    box = merged.box.add_margin(HALO_PIXELS)
+    patch = page_ink[box.slices] * mask
+    baseline = run.intercept + run.slope * box.left - box.top
     matrix = run.scale * np.array([[1, 0, -HALO_PIXELS], [-run.slope, 1, -baseline]])
     matrix[:, 2] += (RUN_GAP / 2, BASELINE_Y)
     width = round(merged.box.width * run.scale + RUN_GAP)

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from dataclasses import dataclass, replace
 from itertools import groupby
+from statistics import fmean
 
 import cv2
 import numpy as np
@@ -17,6 +18,8 @@ from stepwell.ocr.tesseract import read_traditional_lines
 
 # Each pair is a horizontal stretch and a margin in capital heights.
 VIEWS = ((1.0, 0.2), (0.9, 0.3), (1.12, 0.12))
+# The advance of a character over its height.
+PITCH = 1.03
 MIN_SUPPORT = 0.02
 TO_TRADITIONAL = OpenCC("s2tw")
 
@@ -57,7 +60,7 @@ def merge_han_readings(
     ]
     if not readings:
         return [convert_unconfirmed(character) for character in first_reading]
-    count = len(max(readings, key=lambda reading: sum(_weigh_vote(item) - 0.5 for item in reading)))
+    count = _choose_length(readings, expected_length=width / size / PITCH)
 
     merged = []
     columns = zip(*(reading for reading in readings if len(reading) == count), strict=True)
@@ -79,6 +82,14 @@ def convert_unconfirmed(character: Character) -> Character:
     return replace(character, candidates={_convert_script(character.text): DOUBTFUL_CONFIDENCE})
 
 
+def _choose_length(readings: list[list[Character]], expected_length: float) -> int:
+    def score_length(length: int) -> float:
+        votes = sum(fmean(map(_weigh_vote, item)) for item in readings if len(item) == length)
+        return votes - 4 * abs(length - expected_length) / (1 + 0.3 * expected_length)
+
+    return max(map(len, readings), key=score_length)
+
+
 def _merge_candidates(
     first_candidates: dict[str, float], column: tuple[Character, ...]
 ) -> dict[str, float]:
@@ -92,7 +103,7 @@ def _merge_candidates(
     def score_candidate(text: str) -> float:
         # PP-OCRv4's silence counts only against a character that it knows well.
         is_plausible = is_traditional_only(text) or support[text] > MIN_SUPPORT
-        return support[text] ** 2 + votes[text] * (2.5 if is_plausible else 0.9)
+        return support[text] ** 2 + votes[text] * (3.5 if is_plausible else 0.9)
 
     scores = {text: score_candidate(text) for text in [*support, *votes]}
     text = max(scores, key=scores.__getitem__)

@@ -2,6 +2,7 @@
 
 import re
 from collections import Counter, defaultdict
+from itertools import pairwise
 from statistics import fmean
 
 from stepwell.ocr.characters import HAN, Cell, Character, join_text
@@ -21,7 +22,22 @@ def combine_readings(readings: list[list[Character]], cells: list[Cell]) -> list
             elif character.cell and character.cell is not previous.cell:
                 character.gap_before = character.cell.gap_before
         combined += word
-    return combined
+    return _remove_percent_rings(combined)
+
+
+def _remove_percent_rings(characters: list[Character]) -> list[Character]:
+    """The rings of a percent sign are separate glyphs, which can be read as characters too."""
+    rings = set()
+    for first, second in pairwise(characters):
+        smaller, larger = sorted((first, second), key=_get_height)
+        is_ring = _get_height(smaller) < 0.75 * _get_height(larger) and second.gap_before < 0.05
+        if larger.text == "%" and (smaller.text == "%" or is_ring):
+            rings.add(smaller)
+    return [character for character in characters if character not in rings]
+
+
+def _get_height(character: Character) -> float:
+    return character.cell.glyph.box.height if character.cell else 0
 
 
 def _split_words(cells: list[Cell]) -> list[list[Cell]]:

@@ -57,6 +57,9 @@ def _choose_separator(previous: Line, line: Line) -> str:
         return " "
     is_formula = re.search(f"[{RELATIONS}]", line.text) and not re.search(PROSE, line.text)
     is_list_item = re.match(rf"(?!\d){LINE_LABEL}|{OPTION_LABEL}", line.text)
-    if is_formula or is_list_item or not ends_mid_sentence(previous):
+    starts_sentence = re.match("[A-Z][a-z]", line.text) and not re.search(
+        "[a-z]{2}$|,$", previous.text
+    )
+    if is_formula or is_list_item or starts_sentence or not ends_mid_sentence(previous):
         return "\n"
     return "" if re.search(f"[{HAN}]", previous.text[-1] + line.text[0]) else " "

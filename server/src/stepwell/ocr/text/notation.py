@@ -8,6 +8,7 @@ from stepwell.ocr.layout.nodes import Group, Node, Structure
 from stepwell.ocr.text.homoglyphs import resolve_homoglyphs
 from stepwell.ocr.text.patterns import PLACEHOLDERS
 from stepwell.ocr.text.spacing import insert_spaces
+from stepwell.ocr.text.subscripts import insert_subscript_marks
 
 ATOM = r"(?:[\d.]+|[^\W\d])"
 FACTOR = rf"(?:{ATOM}|(?:sqrt|cbrt)?\([^()]*\))(?:\^{ATOM})?"
@@ -17,6 +18,7 @@ ROOT_NAMES = {"": "sqrt", "2": "sqrt", "3": "cbrt"}
 
 def write_row(nodes: list[Node], by_glyph: CharactersByGlyph) -> list[Character]:
     line, groups = _build_line(nodes, by_glyph)
+    line = insert_subscript_marks(line)
     resolve_homoglyphs(line)
     line = insert_spaces(line)
     text = join_text(line)
@@ -55,7 +57,7 @@ def _write_group(
 ) -> list[Character]:
     match structure:
         case Structure.EXPONENT:
-            return [*build_characters("^"), *_bracket_unless(ATOM, parts[0])]
+            return [*build_characters("^"), *_bracket_unless(ATOM, parts[0])] if parts[0] else []
         case Structure.RADICAL:
             return _write_radical(*parts)
         case Structure.FRACTION:
@@ -75,10 +77,11 @@ def _write_radical(index: list[Character], radicand: list[Character]) -> list[Ch
 def _write_fraction(
     numerator: list[Character], denominator: list[Character], text_before: str, text_after: str
 ) -> list[Character]:
+    is_derivative = re.fullmatch("d[a-z]?", join_text(numerator))
     fraction = [
         *_bracket_unless(PRODUCT, numerator),
         *build_characters("/"),
-        *_bracket_unless(FACTOR, denominator),
+        *_bracket_unless("d?[a-z]|\\d+" if is_derivative else FACTOR, denominator),
     ]
     if re.search(r"\d$", text_before) and re.fullmatch(r"\d+/\d+", join_text(fraction)):
         return [*build_characters(" "), *fraction]

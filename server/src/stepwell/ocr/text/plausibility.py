@@ -6,14 +6,16 @@ from stepwell.ocr.characters import HAN, Character, join_text
 from stepwell.ocr.text.patterns import LABEL, OPERATORS, RELATIONS
 
 IMPLAUSIBLE_PATTERNS = (
-    r"[a-z]\d|\d[A-Z](?![A-Za-z_])",  # a missed exponent
+    r"[a-z]\d|(?<!_)\d[A-Z](?![A-Za-z_])",  # a missed exponent
     r"[+\-×÷/][+×÷/=<>≤≥)]|--|==",
     rf"[({RELATIONS}][×÷/]|^[×÷/+]|[+\-×÷/^<>≤≥]$",
     r"\(\)|\^\(?[.,'\"=]|\^\(?[A-Z]|\^\([a-z]{3}",
     r"[#@&*~`\\{}√∞]",
+    r"[(\[][^()\[\]]*\n",  # a matrix or a column vector
+    r"\w\.[a-z](?!\.)|[\d)][”“]",
     r"[.,]{2}|\d\.\d+\.\d|^[.,:;'。、]",
     rf"[{OPERATORS}][.,:;'\"]|(?<=[a-z)])[.'\"][\d{OPERATORS}]|\d['\"]",
-    r"[a-z]{2}[A-Z]|\d[lIOo](?![A-Za-z])|(?<!\d)[°%]",
+    r"[a-z]{2}[A-Z]|(?<!_)\d[lIOo](?![A-Za-z])|(?<!\d)[°%]",
     rf"[{HAN}][^\w\s，。、：；？！（）《》「」“”…][{HAN}]",
     r"\A[\w()^+\-]{1,2}(?=\n)|(?<=\n)[a-z\d()^+\-]{1,2}$",  # a numerator or denominator on its own
 )

@@ -7,7 +7,7 @@ from stepwell.ocr.text.patterns import EXPONENT, LABEL, OPERATORS
 
 # Gaps in capital heights.
 WORD_GAP = 0.33
-CONFIRMED_WORD_GAP = 0.15
+LETTER_GAP = 0.15
 FORMULA_GAP = 0.9
 DECIMAL_POINT_GAP = 0.28
 AMBIGUITY_MARGIN = 0.03
@@ -18,22 +18,22 @@ def insert_spaces(line: list[Character]) -> list[Character]:
     text = join_text(line)
     result = line[:1]
     for index, character in enumerate(line[1:], start=1):
-        if _needs_space(text[:index], text[index:], character):
+        if _needs_space(text[:index], text[index:], line[: index + 1]):
             result += build_characters(" ")
         result.append(character)
     return result
 
 
 def has_word_gap(character: Character) -> bool:
-    return character.gap_before >= (CONFIRMED_WORD_GAP if character.follows_space else WORD_GAP)
+    return character.gap_before >= (LETTER_GAP if character.follows_space else WORD_GAP)
 
 
-def _needs_space(before: str, after: str, character: Character) -> bool:
+def _needs_space(before: str, after: str, characters: list[Character]) -> bool:
+    """`characters` ends with the first character of `after`."""
+    character = characters[-1]
     if re.search(r"\d[.,]$", before) and after[0].isdigit():
-        is_thousands_separator = re.match(r"\d{3}(?!\d)", after)
-        return (
-            _starts_new_number(character) if before[-1] == "." or is_thousands_separator else True
-        )
+        can_be_one_number = before[-1] == "." or re.match(r"\d{3}(?!\d)", after)
+        return not can_be_one_number or _starts_new_number(*characters[-3:])
     if re.fullmatch(LABEL, before):
         return before.endswith(".") or has_word_gap(character)
     if re.match(rf"[.,:;?!)%°。、{EXPONENT}{HAN}]", after) or re.search(rf"[(。、{HAN}]$", before):
@@ -49,11 +49,17 @@ def _needs_space(before: str, after: str, character: Character) -> bool:
     return character.gap_before >= FORMULA_GAP
 
 
-def _starts_new_number(digit: Character) -> bool:
+def _starts_new_number(previous_digit: Character, point: Character, digit: Character) -> bool:
     """Tell question 1, "1. 5x", from the decimal "1.5x", and mark a gap that could be either."""
-    # A narrow 1 has the advance width of the other digits, which widens the gap before it.
-    side_bearing = max(0, DIGIT_WIDTH - digit.cell.width) / 2 if digit.cell else 0
-    gap = digit.gap_before - side_bearing
+    # A monospaced font pads the point on both sides.
+    padding = max(0, point.gap_before - _measure_side_bearing(previous_digit) - LETTER_GAP)
+    gap = digit.gap_before - _measure_side_bearing(digit) - padding
     if abs(gap - DECIMAL_POINT_GAP) < AMBIGUITY_MARGIN:
+        point.mark_doubtful()
         digit.mark_doubtful()
     return gap >= DECIMAL_POINT_GAP
+
+
+def _measure_side_bearing(digit: Character) -> float:
+    """A narrow 1 has the advance width of the other digits, which widens the gaps beside it."""
+    return max(0, DIGIT_WIDTH - digit.cell.width) / 2 if digit.cell else 0
