@@ -1,0 +1,1 @@
+"""Percentages, ratios, rates and averages."""

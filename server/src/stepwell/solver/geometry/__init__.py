@@ -1,0 +1,1 @@
+"""Pythagoras, right-triangle trigonometry, area and perimeter."""

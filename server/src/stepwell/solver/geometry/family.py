@@ -1,0 +1,40 @@
+"""Questions about one plainly stated figure."""
+
+from stepwell.curriculum import TopicId
+from stepwell.solver.applied.results import conclude_working
+from stepwell.solver.applied.units import UNITS
+from stepwell.solver.geometry import figures
+from stepwell.solver.geometry.mensuration import apply_formula
+from stepwell.solver.geometry.pythagoras import find_third_side
+from stepwell.solver.geometry.trigonometry import apply_ratio
+from stepwell.solver.question import Question
+from stepwell.solver.rounding import ROUNDING_CONCEPTS, extract_rounding
+from stepwell.solver.solution import Family, Solution
+
+METHODS = {TopicId.AREA_AND_PERIMETER: apply_formula}
+RIGHT_TRIANGLE_METHODS = METHODS | {
+    TopicId.PYTHAGORAS: find_third_side,
+    TopicId.TRIGONOMETRY: apply_ratio,
+}
+
+
+def solve_geometry_question(question: Question) -> Solution | None:
+    if question.concepts.isdisjoint(figures.SHAPES | {"hypotenuse"}):
+        return None
+    question, rounding = extract_rounding(question)
+    figure = figures.read_figure(question)
+    methods = RIGHT_TRIANGLE_METHODS if figure.shape == "right_triangle" else METHODS
+    for topic_id, solve in methods.items():
+        if working := solve(figure):
+            return conclude_working(working, rounding, topic_id)
+    return None
+
+
+GEOMETRY_FAMILY = Family(
+    figures.IGNORED_CONCEPTS
+    | figures.SHAPES
+    | figures.MEASUREMENTS
+    | ROUNDING_CONCEPTS
+    | {"in_terms_of", *figures.TRAILING_MEASUREMENTS, *UNITS},
+    solve_geometry_question,
+)
