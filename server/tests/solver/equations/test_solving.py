@@ -115,6 +115,8 @@ def test_check_evaluates_both_sides():
         "Solve x^3 + x + 1 = 0",
         "Solve 2^x = x + 2",
         "Solve sin(x) = 1",
+        "Solve (x + 1)^300 = x",
+        "Solve 2^(2^(2^x)) = 16",
         "Solve sqrt(x) + cbrt(x) = x",
         "Solve log_2(x) = 100000000",
         "Solve x/0 = 3",

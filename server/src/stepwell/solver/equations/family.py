@@ -11,15 +11,16 @@ from stepwell.solver.equations.reading import (
     list_equations,
     read_assignment,
 )
-from stepwell.solver.equations.rounding import ROUNDING_CONCEPTS, extract_rounding
 from stepwell.solver.equations.solving import rearrange_formula, solve_equation
 from stepwell.solver.equations.structure import has_decimals
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.limits import check_magnitude
 from stepwell.solver.question import Question
+from stepwell.solver.rounding import ROUNDING_CONCEPTS, Rounding, extract_rounding
 from stepwell.solver.solution import Family, MessageArgument, Phrase, Solution, SolverStep
 from stepwell.solver.tree import Node, Relation, Variable
 
+DEFAULT_ROUNDING = Rounding(5, counts_significant_figures=True)
 METHODS = {
     "completing_the_square": Method.COMPLETING_THE_SQUARE,
     "quadratic_formula": Method.QUADRATIC_FORMULA,
@@ -43,9 +44,12 @@ CONCEPTS = (
 
 
 def solve_equation_question(question: Question) -> Solution | None:
-    if not asks_for_solutions(question):
+    has_relation = any(isinstance(statement, Relation) for statement in question.statements)
+    if not asks_for_solutions(question) or not (has_relation or "zeros" in question.concepts):
         return None
     question, rounding = extract_rounding(question)
+    if rounding is None and "as decimal" in question.outline:
+        rounding = DEFAULT_ROUNDING
     equations = list_equations(question)
     values = dict(filter(None, map(read_assignment, equations))) if len(equations) > 1 else {}
     unsolved = [item for item in equations if not values or not read_assignment(item)]

@@ -12,11 +12,11 @@ from stepwell.solver.equations.engine import (
     join_alternatives,
     join_statements,
 )
-from stepwell.solver.equations.rounding import Rounding, round_root
 from stepwell.solver.equations.strategy import reduce_equation
 from stepwell.solver.equations.structure import get_degree
 from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
 from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.rounding import Rounding
 from stepwell.solver.solution import Phrase, Solution, SolverStep
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Relation
@@ -49,7 +49,7 @@ def solve_equation(equation: Relation, context: Context, rounding: Rounding | No
     check = checks.check_roots(equation, variable, roots, rejected)
     answers = [state_root(variable, root, rounding) for root in roots]
     if rounding and (rounded := [answer for answer in answers if len(answer.sides) > 2]):
-        arguments = {"precision": rounding.describe_precision()}
+        arguments = {"precision": describe_precision(rounding)}
         steps.append(SolverStep("equations.round", arguments, join_statements(rounded)))
     steps += root_graphs.list_graph_steps(equation, roots, context)
     topic_id = choose_topic(steps)
@@ -58,8 +58,13 @@ def solve_equation(equation: Relation, context: Context, rounding: Rounding | No
     return Solution(steps, join_alternatives(answers) if roots else no_roots, check, topic_id)
 
 
+def describe_precision(rounding: Rounding) -> Phrase:
+    unit = "significant_figures" if rounding.counts_significant_figures else "decimal_places"
+    return Phrase(f"equations.{unit}", {"count": str(rounding.digit_count)})
+
+
 def state_root(variable: tree.Variable, root: Node, rounding: Rounding | None) -> Relation:
-    rounded = round_root(root, rounding) if rounding else root
+    rounded = rounding.round_node(root) if rounding else root
     if rounded == root:
         return tree.build_equation(variable, root)
     is_exact = tree.get_number_value(rounded) == tree.get_number_value(root)

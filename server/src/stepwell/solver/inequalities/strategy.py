@@ -43,7 +43,7 @@ def select_rules(inequality: Relation, context: Context) -> Sequence[Rule]:
     if all(degree == 0 for degree in degrees):
         return [tidying.decide_numeric_statement]
     if len(degrees) > 2:
-        return strategy.LINEAR_RULES if degrees == [0, 1, 0] else [split_chain]
+        return strategy.select_linear_rules(inequality) if degrees == [0, 1, 0] else [split_chain]
     match get_degree(inequality, context.variable):
         case None:
             return NON_POLYNOMIAL_RULES

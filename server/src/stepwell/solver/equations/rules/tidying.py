@@ -22,8 +22,11 @@ from stepwell.solver.equations.structure import (
     list_terms,
 )
 from stepwell.solver.equations.truth import is_satisfied
+from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Relation
+
+MAX_EXPANDED_DEGREE = 8
 
 
 def decide_numeric_statement(relation: Relation, context: Context) -> Rewrite | None:
@@ -114,6 +117,8 @@ def expand_term(term: Node, context: Context) -> Node:
     coefficient, core = terms.split_coefficient(term)
     if isinstance(core, tree.Sum):
         return terms.scale_terms(core, coefficient, as_decimal=context.as_decimal)
+    if (get_degree(term, context.variable) or 0) > MAX_EXPANDED_DEGREE:
+        raise UnsupportedQuestionError(f"Degree of a product exceeds {MAX_EXPANDED_DEGREE}")
     return terms.build_polynomial(convert_to_sympy(term), as_decimal=context.as_decimal)
 
 
