@@ -20,6 +20,7 @@ from stepwell.solver.errors import UnsupportedQuestionError
 TASK_TIMEOUT_SECONDS = 2
 ORPHAN_CPU_LIMIT_SECONDS = TASK_TIMEOUT_SECONDS + 2
 MEMORY_LIMIT_BYTES = 512 * 1024 * 1024
+LIMIT_ERRORS = (TimeoutError, MemoryError, OverflowError, RecursionError)
 PRELOADED_MODULES = ["stepwell.solver.api"]
 
 P = ParamSpec("P")
@@ -44,7 +45,7 @@ class SolverPool:
         future = self._pool.submit(call_with_cpu_limit, TASK_TIMEOUT_SECONDS, call)
         try:
             return await asyncio.wrap_future(future)
-        except (TimeoutError, MemoryError, ProcessExpired, BrokenProcessPool) as error:
+        except (*LIMIT_ERRORS, ProcessExpired, BrokenProcessPool) as error:
             message = f"Solver worker did not finish: {type(error).__name__}"
             raise UnsupportedQuestionError(message) from error
 
