@@ -4,7 +4,7 @@ from statistics import median_high
 
 import numpy as np
 
-from stepwell.ocr.geometry import GLYPH_HEIGHT, Box
+from stepwell.ocr.geometry import GLYPH_HEIGHT, Box, Mask
 from stepwell.ocr.glyphs import Glyph, find_glyphs, merge_glyphs
 from stepwell.ocr.layout.nodes import (
     Group,
@@ -36,38 +36,51 @@ def group_exponents(row: list[Node]) -> list[Node]:
     return result
 
 
-def split_touching_exponent(glyph: Glyph) -> list[Glyph]:
-    """Return the base and the raised part of a glyph shaped like a step, or else `glyph` alone."""
+def split_touching_exponent(glyph: Glyph, max_base_aspect: float) -> list[Glyph]:
+    """Return the base and the raised part of a glyph shaped like a step, or else `glyph` alone.
+
+    `max_base_aspect` is the greatest ratio of width to height that the base has on its own.
+    """
     height, width = glyph.mask.shape
-    if width < 0.7 * height or height < 0.7 * GLYPH_HEIGHT:
+    if not _has_overhang(glyph):
         return [glyph]
-    base_right = np.flatnonzero(glyph.mask[int(0.72 * height) :].any(axis=0))[-1] + 1
-    overhang_rows = np.flatnonzero(glyph.mask[:, (base_right + width) // 2 :].any(axis=1))
-    if width - base_right < 0.25 * height or overhang_rows[0] > 0.1 * height:
-        return [glyph]
-    # The cut that crosses the least ink, on a slant that follows italic letters.
-    rows, columns = np.indices(glyph.mask.shape)
-    cuts = [
-        columns - slant * (rows - 0.5 * height) - column
-        for slant in (0, 0.3, 0.6)
-        for column in range(
-            int(max(0.42 * width, width - 0.65 * height)), int(width - 0.2 * height)
-        )
-    ]
-    cut = min(cuts, key=lambda offsets: np.count_nonzero(glyph.mask & (np.abs(offsets) < 1)))
+    is_right = _find_weakest_cut(glyph)
     left_parts, right_parts = (
         find_glyphs(glyph.mask & side, 1, glyph.box.left, glyph.box.top)
-        for side in (cut < 0, cut >= 0)
+        for side in (~is_right, is_right)
     )
     if not left_parts or not right_parts:
         return [glyph]
     *fragments, raised = sorted(right_parts, key=lambda part: part.area)
     base = merge_glyphs(left_parts + fragments)
-    is_step = (
-        base.box.bottom - raised.box.bottom > 0.28 * height and raised.box.height > 0.3 * height
+    is_step = min(base.box.bottom - raised.box.bottom, raised.box.height) > 0.28 * height
+    exceeds_base = width > max_base_aspect * height or base.box.top - raised.box.top > 0.12 * height
+    return [base, raised] if is_step and exceeds_base else [glyph]
+
+
+def _has_overhang(glyph: Glyph) -> bool:
+    """Return whether the top of `glyph` reaches well to the right of its bottom."""
+    height, width = glyph.mask.shape
+    if width < 0.7 * height or height < 0.7 * GLYPH_HEIGHT:
+        return False
+    base_right = int(np.flatnonzero(glyph.mask[int(0.72 * height) :].any(axis=0))[-1]) + 1
+    top_right_corner = glyph.mask[: height // 10 + 1, (base_right + width) // 2 :]
+    return width - base_right >= 0.25 * height and bool(top_right_corner.any())
+
+
+def _find_weakest_cut(glyph: Glyph) -> Mask:
+    """Return the area to the right of the straight cut that crosses the least ink."""
+    height, width = glyph.mask.shape
+    rows, columns = np.indices(glyph.mask.shape)
+    cuts = (
+        columns - slant * (rows - 0.5 * height) - column
+        for slant in (0, 0.3, 0.6)
+        for column in range(
+            int(max(0.42 * width, width - 0.65 * height)), int(width - 0.2 * height)
+        )
     )
-    is_wider_than_letter = width > 1.1 * height or base.box.top - raised.box.top > 0.12 * height
-    return [base, raised] if is_step and is_wider_than_letter else [glyph]
+    offsets = min(cuts, key=lambda offsets: np.count_nonzero(glyph.mask & (np.abs(offsets) < 1)))
+    return np.asarray(offsets >= 0)
 
 
 def _take_exponent(base: Node, following: list[Node], row: list[Node]) -> list[Node]:
@@ -88,7 +101,8 @@ def _take_exponent(base: Node, following: list[Node], row: list[Node]) -> list[N
             node.box.centre_y < first.centre_y + 0.2 * GLYPH_HEIGHT
             and node.box.bottom < first.bottom + 0.27 * GLYPH_HEIGHT
         )
-        if not is_level or node.box.left - exponent[-1].box.right > MAX_GAP:
+        is_fragment = node.box.bottom <= first.bottom + 2 and not classify_operator(node)
+        if not (is_level or is_fragment) or node.box.left - exponent[-1].box.right > MAX_GAP:
             break
         exponent.append(node)
     while exponent and classify_operator(exponent[-1]):
@@ -113,10 +127,11 @@ def _is_raised(box: Box, base: Box, row: list[Node]) -> bool:
         and is_letter_sized(node)
     ]
     elevation = min(base.bottom, median_high(bottoms or [base.bottom])) - box.bottom
+    is_full_size = box.height > 0.9 * GLYPH_HEIGHT
     return (
         elevation >= 0.22 * GLYPH_HEIGHT
         and elevation + box.height / 2 >= 0.52 * GLYPH_HEIGHT
-        and base.bottom - box.bottom >= 0.45 * box.height
+        and base.bottom - box.bottom >= (0.6 if is_full_size else 0.45) * box.height
         and box.top < base.top + 0.15 * GLYPH_HEIGHT
     )
 

@@ -35,14 +35,14 @@ def is_ring(glyph: Glyph) -> bool:
         return False
     mask = glyph.mask.astype(np.uint8)
     contours, _ = cv2.findContours(mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
-    return cv2.contourArea(contours[0]) > 0.72 * (width - 1) * (height - 1)
+    return bool(cv2.contourArea(contours[0]) > 0.72 * (width - 1) * (height - 1))
 
 
 def classify_comma(glyph: Glyph) -> str | None:
     """Return "、" for a stroke that falls to the right, "," for an upright one, or else None."""
     if min(glyph.mask.shape) < 3 or len(find_glyphs(glyph.mask, min_area=1)) > 1:
         return None
-    if np.corrcoef(*np.nonzero(glyph.mask))[0, 1] > 0.4:
+    if np.corrcoef(np.argwhere(glyph.mask).T)[0, 1] > 0.4:
         return "、"
     return "," if glyph.box.height > 1.15 * glyph.box.width else None
 

@@ -39,4 +39,4 @@ def extract_ink(grey: MatLike, max_stroke_width: int) -> Ink:
     stroke_values = darkness[darkness > noise_floor]
     if stroke_values.size < max_stroke_width:
         return np.zeros_like(darkness)
-    return np.clip(darkness / float(np.percentile(stroke_values, 92)), 0, 1)
+    return np.asarray(darkness / np.percentile(stroke_values, 92), np.float32).clip(0, 1)

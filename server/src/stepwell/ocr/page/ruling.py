@@ -33,8 +33,8 @@ def _remove_horizontal_lines(ink: Ink, border: Mask) -> Ink:
 
 
 def _is_ruling(candidate: Glyph, ridges: Ink, border: Mask) -> bool:
-    is_on_border = (candidate.mask & border[candidate.box.slices]).any(axis=0)
-    end_count = int(is_on_border[:5].any()) + int(is_on_border[-5:].any())
+    is_on_border = candidate.mask & border[candidate.box.slices]
+    end_count = int(is_on_border[:, :5].any()) + int(is_on_border[:, -5:].any())
     if end_count == 2:
         return True
     if candidate.box.width < MIN_LINE_LENGTH:

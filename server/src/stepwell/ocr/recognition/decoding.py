@@ -15,7 +15,8 @@ MARK_PROBABILITY = 0.8
 MAX_HAN_WIDTH = 1.2
 HAN_RADIUS = 0.7
 NEIGHBOUR_RADIUS = 1.5
-MAX_FRAGMENT_GAP = 0.1
+MAX_HAIRLINE_GAP = 0.1
+MAX_HAN_STROKE_GAP = 0.15
 MAX_DOT_SIZE = 0.33
 
 
@@ -103,19 +104,20 @@ def _is_fragment(cell: Cell, own: list[Character], neighbour: Character) -> bool
         return False
     gap = max(cell.left, other.left) - min(cell.right, other.right)
     total_width = cell.width + gap + other.width
-    if is_han(neighbour.text):
-        if not own:
-            return abs(neighbour.position - cell.centre) < HAN_RADIUS
-        is_clear = is_ring(cell.glyph) or any(
-            item.text in ",、。;'" or (item.confidence > 0.45 and item.text not in ".-")
-            for item in own
-        )
-        return gap < 1.5 * MAX_FRAGMENT_GAP and total_width < MAX_HAN_WIDTH and not is_clear
-    if own or classify_operator(cell.glyph):
+    if not is_han(neighbour.text):
+        max_width = MAX_LETTER_WIDTH * (1.5 if neighbour.text in "mwMW" else 1)
+        is_unread = not own and not classify_operator(cell.glyph)
+        return is_unread and gap < MAX_HAIRLINE_GAP and total_width < max_width
+    if not own:
+        return abs(neighbour.position - cell.centre) < HAN_RADIUS
+    is_stroke = all(map(_can_be_han_stroke, own)) and not is_ring(cell.glyph)
+    return is_stroke and gap < MAX_HAN_STROKE_GAP and total_width < MAX_HAN_WIDTH
+
+
+def _can_be_han_stroke(character: Character) -> bool:
+    if character.text.isalnum() or character.text in ",、。;'":
         return False
-    return gap < MAX_FRAGMENT_GAP and total_width < MAX_LETTER_WIDTH + 0.5 * (
-        neighbour.text in "mwMW"
-    )
+    return character.confidence < 0.8 or character.text in ".-"
 
 
 def _force_character(cell: Cell, frames: Frames) -> Character:

@@ -27,8 +27,10 @@ def revise_row(row: list[Node], by_glyph: CharactersByGlyph) -> list[Node]:
 
 def _revise_node(node: Node, by_glyph: CharactersByGlyph) -> list[Node]:
     if isinstance(node, Glyph):
-        can_hold_exponent = re.fullmatch(BASE_WITH_EXPONENT, _get_text([node], by_glyph))
-        return [*split_touching_exponent(node)] if can_hold_exponent else [node]
+        text = _get_text([node], by_glyph)
+        if not re.fullmatch(BASE_WITH_EXPONENT, text):
+            return [node]
+        return [*split_touching_exponent(node, max_base_aspect=0.88 if text[0].isdigit() else 1.1)]
     parts = tuple(revise_row(part, by_glyph) for part in node.parts)
     return [node if parts == node.parts else replace(node, parts=parts)]
 

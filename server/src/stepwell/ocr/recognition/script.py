@@ -3,18 +3,19 @@
 from stepwell.locales import Locale
 from stepwell.ocr.characters import Character, is_han
 
-MIN_EVIDENCE_CONFIDENCE = 0.8
+# PP-OCRv4 reads many a Traditional character as its Simplified form, but with less certainty.
+MIN_SIMPLIFIED_CONFIDENCE = 0.98
 
 
 def is_traditional_text(characters: list[Character], locale: Locale) -> bool:
     han_characters = [character for character in characters if is_han(character.text)]
-    evidence = [item.text for item in han_characters if item.confidence > MIN_EVIDENCE_CONFIDENCE]
-    if not evidence and len(han_characters) < 2:
+    certain = [item.text for item in han_characters if item.confidence > MIN_SIMPLIFIED_CONFIDENCE]
+    if not certain and len(han_characters) < 2:
         return False
-    simplified_count = sum(map(is_simplified_only, evidence))
+    simplified_count = sum(map(is_simplified_only, certain))
     traditional_count = sum(is_traditional_only(item.text) for item in han_characters)
-    if simplified_count != traditional_count:
-        return traditional_count > simplified_count
+    if simplified_count or traditional_count:
+        return traditional_count >= simplified_count
     return locale != Locale.ZH_HANS
 
 

@@ -20,6 +20,7 @@ from stepwell.ocr.tesseract import read_traditional_lines
 VIEWS = ((1.0, 0.2), (0.9, 0.3), (1.12, 0.12))
 # The advance of a character over its height.
 PITCH = 1.03
+PITCH_TOLERANCE = 0.06
 MIN_SUPPORT = 0.02
 TO_TRADITIONAL = OpenCC("s2tw")
 
@@ -60,7 +61,9 @@ def merge_han_readings(
     ]
     if not readings:
         return [convert_unconfirmed(character) for character in first_reading]
-    count = _choose_length(readings, expected_length=width / size / PITCH)
+    expected_length = width / size / PITCH
+    count = _choose_length(readings, expected_length)
+    fills_width = abs(count - expected_length) < 0.4 + PITCH_TOLERANCE * count
 
     merged = []
     columns = zip(*(reading for reading in readings if len(reading) == count), strict=True)
@@ -71,6 +74,8 @@ def merge_han_readings(
         candidates = _merge_candidates(nearest.candidates if is_same_glyph else {}, column)
         cell = min(cells, key=lambda cell: abs(cell.centre - position))
         merged.append(Character(candidates, cell, position))
+        if not fills_width:
+            merged[-1].mark_doubtful()
     merged[0].gap_before = cells[0].gap_before
     return merged
 

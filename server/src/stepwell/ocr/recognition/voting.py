@@ -2,7 +2,6 @@
 
 import re
 from collections import Counter, defaultdict
-from itertools import pairwise
 from statistics import fmean
 
 from stepwell.ocr.characters import HAN, Cell, Character, join_text
@@ -22,22 +21,20 @@ def combine_readings(readings: list[list[Character]], cells: list[Cell]) -> list
             elif character.cell and character.cell is not previous.cell:
                 character.gap_before = character.cell.gap_before
         combined += word
-    return _remove_percent_rings(combined)
+    return _remove_percent_fragments(combined)
 
 
-def _remove_percent_rings(characters: list[Character]) -> list[Character]:
-    """The rings of a percent sign are separate glyphs, which can be read as characters too."""
-    rings = set()
-    for first, second in pairwise(characters):
-        smaller, larger = sorted((first, second), key=_get_height)
-        is_ring = _get_height(smaller) < 0.75 * _get_height(larger) and second.gap_before < 0.05
-        if larger.text == "%" and (smaller.text == "%" or is_ring):
-            rings.add(smaller)
-    return [character for character in characters if character not in rings]
-
-
-def _get_height(character: Character) -> float:
-    return character.cell.glyph.box.height if character.cell else 0
+def _remove_percent_fragments(characters: list[Character]) -> list[Character]:
+    """The rings and stroke of a percent sign are separate glyphs, which can each be read."""
+    fragments = set()
+    for match in re.finditer("[0o°./%]*(%)[0o。,.]?", join_text(characters)):
+        for character in characters[match.start() : match.start(1)]:
+            if character.text != "0" or (character.cell and character.cell.bottom > 0.2):
+                fragments.add(character)
+        for character in characters[match.end(1) : match.end()]:
+            if character.gap_before < 0.05:
+                fragments.add(character)
+    return [character for character in characters if character not in fragments]
 
 
 def _split_words(cells: list[Cell]) -> list[list[Cell]]:

@@ -57,13 +57,20 @@ def _write_group(
 ) -> list[Character]:
     match structure:
         case Structure.EXPONENT:
-            return [*build_characters("^"), *_bracket_unless(ATOM, parts[0])] if parts[0] else []
+            is_percent_ring = text_after.startswith("%")
+            return [] if is_percent_ring else _write_exponent(parts[0])
         case Structure.RADICAL:
             return _write_radical(*parts)
         case Structure.FRACTION:
             return _write_fraction(parts[0], parts[1], text_before, text_after)
         case Structure.SYSTEM:
             return [item for part in parts for item in (*build_characters("\n"), *part)][1:]
+
+
+def _write_exponent(exponent: list[Character]) -> list[Character]:
+    if re.fullmatch("[o°。]", join_text(exponent)):
+        return [Character({"°": exponent[0].confidence})]
+    return [*build_characters("^"), *_bracket_unless(ATOM, exponent)] if exponent else []
 
 
 def _write_radical(index: list[Character], radicand: list[Character]) -> list[Character]:
@@ -77,11 +84,13 @@ def _write_radical(index: list[Character], radicand: list[Character]) -> list[Ch
 def _write_fraction(
     numerator: list[Character], denominator: list[Character], text_before: str, text_after: str
 ) -> list[Character]:
-    is_derivative = re.fullmatch("d[a-z]?", join_text(numerator))
+    is_derivative = re.fullmatch(
+        "d[a-z]?/d[a-z]", f"{join_text(numerator)}/{join_text(denominator)}"
+    )
     fraction = [
         *_bracket_unless(PRODUCT, numerator),
         *build_characters("/"),
-        *_bracket_unless("d?[a-z]|\\d+" if is_derivative else FACTOR, denominator),
+        *_bracket_unless(PRODUCT if is_derivative else FACTOR, denominator),
     ]
     if re.search(r"\d$", text_before) and re.fullmatch(r"\d+/\d+", join_text(fraction)):
         return [*build_characters(" "), *fraction]

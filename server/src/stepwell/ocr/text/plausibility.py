@@ -6,18 +6,25 @@ from stepwell.ocr.characters import HAN, Character, join_text
 from stepwell.ocr.text.patterns import LABEL, OPERATORS, RELATIONS
 
 IMPLAUSIBLE_PATTERNS = (
-    r"[a-z]\d|(?<!_)\d[A-Z](?![A-Za-z_])",  # a missed exponent
-    r"[+\-×÷/][+×÷/=<>≤≥)]|--|==",
+    # A missed exponent: x2, 9P, 2”
+    r"[a-z]\d|(?<!_)\d[A-Z](?![A-Za-z_])|[\d)][”“]|\d['\"]",
+    # An exponent that is not one
+    r"\^\(?[.,'\"=A-Z]|\^\([a-z]{3}",
+    # A missing operand
+    r"[+\-×÷/][+×÷/=<>≤≥)]|--|==|\(\)",
     rf"[({RELATIONS}][×÷/]|^[×÷/+]|[+\-×÷/^<>≤≥]$",
-    r"\(\)|\^\(?[.,'\"=]|\^\(?[A-Z]|\^\([a-z]{3}",
-    r"[#@&*~`\\{}√∞]",
-    r"[(\[][^()\[\]]*\n",  # a matrix or a column vector
-    r"\w\.[a-z](?!\.)|[\d)][”“]",
-    r"[.,]{2}|\d\.\d+\.\d|^[.,:;'。、]",
-    rf"[{OPERATORS}][.,:;'\"]|(?<=[a-z)])[.'\"][\d{OPERATORS}]|\d['\"]",
-    r"[a-z]{2}[A-Z]|(?<!_)\d[lIOo](?![A-Za-z])|(?<!\d)[°%]",
-    rf"[{HAN}][^\w\s，。、：；？！（）《》「」“”…][{HAN}]",
-    r"\A[\w()^+\-]{1,2}(?=\n)|(?<=\n)[a-z\d()^+\-]{1,2}$",  # a numerator or denominator on its own
+    # A numerator or denominator on a line of its own
+    r"\A[\w()^+\-]{1,2}(?=\n)|(?<=\n)[a-z\d()^+\-]{1,2}$",
+    # A missed or imagined radical
+    rf"√|\bV\d|sqrt\([{HAN}]",
+    # A matrix or a column vector
+    r"[(\[][^()\[\]]*\n",
+    # A speck or a broken glyph read as a symbol
+    r"[#@&*~`\\{}∞]|[.,]{2}|\d\.\d+\.\d|^[.,:;'。、]|\w\.[a-z](?!\.)",
+    rf"[{OPERATORS}][.,:;'\"]|(?<=[a-z)])[.'\"][\d{OPERATORS}]|(?<!\d)[°%]",
+    rf"[{HAN}][^\w\s，。、：；？！（）《》「」“”…/][{HAN}]",
+    # A homoglyph: soLve, 1O
+    r"[a-z]{2}[A-Z]|(?<!_)\d[lIOo](?![A-Za-z])",
 )
 
 

@@ -11,6 +11,8 @@ RARE_WEIGHT = 0.03
 
 def resolve_ring(character: Character, context: Context) -> None:
     """A small circle is ° when raised after a digit, and 。 in a Chinese sentence."""
+    if context.is_after(f"[{HAN}] ?"):
+        character.merge_candidates("°·", "。")
     is_other_symbol = character.text == "%" or (character.text.isalpha() and character.text != "o")
     if is_other_symbol or context.cell.height >= 0.6 or not is_ring(context.cell.glyph):
         return
