@@ -213,6 +213,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "usage_date", "quota", name=op.f("pk_daily_usage")),
     )
     op.create_table(
+        "essay_results",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("refusal_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "mode",
+            sa.Enum("plan", "outline", "feedback", name="essaymode", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("prompt", sa.String(), nullable=False),
+        sa.Column("request_hash", sa.String(), nullable=False),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_essay_results_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_essay_results")),
+    )
+    op.create_index(
+        op.f("ix_essay_results_user_id_refusal_id"),
+        "essay_results",
+        ["user_id", "refusal_id"],
+        unique=False,
+    )
+    op.create_table(
+        "message_reservations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column("charge_date", sa.Date(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_message_reservations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_message_reservations")),
+    )
+    op.create_table(
         "practice_attempts",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -521,6 +561,50 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_questions_scan_id"), "questions", ["scan_id"], unique=False)
     op.create_table(
+        "reports",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_kind",
+            sa.Enum(
+                "solution",
+                "tutorReply",
+                "essayResult",
+                "practiceItem",
+                name="reporttargetkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "wrong",
+                "unclear",
+                "inappropriate",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "question_id"],
+            ["questions.user_id", "questions.id"],
+            name=op.f("fk_reports_user_id_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "target_kind", "target_id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_created_at"), "reports", ["created_at"], unique=False)
+    op.create_table(
         "solutions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("question_id", sa.Uuid(), nullable=False),
@@ -559,15 +643,63 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("expires_at IS NOT NULL"),
     )
+    op.create_table(
+        "tutor_exchanges",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("step_index", sa.Integer(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("reply_id", sa.Uuid(), nullable=False),
+        sa.Column("reply_text", sa.String(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "solver",
+                "model",
+                "refusal",
+                "support",
+                name="replysource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("uncertain", sa.Boolean(), nullable=False),
+        sa.Column("remaining_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "question_id"],
+            ["questions.user_id", "questions.id"],
+            name=op.f("fk_tutor_exchanges_user_id_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tutor_exchanges_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_tutor_exchanges")),
+        sa.UniqueConstraint("reply_id", name=op.f("uq_tutor_exchanges_reply_id")),
+    )
+    op.create_index(
+        "ix_tutor_exchanges_thread",
+        "tutor_exchanges",
+        ["user_id", "question_id", "step_index", "sequence"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_tutor_exchanges_thread", table_name="tutor_exchanges")
+    op.drop_table("tutor_exchanges")
     op.drop_index(
         "ix_solutions_pending",
         table_name="solutions",
         postgresql_where=sa.text("expires_at IS NOT NULL"),
     )
     op.drop_table("solutions")
+    op.drop_index(op.f("ix_reports_created_at"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_questions_scan_id"), table_name="questions")
     op.drop_index(
         "ix_questions_deleted_at",
@@ -592,6 +724,9 @@ def downgrade() -> None:
         op.f("ix_practice_attempts_user_id_item_id_answered_at"), table_name="practice_attempts"
     )
     op.drop_table("practice_attempts")
+    op.drop_table("message_reservations")
+    op.drop_index(op.f("ix_essay_results_user_id_refusal_id"), table_name="essay_results")
+    op.drop_table("essay_results")
     op.drop_table("daily_usage")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
