@@ -253,6 +253,64 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_message_reservations")),
     )
     op.create_table(
+        "plan_tasks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Integer(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "review", "practice", "paper", name="plantaskkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "topic_id",
+            sa.Enum(
+                "arithmetic",
+                "fractions",
+                "decimals",
+                "percentages",
+                "ratio",
+                "exponents",
+                "radicals",
+                "simplifying",
+                "substitution",
+                "expanding",
+                "factoring",
+                "rational-expressions",
+                "linear-equations",
+                "inequalities",
+                "simultaneous-equations",
+                "quadratic-equations",
+                "logarithms",
+                "lines",
+                "derivatives",
+                "integrals",
+                "statistics",
+                "pythagoras",
+                "trigonometry",
+                "area-and-perimeter",
+                "motion",
+                "forces",
+                "electricity",
+                "moles",
+                "concentration",
+                name="topicid",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("est_min", sa.Integer(), nullable=False),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plan_tasks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_plan_tasks")),
+    )
+    op.create_table(
         "practice_attempts",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -292,6 +350,30 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_provider_identities_user_id"), "provider_identities", ["user_id"], unique=False
+    )
+    op.create_table(
+        "quests",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "scan1",
+                "practice5",
+                "review10",
+                "paper1",
+                name="questkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("activity_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("completed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_quests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "local_date", "kind", name=op.f("pk_quests")),
     )
     op.create_table(
         "record_changes",
@@ -392,6 +474,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_store_orders")),
     )
     op.create_index(op.f("ix_store_orders_user_id"), "store_orders", ["user_id"], unique=False)
+    op.create_table(
+        "streaks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("latest_length", sa.Integer(), nullable=False),
+        sa.Column("best_length", sa.Integer(), nullable=False),
+        sa.Column("recent_dates", postgresql.ARRAY(sa.Date()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_streaks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_streaks")),
+    )
+    op.create_table(
+        "study_plans",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("topic_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("daily_minutes", sa.Integer(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("review_days", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_study_plans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_study_plans")),
+    )
     op.create_table(
         "sync_receipts",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -711,6 +816,8 @@ def downgrade() -> None:
     op.drop_table("card_reviews")
     op.drop_table("topic_mastery")
     op.drop_table("sync_receipts")
+    op.drop_table("study_plans")
+    op.drop_table("streaks")
     op.drop_index(op.f("ix_store_orders_user_id"), table_name="store_orders")
     op.drop_table("store_orders")
     op.drop_index(op.f("ix_scans_user_id"), table_name="scans")
@@ -718,12 +825,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_review_cards_user_id_due_at"), table_name="review_cards")
     op.drop_table("review_cards")
     op.drop_table("record_changes")
+    op.drop_table("quests")
     op.drop_index(op.f("ix_provider_identities_user_id"), table_name="provider_identities")
     op.drop_table("provider_identities")
     op.drop_index(
         op.f("ix_practice_attempts_user_id_item_id_answered_at"), table_name="practice_attempts"
     )
     op.drop_table("practice_attempts")
+    op.drop_table("plan_tasks")
     op.drop_table("message_reservations")
     op.drop_index(op.f("ix_essay_results_user_id_refusal_id"), table_name="essay_results")
     op.drop_table("essay_results")
