@@ -5,6 +5,7 @@ The cache follows the bank's YAML files. After a change to the solver, delete CA
 
 import hashlib
 import json
+from concurrent.futures import ProcessPoolExecutor
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import NamedTemporaryFile
@@ -38,7 +39,9 @@ def load_starter_bank() -> StarterBank:
 
 def write_cache(source_hash: str) -> dict[str, Any]:
     items = build_items(list_starter_templates())
-    passed_items = [item for item in items if check_item(item).status is CheckStatus.PASSED]
+    with ProcessPoolExecutor() as executor:
+        results = zip(items, executor.map(check_item, items), strict=True)
+        passed_items = [item for item, result in results if result.status is CheckStatus.PASSED]
     cache = {
         "source_hash": source_hash,
         "items": [item.model_dump(mode="json") for item in items],

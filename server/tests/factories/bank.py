@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+import yaml
+
 from stepwell.bank.models import BankItem
 from stepwell.bank.schemas import AnswerType, ItemContent, VerificationMethod
 from stepwell.curriculum import TopicId
@@ -54,3 +56,19 @@ async def insert_bank_items(db_session, item_count, **fields):
 async def insert_bank_item(db_session, **fields):
     [item] = await insert_bank_items(db_session, 1, **fields)
     return item
+
+
+def write_template(directory, **fields):
+    """Write linear-equations.yaml with one two-item pattern, `one-step`. None removes a field."""
+    defaults = {
+        "task": "solve",
+        "difficulty": 1,
+        "count": 2,
+        "parameters": {"x": "2..9"},
+        "math": "3x = <3*x>",
+        "answer": "<x>",
+    }
+    pattern = {name: value for name, value in (defaults | fields).items() if value is not None}
+    path = directory / "linear-equations.yaml"
+    path.write_text(yaml.safe_dump({"one-step": pattern}, sort_keys=False))
+    return path

@@ -34,6 +34,18 @@ STATISTICS: dict[CheckKind, Callable[[list[Fraction]], list[Fraction]]] = {
 }
 
 
+# What SymPy and unpacking raise when the stated maths does not have the shape that its kind needs.
+MISMATCH_ERRORS = (
+    UnsupportedQuestionError,
+    sympy.BasePolynomialError,
+    AttributeError,
+    LookupError,
+    NotImplementedError,
+    TypeError,
+    ValueError,
+)
+
+
 class CheckStatus(StrEnum):
     PASSED = "passed"
     FAILED = "failed"
@@ -53,7 +65,7 @@ def check_item(item: BankItem) -> CheckResult:
     keys = sorted({str(content["answerKey"]) for content in item.content.values()})
     try:
         correct_keys = find_correct_keys(stated, keys)
-    except (UnsupportedQuestionError, NotImplementedError, TypeError, ValueError) as error:
+    except MISMATCH_ERRORS as error:
         return CheckResult(CheckStatus.FAILED, f"check={stated.kind} does not apply: {error}")
     if correct_keys != keys:
         reason = f"keys={keys}, correct_keys={correct_keys} for {stated.text}"
@@ -132,13 +144,21 @@ def is_solution_set(stated: StatedMath, answer: str) -> bool:
     return expected == {frozenset(map(evaluate_node, item)) for item in parse_alternatives(answer)}
 
 
+def solve_inequality(inequality: sympy.Basic) -> sympy.Set:
+    """Solve a polynomial inequality or a chain of them. SymPy's `as_set` is 20 times slower."""
+    if isinstance(inequality, sympy.And):
+        return sympy.Intersection(*map(solve_inequality, inequality.args))
+    polynomial = sympy.Poly(inequality.lhs - inequality.rhs)
+    return sympy.Union(*sympy.solve_poly_inequality(polynomial, inequality.rel_op))
+
+
 def is_inequality_solution(stated: StatedMath, answer: str) -> bool:
     """A number is correct if it is the greatest or the least solution."""
     [inequality], [actual] = evaluate_statements(stated.text), evaluate_statements(answer)
-    solutions = inequality.as_set()
+    solutions = solve_inequality(inequality)
     if actual.is_number:
         return bool(solutions.is_closed and solutions.boundary == {actual})
-    return bool(solutions == actual.as_set())
+    return bool(solutions == solve_inequality(actual))
 
 
 def is_line_through_points(stated: StatedMath, answer: str) -> bool:

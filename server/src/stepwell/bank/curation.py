@@ -30,7 +30,7 @@ REPLACED_COLUMNS = (
 @dataclass(frozen=True)
 class ImportSummary:
     added_count: int
-    changed_count: int
+    changed_ids: list[UUID]
     unchanged_count: int
 
 
@@ -46,8 +46,8 @@ async def import_items(db_session: AsyncSession, items: Sequence[BankItem]) -> I
             params=[item.model_dump() for item in pending],
             execution_options={"render_nulls": True},
         )
-    changed_count = sum(item.id in stored_hashes for item in pending)
-    return ImportSummary(len(pending) - changed_count, changed_count, len(items) - len(pending))
+    changed_ids = [item.id for item in pending if item.id in stored_hashes]
+    return ImportSummary(len(pending) - len(changed_ids), changed_ids, len(items) - len(pending))
 
 
 async def find_items(
@@ -74,7 +74,7 @@ def build_selector_condition(selector: str) -> ColumnElement[bool]:
 async def verify_items(
     db_session: AsyncSession, item_ids: Collection[UUID], reviewer_name: str | None, now: datetime
 ) -> None:
-    """Record a person's verification or, without `reviewer_name`, an automatic one."""
+    """Without `reviewer_name`, the method is automatic. Only a person restores a retired item."""
     statement = update(BankItem).where(col(BankItem.id).in_(item_ids))
     if reviewer_name is None:
         method = VerificationMethod.AUTOMATIC

@@ -121,7 +121,8 @@ def build_steps(variant: Variant, solver_steps: Sequence[SolverStep], locale: Lo
 
     steps: list[Step] = []
     if setup := variant.pattern.setup:
-        steps.append(write_step(choose_setup_title(variant), setup, format_math(variant)))
+        formula = format_math(variant) if variant.pattern.setup_shows_math else None
+        steps.append(write_step(choose_setup_title(variant), setup, formula))
     steps += [
         render_step(step, index, locale) for index, step in enumerate(solver_steps, len(steps))
     ]

@@ -48,27 +48,28 @@ def locate_errors(location: str) -> Iterator[None]:
 
 def build_items(paths: Sequence[Path]) -> list[BankItem]:
     """Build the files in parallel, or raise TemplateError for the first invalid one."""
+    items: dict[UUID, BankItem] = {}
     with ProcessPoolExecutor() as executor:
-        files = executor.map(serialize_file_items, paths)
-        return [BankItem(**fields) for file_items in files for fields in file_items]
+        for path, file_items in zip(paths, executor.map(build_file_items, paths), strict=True):
+            for item in file_items:
+                if items.setdefault(item.id, item) is not item:
+                    raise TemplateError(f"{path}: pattern {item.pattern} is also in another file")
+    return list(items.values())
 
 
-def serialize_file_items(path: Path) -> list[dict[str, Any]]:
-    return [item.model_dump() for item in build_file_items(path)]
-
-
-def build_file_items(path: Path) -> Iterator[BankItem]:
+def build_file_items(path: Path) -> list[BankItem]:
     with locate_errors(str(path)):
         topic_id = TopicId(path.stem)
         patterns = TEMPLATE_FILE.validate_python(read_yaml(path))
+    items = []
     for pattern_name, fields in patterns.items():
         with locate_errors(f"{path}: pattern {pattern_name}"):
             pattern = parse_pattern(fields)
         variants = draw_variants(pattern, seed=f"{topic_id}/{pattern_name}")
         for variant_number in range(1, pattern.count + 1):
             with locate_errors(f"{path}: pattern {pattern_name}, item {variant_number}"):
-                item = build_item(topic_id, pattern_name, variant_number, next(variants))
-            yield item
+                items.append(build_item(topic_id, pattern_name, variant_number, next(variants)))
+    return items
 
 
 def build_item(

@@ -1,5 +1,6 @@
 """Reads and validates template files. docs/bank.md describes each field."""
 
+from collections import Counter
 from functools import cache
 from pathlib import Path
 from typing import Annotated, Any, Self
@@ -34,6 +35,7 @@ class Pattern(BaseModel):
     supports_working: bool = False
 
     setup: LocalizedText | None = None
+    setup_shows_math: bool = True
     question: str | None = None
     conclusion: LocalizedText | None = None
 
@@ -64,9 +66,18 @@ class SharedDefinitions(BaseModel):
     words: dict[str, LocalizedText]
 
 
+class TemplateLoader(yaml.CBaseLoader):
+    """Keeps every scalar a string, so that "0.10" and "2:3" stay as they are written."""
+
+    def construct_mapping(self, node: yaml.MappingNode, deep: bool = False) -> dict[Any, Any]:
+        for key, count in Counter(str(key_node.value) for key_node, _ in node.value).items():
+            if count > 1:
+                raise ValueError(f"key {key} is repeated after line {node.start_mark.line}")
+        return super().construct_mapping(node, deep)
+
+
 def read_yaml(path: Path) -> object:
-    # The base loader keeps every scalar a string, so "0.10" and "2:3" stay as they are written.
-    return yaml.load(path.read_bytes(), yaml.CBaseLoader)
+    return yaml.load(path.read_bytes(), TemplateLoader)
 
 
 @cache

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import cycle, islice
 from random import Random
 
 import sympy
@@ -13,6 +14,8 @@ from stepwell.bank.schemas import AnswerForm, AnswerType
 from stepwell.bank.stated_math import parse_alternatives, round_half_up
 
 MAX_DRAW_COUNT = 2000
+# A pattern may have fewer possible answers than items, so an answer can repeat after these draws.
+NEW_ANSWER_DRAW_COUNT = 40
 
 
 @dataclass(frozen=True)
@@ -24,22 +27,31 @@ class Variant:
     """Keyboard notation, or the name of a shared word."""
     choices: list[str]
 
+    @property
+    def prompt(self) -> str:
+        return self.parameters.fill_rich_text(self.pattern.prompt.en)
+
 
 def draw_variants(pattern: Pattern, seed: str) -> Iterator[Variant]:
     """Yield `pattern.count` variants with different prompts, taking `pattern.cases` in turn."""
     random = Random(seed)
-    used_prompts: set[str] = set()
-    for index in range(pattern.count):
-        case = pattern.cases[index % len(pattern.cases)]
-        draws = (draw_variant(pattern, case, random) for _ in range(MAX_DRAW_COUNT))
-        for variant in filter(None, draws):
-            prompt = variant.parameters.fill_rich_text(pattern.prompt.en)
-            if prompt not in used_prompts:
-                used_prompts.add(prompt)
-                yield variant
-                break
-        else:
-            raise ValueError(f"no new variant meets the conditions in {MAX_DRAW_COUNT} draws")
+    variants: list[Variant] = []
+    for case in islice(cycle(pattern.cases), pattern.count):
+        variants.append(draw_new_variant(pattern, case, random, variants))
+        yield variants[-1]
+
+
+def draw_new_variant(
+    pattern: Pattern, case: dict[str, str], random: Random, earlier: list[Variant]
+) -> Variant:
+    prompts, answers = {item.prompt for item in earlier}, {item.answer for item in earlier}
+    for draw_index in range(MAX_DRAW_COUNT):
+        variant = draw_variant(pattern, case, random)
+        if variant is None or variant.prompt in prompts:
+            continue
+        if variant.answer not in answers or draw_index >= NEW_ANSWER_DRAW_COUNT:
+            return variant
+    raise ValueError(f"no new variant meets the conditions in {MAX_DRAW_COUNT} draws")
 
 
 def draw_variant(pattern: Pattern, case: dict[str, str], random: Random) -> Variant | None:

@@ -2,33 +2,30 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from itertools import accumulate, cycle, pairwise
 
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import (
     Quantity,
-    get_shared_unit,
     read_phrasing,
     require_positive,
 )
 from stepwell.solver.applied.ratio_forms import (
+    check_proportional,
     reduce_parts,
     reduce_to_fraction,
     unify_units,
     write_ratio,
 )
+from stepwell.solver.applied.ratio_shares import share_total
 from stepwell.solver.applied.results import (
     Working,
-    build_chain,
     check_relations,
     conclude_working,
     divide_fraction,
     format_quantity,
-    label_quantity,
 )
 from stepwell.solver.applied.units import UNITS
-from stepwell.solver.equations.drawing import draw_within_limits, prepare_visual
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.question import Question
 from stepwell.solver.rounding import ROUNDING_CONCEPTS, Rounding, extract_rounding
@@ -39,17 +36,13 @@ from stepwell.solver.solution import (
     Phrase,
     Solution,
     SolverStep,
-    VisualBuilder,
 )
-from stepwell.visuals import GeometrySpec, Polygon, Tone
 
 IGNORED_CONCEPTS = frozenset({"calculate", "simplify", "convert", "number"})
 IGNORED_WORDS = IGNORED_CONCEPTS | {"what", "is", "of", "as"}
 # The colon in "50 cm : 2 m" is outside the maths, so it leaves no token.
 PAIR = "#( :| to| ratio)? #"
 PARTS = "#(( :| to| ratio)? #)+"
-SHARE_TONES: tuple[Tone, ...] = ("green", "yellow", "blue", "neutral")
-BAR_ASPECT_RATIO = 6
 
 
 def solve_ratio_question(question: Question) -> Solution | None:
@@ -78,17 +71,6 @@ def solve_ratio_question(question: Question) -> Solution | None:
     if phrasing.matches(f"(ratio )?(to )?{PARTS}( to)?( ratio)?|# and # ratio"):
         return simplify_ratio(*unify_units(quantities))
     return None
-
-
-def check_proportional(given: Sequence[Quantity], result: Sequence[Quantity]) -> PassedCheck:
-    cross_products = [
-        tree.build_equation(
-            build_multiplication(first.amount, fourth.amount),
-            build_multiplication(second.amount, third.amount),
-        )
-        for (first, second), (third, fourth) in zip(pairwise(given), pairwise(result), strict=True)
-    ]
-    return check_relations("ratios.check_cross_products", *cross_products)
 
 
 def simplify_ratio(earlier_steps: list[SolverStep], parts: Sequence[Quantity]) -> Solution:
@@ -146,56 +128,6 @@ def attach_second_unit(solution: Solution, parts: Sequence[Quantity]) -> Solutio
         raise UnsupportedQuestionError("The units do not determine the rate")
     answer = Phrase("ratios.rate_answer", {"amount": solution.final_answer, "unit": second.symbol})
     return replace(solution, final_answer=answer)
-
-
-def share_total(total: Quantity, parts: Sequence[Quantity]) -> Solution:
-    get_shared_unit(parts)
-    part_count = Quantity(build_decimal(sum(part.value for part in parts)))
-    part_size = Quantity(build_decimal(total.value / part_count.value), total.unit)
-    shares = [Quantity(build_decimal(part.value * part_size.value), total.unit) for part in parts]
-    products = tuple(
-        build_chain(build_multiplication(part.amount, part_size.amount), share.amount)
-        for part, share in zip(parts, shares, strict=True)
-    )
-    arguments = {
-        "ratio": write_ratio(parts),
-        "count": part_count.amount,
-        "total": format_quantity(total),
-        "size": format_quantity(part_size),
-    }
-    addition = tree.Sum(tuple(part.amount for part in parts))
-    division = tree.Division(total.amount, part_count.amount)
-    bar_model = draw_within_limits(draw_bar_model, parts, shares)
-    steps = [
-        SolverStep("ratios.count_parts", arguments, build_chain(addition, part_count.amount)),
-        SolverStep("ratios.find_one_part", arguments, build_chain(division, part_size.amount)),
-        SolverStep("ratios.find_shares", arguments, tree.Compound(products, "list"), bar_model),
-    ]
-    shares_sum = tree.build_equation(
-        tree.Sum(tuple(share.amount for share in shares)), total.amount
-    )
-    check_proportional(parts, shares)
-    check = check_relations("ratios.check_shares", shares_sum)
-    return Solution(steps, tuple(map(format_quantity, shares)), check, TopicId.RATIO)
-
-
-def draw_bar_model(parts: Sequence[Quantity], shares: Sequence[Quantity]) -> VisualBuilder:
-    edges = [0.0, *accumulate(float(part.value) for part in parts)]
-    height = edges[-1] / BAR_ASPECT_RATIO
-    labels = tuple(map(label_quantity, shares))
-    polygons = [
-        Polygon(
-            vertices=[(left, 0), (right, 0), (right, height), (left, height)],
-            tone=tone,
-            label=label_quantity(part),
-            side_labels=[label],
-        )
-        for (left, right), part, label, tone in zip(
-            pairwise(edges), parts, labels, cycle(SHARE_TONES)
-        )
-    ]
-    alt = Phrase("ratios.bar_alt", {"shares": labels})
-    return prepare_visual(lambda translate: GeometrySpec(alt=translate(alt), polygons=polygons))
 
 
 RATIO_FAMILY = Family(

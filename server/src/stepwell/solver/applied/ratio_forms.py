@@ -3,14 +3,15 @@
 import math
 from collections.abc import Callable, Sequence
 from fractions import Fraction
+from itertools import pairwise
 
 from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity
-from stepwell.solver.applied.results import build_chain, format_quantity
+from stepwell.solver.applied.results import build_chain, check_relations, format_quantity
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.rewriting import Derivation
 from stepwell.solver.rules.shapes import build_decimal
-from stepwell.solver.solution import Phrase, SolverStep
+from stepwell.solver.solution import PassedCheck, Phrase, SolverStep
 from stepwell.solver.tree import Node
 
 Notation = Callable[[Sequence[Quantity]], Node]
@@ -81,3 +82,14 @@ def reduce_parts(
 def reduce_to_fraction(numerator: Quantity, denominator: Quantity) -> Derivation:
     steps, (top, bottom) = reduce_parts([numerator, denominator], write_fraction)
     return Derivation(steps, top.amount if bottom.value == 1 else write_fraction([top, bottom]))
+
+
+def check_proportional(given: Sequence[Quantity], result: Sequence[Quantity]) -> PassedCheck:
+    cross_products = [
+        tree.build_equation(
+            build_multiplication(first.amount, fourth.amount),
+            build_multiplication(second.amount, third.amount),
+        )
+        for (first, second), (third, fourth) in zip(pairwise(given), pairwise(result), strict=True)
+    ]
+    return check_relations("ratios.check_cross_products", *cross_products)

@@ -25,7 +25,14 @@ from stepwell.solver.calculus.notation import (
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.question import Question
 from stepwell.solver.rewriting import MAX_STEP_COUNT, Derivation
-from stepwell.solver.solution import Family, PassedCheck, Phrase, Solution, SolverStep
+from stepwell.solver.solution import (
+    Family,
+    MessageArgument,
+    PassedCheck,
+    Phrase,
+    Solution,
+    SolverStep,
+)
 from stepwell.solver.tree import Integral, Variable
 
 CONSTANT_OF_INTEGRATION = Variable("C")
@@ -100,7 +107,10 @@ def find_antiderivative(integral: Integral) -> Derivation:
     )
     if len(integration.steps) > MAX_STEP_COUNT:
         raise UnsupportedQuestionError(f"Step count exceeds {MAX_STEP_COUNT}")
-    arguments = {"constants": tuple(constants), "variable": integral.variable}
+    arguments: dict[str, MessageArgument] = {
+        "constants": tuple(constants),
+        "variable": integral.variable,
+    }
     assumptions = (
         [SolverStep("integrals.assume_constants", arguments, integral)] if constants else []
     )

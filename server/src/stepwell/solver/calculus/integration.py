@@ -135,7 +135,7 @@ def integrate_by_substitution(
     find: Callable[[Expr, Symbol, Symbol], Substitution | None], letters: str, problem: Problem
 ) -> Integration | None:
     substitution = find(problem.core, problem.variable, problem.choose_symbol(letters))
-    return substitution and apply_substitution(problem, substitution)
+    return apply_substitution(problem, substitution) if substitution else None
 
 
 def apply_substitution(problem: Problem, substitution: Substitution) -> Integration:

@@ -22,7 +22,7 @@ from stepwell.solver.geometry.figures import Figure
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.rewriting import Derivation
 from stepwell.solver.rules.shapes import build_decimal
-from stepwell.solver.solution import Phrase, SolverStep, VisualBuilder
+from stepwell.solver.solution import MessageArgument, Phrase, SolverStep, VisualBuilder
 from stepwell.solver.symbolic import convert_from_sympy, convert_to_sympy
 from stepwell.solver.tree import Node
 
@@ -39,41 +39,49 @@ UNKNOWN_ANGLE = tree.Variable("θ")
 
 def apply_ratio(figure: Figure) -> Working | None:
     names = sorted([*figure.given_names, figure.target])
-    ratio_name = next(
-        (name for name, sides in RATIOS.items() if names == sorted(["angle", *sides])), None
-    )
-    if ratio_name is None:
-        return None
+    for ratio_name, sides in RATIOS.items():
+        if names == sorted(["angle", *sides]):
+            return solve_with_ratio(figure, ratio_name)
+    return None
+
+
+def solve_with_ratio(figure: Figure, ratio_name: str) -> Working:
     unknown = UNKNOWN_ANGLE if figure.target == "angle" else UNKNOWN_SIDE
-    terms = {name: attach_unit(item.amount, item.unit) for name, item in figure.givens} | {
-        figure.target: unknown
-    }
+    terms = {name: attach_unit(item.amount, item.unit) for name, item in figure.givens}
+    terms[figure.target] = unknown
     function = tree.Function(ratio_name, terms["angle"])
     fraction = tree.Quotient(*(terms[name] for name in RATIOS[ratio_name]))
     if figure.target == "angle":
-        derivation, unit = find_angle(ratio_name, fraction), DEGREE
+        derivation = find_angle(ratio_name, fraction)
+        answer = Quantity(derivation.result, DEGREE)
     else:
-        derivation, unit = find_side(figure, function, fraction), figure.unit
-    answer = Quantity(derivation.result, unit)
-    solved = {unknown: attach_unit(answer.amount, unit)}
-    equation = tree.build_equation(function, fraction)
-    check = check_relations(
-        "right_triangles.check_ratio",
-        tree.build_equation(*(tree.substitute_nodes(side, solved) for side in equation.sides)),
+        derivation = find_side(figure, function, fraction)
+        answer = Quantity(derivation.result, figure.unit)
+    solved: dict[Node, Node] = {unknown: attach_unit(answer.amount, answer.unit)}
+    solved_sides = (tree.substitute_nodes(side, solved) for side in (function, fraction))
+    check = check_relations("right_triangles.check_ratio", tree.build_equation(*solved_sides))
+    visual = draw_triangle(figure, unknown, tree.substitute_nodes(function.argument, solved))
+    return Working(
+        [*list_opening_steps(function, fraction, visual), *derivation.steps], answer, check
     )
-    first, second = (Phrase(f"right_triangles.{name}") for name in RATIOS[ratio_name])
-    arguments = {
-        "angle": terms["angle"],
+
+
+def list_opening_steps(
+    function: tree.Function, fraction: Node, visual: VisualBuilder | None
+) -> list[SolverStep]:
+    first, second = (Phrase(f"right_triangles.{name}") for name in RATIOS[function.name])
+    arguments: dict[str, MessageArgument] = {
+        "angle": function.argument,
         "first": first,
         "second": second,
-        "ratio": Phrase(f"right_triangles.{ratio_name}"),
+        "ratio": Phrase(f"right_triangles.{function.name}"),
     }
-    visual = draw_triangle(figure, unknown, tree.substitute_nodes(terms["angle"], solved))
-    steps = [
+    return [
         SolverStep("right_triangles.name_sides", arguments, None, visual),
-        SolverStep("right_triangles.choose_ratio", arguments, equation),
+        SolverStep(
+            "right_triangles.choose_ratio", arguments, tree.build_equation(function, fraction)
+        ),
     ]
-    return Working(steps + derivation.steps, answer, check)
 
 
 def find_side(figure: Figure, function: tree.Function, fraction: tree.Quotient) -> Derivation:
@@ -117,7 +125,7 @@ def find_angle(ratio_name: str, fraction: tree.Quotient) -> Derivation:
     degrees = sympy.deg(convert_to_sympy(inverse))
     result = convert_from_sympy(degrees) if degrees.is_Integer else inverse
     formula = build_chain(UNKNOWN_ANGLE, inverse, attach_unit(result, DEGREE))
-    arguments = {
+    arguments: dict[str, MessageArgument] = {
         "ratio": Phrase(f"right_triangles.{ratio_name}"),
         "value": fraction,
         "key": rf"$\{ratio_name}^{{-1}}$",
