@@ -111,3 +111,15 @@ test('a question that never reached the server can be retried after a restart', 
 
   await expect(page.getByText('Checked', { exact: true })).toBeVisible();
 });
+
+test('Practise opens the practice sources for the topic of the question', async ({
+  page,
+  signIn,
+}) => {
+  await signIn();
+  await submitQuestion(page, '2x+5=7');
+
+  await page.getByRole('button', { name: 'Practise' }).click();
+
+  await expect(page.getByRole('dialog').getByText('Linear equations')).toBeVisible();
+});

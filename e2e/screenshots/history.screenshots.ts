@@ -48,6 +48,7 @@ test('filled, searching and offline', async ({ page, signIn, t, setOffline, capt
   await captureScreen('history-filled');
 
   await page.getByRole('searchbox').fill('solve');
+  await expect(page.getByText(t('history.search.resultCount', { count: 4 }))).toBeVisible();
   await captureScreen('history-search');
 
   await page.getByRole('searchbox').fill('volcano');

@@ -7,8 +7,8 @@ import { saveSubmission } from '@/modules/history/data/submissions';
 import type { HistoryItem } from '@/modules/history/logic/history';
 import { useSolveMutation } from '@/modules/solution/data/solve';
 
-import { escapeRichText, type QuestionValues } from '../logic/questionForm';
 import { buildPreviewOptions } from './preview';
+import { escapeRichText, type QuestionValues } from '../logic/questionForm';
 
 /** Stores a question on the phone and starts its solve. It resolves to the ID without waiting. */
 export function useSubmitQuestionMutation(scanId: string | null) {

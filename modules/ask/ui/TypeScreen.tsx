@@ -17,11 +17,11 @@ import { useHistoryQuery } from '@/modules/history/data/queries';
 import type { HistoryItem } from '@/modules/history/logic/history';
 import { QuotaBadge } from '@/modules/usage/ui/QuotaBadge';
 
-import { useQuestionDraft } from '../data/draft';
-import { EMPTY_QUESTION } from '../logic/questionForm';
 import { QuestionPreview } from './QuestionPreview';
 import { SubjectPicker } from './SubjectPicker';
 import { useQuestionForm } from './useQuestionForm';
+import { useQuestionDraft } from '../data/draft';
+import { EMPTY_QUESTION } from '../logic/questionForm';
 
 interface TypeFormProps {
   header: ReactNode;

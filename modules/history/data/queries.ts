@@ -7,8 +7,8 @@ import { createCollectionCopy, fetchCollection, type Collection } from '@/lib/sy
 import type { StoredQuery } from '@/lib/sync/storedQuery';
 import { useStoredQuery, type StoredQueryResult } from '@/lib/sync/useStoredQuery';
 
-import { mergeHistory, type HistoryItem } from '../logic/history';
 import { deleteSubmission, useSubmissionsQuery } from './submissions';
+import { mergeHistory, type HistoryItem } from '../logic/history';
 
 export const questionFeedQuery: StoredQuery<Collection<QuestionSummary>> = {
   queryKey: ['questions'],

@@ -9,9 +9,9 @@ import { Screen } from '@/components/Screen';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { useQuotaGuard } from '@/modules/usage/ui/useQuotaGuard';
 
-import { useHistoryQuery } from '../data/queries';
 import { DeleteQuestionDialog } from './DeleteQuestionDialog';
 import { QuestionList } from './QuestionList';
+import { useHistoryQuery } from '../data/queries';
 
 function EmptyHistory() {
   const { t } = useTranslation();

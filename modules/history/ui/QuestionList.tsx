@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,9 +11,9 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useNow } from '@/lib/useNow';
 
+import { QuestionRow } from './QuestionRow';
 import { buildHistoryRows, type HistoryItem, type HistoryRow } from '../logic/history';
 import { buildSearchIndex, parseSearchTerms, searchHistory } from '../logic/search';
-import { QuestionRow } from './QuestionRow';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -69,13 +69,12 @@ export function QuestionList({ items, onDelete }: QuestionListProps) {
   const now = useNow(CLOCK_INTERVAL_MS);
   const listRef = useRef<FlashListRef<HistoryRow>>(null);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
 
   const searchIndex = useMemo(
     () => buildSearchIndex(items, t('ask.subjects', { returnObjects: true })),
     [items, t],
   );
-  const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
+  const terms = useMemo(() => parseSearchTerms(query), [query]);
   const matches = useMemo(() => searchHistory(searchIndex, terms), [searchIndex, terms]);
   const rows = useMemo(() => buildHistoryRows(matches, now), [matches, now]);
 

@@ -4,8 +4,8 @@ import { SaveFormat } from 'expo-image-manipulator';
 import type { BodyCreateScan, ScanRead } from '@/lib/api/generated';
 import { useServices, type Services } from '@/lib/services/services';
 
-import { getOriginalRect, type Crop } from '../logic/crop';
 import { saveCroppedImage, type LocalImage, type Photo } from './photos';
+import { getOriginalRect, type Crop } from '../logic/crop';
 
 const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
 

@@ -1,7 +1,7 @@
 import type { RecognizedText } from '@/lib/api/generated';
 
 const LOW_CONFIDENCE_THRESHOLD = 0.7;
-const CONTEXT_LENGTH = 16;
+const CONTEXT_LENGTH = 32;
 
 interface ExcerptSegment {
   text: string;

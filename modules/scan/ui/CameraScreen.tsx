@@ -19,12 +19,12 @@ import { ThemeScope } from '@/lib/theme/ThemeScope';
 import { playHaptic } from '@/lib/theme/haptics';
 import { DURATIONS_MS } from '@/lib/theme/motion';
 
-import { loadPhoto } from '../data/photos';
-import type { CroppedPhoto } from '../data/upload';
-import { mapFrameToPhoto, type Size } from '../logic/crop';
 import { CameraControls } from './CameraControls';
 import { PhotoStage } from './PhotoStage';
 import { computeFrameSize, Viewfinder } from './Viewfinder';
+import { loadPhoto } from '../data/photos';
+import type { CroppedPhoto } from '../data/upload';
+import { mapFrameToPhoto, type Size } from '../logic/crop';
 
 export interface CameraScreenProps {
   title: string;
@@ -152,7 +152,12 @@ export function CameraScreen({
         }
         contentClassName="pt-2"
       >
-        <PhotoStage icon="scan" hint={cameraHint} renderContent={renderPreview} />
+        <PhotoStage
+          isContentBehindHint
+          icon="scan"
+          hint={cameraHint}
+          renderContent={renderPreview}
+        />
       </Screen>
     </ThemeScope>
   );

@@ -6,12 +6,12 @@ import { Header } from '@/components/Header';
 import { showToast } from '@/components/Toast';
 import { useIsOnline } from '@/lib/api/connectivity';
 
-import { useCameraAccess } from '../data/cameraPermission';
-import { pickPhoto } from '../data/photos';
-import { WHOLE_PHOTO } from '../logic/crop';
 import { CameraScreen, type CameraScreenProps } from './CameraScreen';
 import { NoCameraScreen } from './NoCameraScreen';
 import { OfflineScreen } from './OfflineScreen';
+import { useCameraAccess } from '../data/cameraPermission';
+import { pickPhoto } from '../data/photos';
+import { WHOLE_PHOTO } from '../logic/crop';
 
 export type CaptureStepProps = Omit<
   CameraScreenProps,

@@ -13,11 +13,11 @@ import { Text } from '@/components/Text';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { ThemeScope } from '@/lib/theme/ThemeScope';
 
-import type { CroppedPhoto } from '../data/upload';
-import { fitSize, rotateCrop, rotateSize, WHOLE_PHOTO, type Crop, type Size } from '../logic/crop';
 import { CropFrame, HANDLE_SIZE } from './CropFrame';
 import { PhotoStage } from './PhotoStage';
 import { useBackOverride } from './useBackOverride';
+import type { CroppedPhoto } from '../data/upload';
+import { fitSize, rotateCrop, rotateSize, WHOLE_PHOTO, type Crop, type Size } from '../logic/crop';
 
 const IMAGE_ERROR_CODES = ['invalid_image', 'image_too_large', 'request_entity_too_large'];
 

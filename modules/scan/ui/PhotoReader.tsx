@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { useScanMutation, type CroppedPhoto, type ScanResult } from '../data/upload';
 import { CaptureStep, type CaptureStepProps } from './CaptureStep';
 import { CropScreen } from './CropScreen';
 import { NoTextScreen } from './NoTextScreen';
+import { useScanMutation, type CroppedPhoto, type ScanResult } from '../data/upload';
 
 export interface ReadingProps extends ScanResult {
   onRecrop: () => void;

@@ -15,10 +15,10 @@ import type { RecognizedText } from '@/lib/api/generated';
 import { useQuestionPreview } from '@/modules/ask/data/preview';
 import { escapeRichText } from '@/modules/ask/logic/questionForm';
 
-import { hasLowConfidence } from '../logic/confidence';
 import { CropPreview } from './CropPreview';
 import type { ReadingProps } from './PhotoReader';
 import { useBackOverride } from './useBackOverride';
+import { hasLowConfidence } from '../logic/confidence';
 
 interface QuestionOptionProps {
   question: RecognizedText;

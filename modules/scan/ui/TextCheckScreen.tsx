@@ -16,12 +16,12 @@ import { QuestionPreview } from '@/modules/ask/ui/QuestionPreview';
 import { SubjectPicker } from '@/modules/ask/ui/SubjectPicker';
 import { useQuestionForm } from '@/modules/ask/ui/useQuestionForm';
 
-import { hasLowConfidence } from '../logic/confidence';
 import { ConfidenceBanner } from './ConfidenceBanner';
 import { CropPreview } from './CropPreview';
 import type { ReadingProps } from './PhotoReader';
 import { useBackOverride } from './useBackOverride';
 import { useFieldVisibility } from './useFieldVisibility';
+import { hasLowConfidence } from '../logic/confidence';
 
 /** Asks before an action that would discard edits. The caller renders `discardDialog`. */
 function useDiscardGuard(hasEdits: boolean) {

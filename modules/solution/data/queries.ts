@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAccountScope } from '@/lib/account/accountScope';
 import type { QuestionDetail } from '@/lib/api/generated';
+import { StorageWriteError } from '@/lib/storage/errors';
 import { createEvictableCopy, type LocalCopy } from '@/lib/sync/localCopy';
 import { buildRefreshOptions, type StoredQuery } from '@/lib/sync/storedQuery';
 import { useStoredQuery, type StoredQueryResult } from '@/lib/sync/useStoredQuery';
@@ -17,8 +18,12 @@ const evictableCopy = createEvictableCopy<QuestionDetail>((question) => question
 const readySolutionCopy: LocalCopy<QuestionDetail> = {
   ...evictableCopy,
   async writeSnapshot(storage, key, snapshot, previousData) {
-    if (snapshot.data.solution.status === 'ready') {
+    if (snapshot.data.solution.status !== 'ready') return;
+    try {
       await evictableCopy.writeSnapshot(storage, key, snapshot, previousData);
+    } catch (error) {
+      // The server keeps the solution, so full storage must not stop it from being shown.
+      if (!(error instanceof StorageWriteError)) throw error;
     }
   },
 };
@@ -35,17 +40,18 @@ export function buildQuestionQuery(questionId: string): StoredQuery<QuestionDeta
   };
 }
 
-/** A question and its solution. A pending one is polled, in case the live socket is down. */
 export function useQuestionQuery(
   questionId: string,
   { enabled = true } = {},
 ): StoredQueryResult<QuestionDetail> {
-  const storedQuery = buildQuestionQuery(questionId);
-  const result = useStoredQuery(storedQuery, { enabled, staleTime: 0 });
+  return useStoredQuery(buildQuestionQuery(questionId), { enabled, staleTime: 0 });
+}
+
+/** Refetches a pending solution, so that it also arrives with the live socket down. */
+export function useSolutionPolling(questionId: string, enabled: boolean): void {
   useQuery({
-    ...buildRefreshOptions(useAccountScope(), storedQuery),
-    enabled: enabled && result.data?.solution.status === 'pending',
+    ...buildRefreshOptions(useAccountScope(), buildQuestionQuery(questionId)),
+    enabled,
     refetchInterval: PENDING_POLL_INTERVAL_MS,
   });
-  return result;
 }

@@ -12,14 +12,14 @@ import { ApiError } from '@/lib/api/errors';
 import { useHistoryQuery } from '@/modules/history/data/queries';
 import { StepListSkeleton } from '@/modules/steps/ui/StepListSkeleton';
 
-import { useQuestionQuery } from '../data/queries';
-import { useSolveState } from '../data/solve';
-import { selectSolutionView } from '../logic/solutionView';
 import { QuestionCard } from './QuestionCard';
 import { SolutionFooter } from './SolutionFooter';
 import { SolutionMenu } from './SolutionMenu';
 import { SolutionSteps } from './SolutionSteps';
 import { UnsolvedScreen } from './UnsolvedScreen';
+import { useQuestionQuery, useSolutionPolling } from '../data/queries';
+import { useSolveState } from '../data/solve';
+import { selectSolutionView } from '../logic/solutionView';
 
 /** A malformed ID in a link gives "invalid_request". */
 const MISSING_ERROR_CODES = ['not_found', 'invalid_request'];
@@ -70,12 +70,11 @@ export function SolutionScreen({ questionId }: { questionId: string }) {
     isSolving,
     hasRequestError: requestError !== null,
   });
+  useSolutionPolling(questionId, view.kind === 'solving' && !isSolving);
 
   const isUnknown =
     query.error instanceof ApiError && MISSING_ERROR_CODES.includes(query.error.code);
-  if (isUnknown && !isSolving && historyItem?.status !== 'unconfirmed') {
-    return <MissingQuestionScreen />;
-  }
+  if (isUnknown && historyItem === undefined) return <MissingQuestionScreen />;
 
   const solvedQuestion = view.kind === 'ready' ? view.question : undefined;
   const header = (

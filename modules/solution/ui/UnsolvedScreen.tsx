@@ -9,7 +9,7 @@ import { Footer } from '@/components/Footer';
 import { Screen } from '@/components/Screen';
 import { useIsOnline } from '@/lib/api/connectivity';
 import { ApiError, getErrorMessage, hasErrorCode } from '@/lib/api/errors';
-import { QuotaCard } from '@/modules/usage/ui/QuotaCard';
+import { useQuotaGuard } from '@/modules/usage/ui/useQuotaGuard';
 
 import { useSolveMutation, type SolvableQuestion } from '../data/solve';
 import type { UnsolvedReason } from '../logic/solutionView';
@@ -51,15 +51,11 @@ function UnsolvedNotice({
         isLimited ? getErrorMessage(requestError, t) : t(`solution.unsolved.${cause}.message`)
       }
     >
-      {hasErrorCode(requestError, 'quota_exceeded') ? (
-        <QuotaCard quota="scans" />
-      ) : (
-        <Badge
-          icon="checkmark-circle"
-          label={t(`solution.charges.${charge}`)}
-          className="self-center"
-        />
-      )}
+      <Badge
+        icon="checkmark-circle"
+        label={t(`solution.charges.${charge}`)}
+        className="self-center"
+      />
     </EmptyState>
   );
 }
@@ -73,17 +69,21 @@ export function UnsolvedScreen({
 }: UnsolvedScreenProps) {
   const { t } = useTranslation();
   const solve = useSolveMutation();
+  const { guardAction, quotaSheet } = useQuotaGuard('scans');
+
+  function retrySolve() {
+    // After a lost response, the last scan may be this question's own, so the server decides.
+    const mayBeCharged = reason === 'unconfirmed' && !hasErrorCode(requestError, 'quota_exceeded');
+    if (mayBeCharged) solve.mutate(question);
+    else guardAction(() => solve.mutate(question));
+  }
+
   return (
     <Screen
       header={header}
       footer={
         <Footer className="gap-1 pb-1">
-          <Button
-            variant={hasErrorCode(requestError, 'quota_exceeded') ? 'outline' : 'primary'}
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={() => solve.mutate(question)}
-          />
+          <Button icon="refresh" label={t('common.retry')} onPress={retrySolve} />
           <Button
             variant="text"
             label={t('solution.editQuestion')}
@@ -94,6 +94,7 @@ export function UnsolvedScreen({
     >
       {children}
       <UnsolvedNotice reason={reason} requestError={requestError} />
+      {quotaSheet}
     </Screen>
   );
 }
