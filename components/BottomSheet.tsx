@@ -61,7 +61,7 @@ function SheetPanel({
       <Scrim onPress={onClose} />
       <Animated.View style={[styles.panel, slideStyle]}>
         <View
-          className="shrink rounded-t-sheet bg-surface"
+          className="-mx-px shrink rounded-t-sheet border border-b-0 border-border bg-surface"
           style={{ paddingBottom: insets.bottom }}
         >
           <GestureDetector gesture={dragGesture}>

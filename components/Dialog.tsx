@@ -51,7 +51,7 @@ export function Dialog({
       <View className="flex-1 items-center justify-center px-6 py-14">
         <Scrim onPress={requestClose} />
         <View
-          className="w-full max-w-[360px] shrink rounded-hero bg-surface"
+          className="w-full max-w-[360px] shrink rounded-hero border border-border bg-surface"
           style={SHADOWS.raised}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-5">

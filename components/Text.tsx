@@ -69,7 +69,6 @@ export function Text({ variant, color, weight, locale, style, children, ...textP
             lineHeight,
             letterSpacing: typeface === 'inter' ? letterSpacing : 0,
             textTransform: appearance.variant === 'overline' ? 'uppercase' : 'none',
-            includeFontPadding: false,
           },
           style,
         ]}

@@ -119,7 +119,7 @@ export function TextField({
               inputProps.multiline ? 'min-h-[120px] leading-[24px]' : 'min-h-12',
               inputClassName,
             )}
-            style={[getFontStyle(typeface, 'regular'), { includeFontPadding: false }, style]}
+            style={[getFontStyle(typeface, 'regular'), style]}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);

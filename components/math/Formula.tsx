@@ -10,6 +10,7 @@ import { MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useTheme } from '@/lib/theme/useTheme';
 
 import { RunsText } from './MathText';
+import { Icon } from '../Icon';
 
 const MIN_FITTED_FONT_SIZE = 15;
 
@@ -69,45 +70,60 @@ function FormulaContent({ latex, fontSize = 21, color = 'text', align = 'center'
   const math = useMemo(() => convertLatex(latex), [latex]);
   const [size, setSize] = useState<FormulaSize>();
   const [availableWidth, setAvailableWidth] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const fittedScale = size && availableWidth > 0 ? availableWidth / size.width : 1;
   const scale = Math.min(1, Math.max(fittedScale, MIN_FITTED_FONT_SIZE / fontSize));
+  const hasHiddenEnd = scale > fittedScale && !isScrolled;
 
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      alwaysBounceHorizontal={false}
-      keyboardShouldPersistTaps="handled"
-      onLayout={(event) => setAvailableWidth(Math.floor(event.nativeEvent.layout.width))}
-      className="grow-0"
-      contentContainerClassName={mergeClasses('grow', align === 'center' && 'justify-center')}
-    >
-      <View
-        accessible
-        role="math"
-        aria-label={math.text}
-        className="overflow-hidden"
-        style={size && { width: size.width * scale, height: size.height * scale }}
+    <>
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        alwaysBounceHorizontal={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={(event) => setAvailableWidth(Math.floor(event.nativeEvent.layout.width))}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.x > 0)}
+        className="grow-0"
+        contentContainerClassName={mergeClasses('grow', align === 'center' && 'justify-center')}
       >
-        <RunsText
-          runs={math.runs}
-          fontSize={fontSize}
-          variant="body"
-          color={color}
-          style={size && { opacity: 0 }}
-        />
-        {math.isValid && (
-          <KatexLayer
-            latex={latex}
+        <View
+          accessible
+          role="math"
+          aria-label={math.text}
+          className="overflow-hidden"
+          style={size && { width: size.width * scale, height: size.height * scale }}
+        >
+          <RunsText
+            runs={math.runs}
             fontSize={fontSize}
+            variant="body"
             color={color}
-            size={size}
-            scale={scale}
-            onMeasure={setSize}
+            style={size && { opacity: 0 }}
           />
-        )}
-      </View>
-    </ScrollView>
+          {math.isValid && (
+            <KatexLayer
+              latex={latex}
+              fontSize={fontSize}
+              color={color}
+              size={size}
+              scale={scale}
+              onMeasure={setSize}
+            />
+          )}
+        </View>
+      </ScrollView>
+      {hasHiddenEnd && (
+        <View
+          className="absolute inset-y-0 right-0 justify-center"
+          style={{ pointerEvents: 'none' }}
+        >
+          <View className="rounded-full border border-border bg-surface p-0.5">
+            <Icon name="chevron-forward" size={14} color="textSecondary" />
+          </View>
+        </View>
+      )}
+    </>
   );
 }
 

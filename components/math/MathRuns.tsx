@@ -6,6 +6,11 @@ import { useTheme } from '@/lib/theme/useTheme';
 
 const SUBSCRIPT_SCALE = 0.65;
 
+/** The slash of a raised fraction is drawn wider than its advance, over its neighbours. */
+function padFractionSlashes(text: string): string {
+  return text.replace(/⁄/g, '\u202F⁄\u202F');
+}
+
 interface MathRunsProps {
   runs: readonly MathRun[];
   /** The size of the serif runs. Prose runs keep the size of the enclosing Text. */
@@ -30,7 +35,7 @@ export function MathRuns({ runs, fontSize }: MathRunsProps) {
         isHighlighted && { color: colors.highlight, backgroundColor: colors.highlightSoft },
       ]}
     >
-      {text}
+      {padFractionSlashes(text)}
     </NativeText>
   ));
 }

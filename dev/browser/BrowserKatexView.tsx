@@ -1,7 +1,6 @@
+import type { KatexViewProps } from '@/lib/services/KatexView';
 import { useEffect, useEffectEvent, useState } from 'react';
 import Katex from 'react-native-katex';
-
-import type { KatexViewProps } from '@/lib/services/KatexView';
 
 const KATEX_DOCUMENT: string = Katex({}).props.source.html;
 

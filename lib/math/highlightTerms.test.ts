@@ -3,7 +3,7 @@ import { joinRuns, splitUnicodeMath } from './runs';
 
 test.each([
   ['solve', 'Solve'],
-  ['2x2 - 3', '2x² − 3'],
+  ['2x2-3', '2x² − 3'],
   ['(', ''],
 ])('the term %j highlights %j', (term, expectedText) => {
   const runs = highlightTerms(splitUnicodeMath('Solve 2x² − 3'), [term]);

@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import { joinRuns, type MathRun } from './runs';
 
 /** Folds case, width, superscripts and the minus sign, keeping one UTF-16 unit per input unit. */
@@ -7,19 +9,18 @@ function foldText(text: string): string {
     .replace(/−/g, '-');
 }
 
+/** Spaces are optional, because "2x+5" is typeset as "2x + 5". */
+function buildTermPattern(term: string): RegExp {
+  const characters = Array.from(foldText(term).replace(/\s/g, ''), (character) =>
+    character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'),
+  );
+  return new RegExp(characters.join('\\s*'), 'g');
+}
+
 function findMatchedIndices(text: string, terms: readonly string[]): Set<number> {
   const foldedText = foldText(text);
-  const indices = new Set<number>();
-  for (const term of terms.filter(Boolean).map(foldText)) {
-    for (
-      let start = foldedText.indexOf(term);
-      start !== -1;
-      start = foldedText.indexOf(term, start + 1)
-    ) {
-      for (let offset = 0; offset < term.length; offset += 1) indices.add(start + offset);
-    }
-  }
-  return indices;
+  const matches = terms.flatMap((term) => [...foldedText.matchAll(buildTermPattern(term))]);
+  return new Set(matches.flatMap((match) => range(match.index, match.index + match[0].length)));
 }
 
 /** Splits `runs` so that every occurrence of a term, even one that spans runs, is highlighted. */

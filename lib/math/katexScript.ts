@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { escapePercentSigns } from './latex';
 
+/** Connectives and Chinese are set in the interface font; units stay in the serif. */
+const PROSE_PATTERN = /^\s*(or|and)\s*$|[\u2E80-\uFFEF]/;
+
 const formulaSizeSchema = z.object({ width: z.number().positive(), height: z.number().positive() });
 
 export type FormulaSize = z.infer<typeof formulaSizeSchema>;
@@ -24,7 +27,7 @@ function buildStyleSheet({
     #formula { position: absolute; top: 0; left: 0; width: max-content; padding: 3px 1px; color: ${color}; }
     #formula .katex-display { margin: 0; }
     #formula .katex { font-size: ${fontSize}px; }
-    #formula .text { font-family: system-ui, sans-serif; font-size: max(0.66em, min(1em, 14px)); }
+    #formula .prose { margin: 0 0.2em; font-family: system-ui, sans-serif; font-size: max(0.52em, min(1em, 14px)); }
     #formula .hl { display: inline-block; padding: 0.14em 0.22em; border-radius: 0.32em; color: ${highlightColor}; background: ${highlightBackground}; }
     #formula .vlist .hl { padding: 0 0.14em; line-height: 1; border-radius: 0.2em; }`;
 }
@@ -59,6 +62,7 @@ export function buildKatexScript(latex: string, appearance: FormulaAppearance): 
       trust: (context) => context.command === '\\htmlClass' && context.class === 'hl',
     });
     for (const space of formula.querySelectorAll('.hl > .mspace:last-child')) space.parentNode.after(space);
+    for (const text of formula.querySelectorAll('.text')) text.classList.toggle('prose', ${PROSE_PATTERN}.test(text.textContent));
 
     const postSize = () => window.ReactNativeWebView.postMessage(JSON.stringify({ width: formula.offsetWidth, height: formula.offsetHeight }));
     formula.getBoundingClientRect(); /* Layout starts the font loads. */

@@ -11,6 +11,7 @@ test.each([
   ['|-3|-|x|', '|−3| − |x|'],
   ['x=3 \\quad\\text{or}\\quad -x=1', 'x = 3 or −x = 1'],
   ['2\\frac{1}{3}', '2 1/3'],
+  ['\\frac{dy}{dx}', 'dy/dx'],
   ['50% + 1,000', '50% + 1,000'],
   ['\\begin{cases}x=1\\\\y=2\\end{cases}', '{x = 1; y = 2'],
 ])('%s reads as %s', (latex, expectedText) => {

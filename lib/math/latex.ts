@@ -14,6 +14,8 @@ export interface NativeMath {
   isValid: boolean;
 }
 
+/** Beyond this many characters, the brackets that a/b needs make a formula hard to read. */
+const MAX_INLINE_FRACTION_LENGTH = 28;
 const FORMATTING_COMMAND_PATTERN =
   /\\(?:(?:begin|end)\{[^}]*\}|(?:hl|[dt]?frac|left|right|text[a-z]*|math[a-z]+|ce)(?![a-zA-Z]))/g;
 
@@ -55,12 +57,10 @@ function parseLatex(latex: string): NativeMath | null {
     );
     const atoms = root ? convertMathml(root) : [];
     const runs = collapseSpaces(joinAtoms(atoms));
-    return {
-      runs,
-      text: joinRuns(runs).trim(),
-      isComplex: atoms.some((atom) => atom.isComplex),
-      isValid: true,
-    };
+    const text = joinRuns(runs).trim();
+    const isLong = text.length > MAX_INLINE_FRACTION_LENGTH;
+    const isComplex = atoms.some((atom) => atom.isComplex || (isLong && atom.kind === 'fraction'));
+    return { runs, text, isComplex, isValid: true };
   } catch {
     return null;
   }

@@ -8,6 +8,7 @@ import { convertToScript, endsWithSuperscript, type ScriptPosition } from './scr
 export const HIGHLIGHT_COLOR_NAME = 'highlight';
 
 const FUNCTION_APPLICATION = '\u2061';
+const DERIVATIVE_PATTERN = /^d[²³]?[A-Za-z]?\/d[a-zθ][²³]?$/;
 const ROOT_SIGN = '√';
 
 const OPERATOR_KINDS: [RegExp, Atom['kind']][] = [
@@ -62,10 +63,14 @@ function convertFraction([numerator = [], denominator = []]: Atom[][], hasBar: b
       ['operand', 'close', 'radical'].includes(kind) || (kind === 'binary' && index === 0),
   );
   const numeratorRuns = isProduct ? joinAtoms(numerator) : addBrackets(joinAtoms(numerator));
+  const isDerivative = DERIVATIVE_PATTERN.test(
+    `${joinRuns(numeratorRuns)}/${joinRuns(joinAtoms(denominator))}`,
+  );
+  const denominatorRuns = isDerivative ? joinAtoms(denominator) : joinAsFactor(denominator);
   const isNested = [...numerator, ...denominator].some(({ kind }) => kind === 'fraction');
   return {
     kind: 'fraction',
-    runs: [...numeratorRuns, buildRun('/'), ...joinAsFactor(denominator)],
+    runs: [...numeratorRuns, buildRun('/'), ...denominatorRuns],
     isComplex: isNested || hasComplexAtom(numerator, denominator),
   };
 }
@@ -73,7 +78,7 @@ function convertFraction([numerator = [], denominator = []]: Atom[][], hasBar: b
 function convertScript(atoms: Atom[], position: ScriptPosition): Omit<Atom, 'kind'> {
   const runs = joinAtoms(atoms);
   const raisedSymbol = RAISED_SYMBOLS[joinRuns(runs)];
-  if (typeof raisedSymbol === 'string') return { runs: [buildRun(raisedSymbol)] };
+  if (typeof raisedSymbol === 'string') return { runs: [{ text: raisedSymbol, font: 'script' }] };
 
   const scriptRuns = runs.flatMap((run): MathRun[] => {
     const text = convertToScript(run.text.replace(/ /g, ''), position);

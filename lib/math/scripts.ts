@@ -17,6 +17,7 @@ export type ScriptPosition = keyof typeof SCRIPT_MAPS;
 
 export const SCRIPT_CHARACTERS = Object.values(SCRIPT_MAPS)
   .flatMap((map) => [...map.values()])
+  .concat('°')
   .join('');
 
 export function endsWithSuperscript(text: string): boolean {

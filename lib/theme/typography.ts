@@ -40,7 +40,10 @@ export const MATH_FONTS = {
 export function getFontStyle(typeface: Typeface, weight: FontWeight): TextStyle {
   const faces = FONT_FACES[weight];
   // An asset font is one family per weight; a fontWeight on top of it would embolden it twice.
-  return typeface === 'system'
-    ? { fontFamily: 'System', fontWeight: faces.system }
-    : { fontFamily: faces[typeface], fontWeight: 'normal' };
+  const face: TextStyle =
+    typeface === 'system'
+      ? { fontFamily: 'System', fontWeight: faces.system }
+      : { fontFamily: faces[typeface], fontWeight: 'normal' };
+  // Inter's contextual alternates would draw the "x" of "7x8" as a multiplication sign.
+  return { ...face, fontVariant: ['no-contextual'], includeFontPadding: false };
 }

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { AppTabBar } from '@/modules/usage/ui/AppTabBar';
+import { AppTabBar } from '@/modules/navigation/ui/AppTabBar';
 
 export default function TabsLayout() {
   return (

@@ -173,8 +173,8 @@ test.each([
 
   const [baseLabel] = layOut('geometry', { polygons: [polygon] }).labels;
 
-  // The triangle is 136 pt tall at this width.
-  expect(baseLabel?.box.top).toBeGreaterThan(136);
+  // The triangle is 136.5 pt tall at this width.
+  expect(baseLabel?.box.top).toBeGreaterThan(136.5);
 });
 
 test('an excluded end point is hollow', () => {

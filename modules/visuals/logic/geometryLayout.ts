@@ -52,10 +52,19 @@ interface FigurePart {
   labels: Parameters<LabelPlacer['placeLabel']>[];
 }
 
+/** Returns the side labels that need room to the left or right of the polygon. */
+function listSteepSideLabels({ vertices, sideLabels }: GeometrySpec['polygons'][number]): string[] {
+  const isSteep = pairs(
+    closePolygon(vertices),
+    (start, end) => Math.abs(end[1] - start[1]) > Math.abs(end[0] - start[0]),
+  );
+  return sideLabels.filter((_, index) => isSteep[index]);
+}
+
 function createProjection(spec: GeometrySpec, width: number): Projection {
   const box = getBoundingBox(listFigurePoints(spec));
   const outerLabels = [
-    ...spec.polygons.flatMap(({ sideLabels }) => sideLabels),
+    ...spec.polygons.flatMap(listSteepSideLabels),
     ...spec.points.map(({ label }) => label),
   ];
   const labelWidth = max(outerLabels, (text) => measureLabel(text, LABEL_STYLE).width) ?? 0;

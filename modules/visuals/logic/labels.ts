@@ -26,7 +26,7 @@ const DEFAULT_CHARACTER_WIDTH_EM = 1;
 const CHARACTER_WIDTHS: { pattern: RegExp; sans: number; serif: number }[] = [
   { pattern: /[ .,:;'’!|]/, sans: 0.3, serif: 0.28 },
   { pattern: /[()[\]fijlrtI]/, sans: 0.39, serif: 0.42 },
-  { pattern: new RegExp(`[/°${SCRIPT_CHARACTERS}]`), sans: 0.47, serif: 0.5 },
+  { pattern: new RegExp(`[/${SCRIPT_CHARACTERS}]`), sans: 0.47, serif: 0.5 },
   { pattern: /[mwMW%]/, sans: 0.96, serif: 0.92 },
   { pattern: /\d/, sans: 0.67, serif: 0.51 },
   { pattern: /[a-zα-ω?]/, sans: 0.62, serif: 0.58 },

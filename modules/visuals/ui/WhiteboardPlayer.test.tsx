@@ -1,16 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { zWhiteboardSpec } from '@/lib/api/generated/zod.gen';
 import { renderScreen } from '@/tests/renderScreen';
 
 import { WhiteboardButton } from './WhiteboardButton';
-
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: jest.fn(),
-}));
 
 const spec = zWhiteboardSpec.parse({
   alt: 'Solving 2x = 6',
@@ -31,7 +24,9 @@ async function advanceTime(durationMs: number) {
 }
 
 async function openPlayer({ isMotionReduced = false } = {}) {
-  jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
+  jest
+    .spyOn(jest.requireMock('react-native-reanimated'), 'useReducedMotion')
+    .mockReturnValue(isMotionReduced);
   await renderScreen(<WhiteboardButton spec={spec} subtitle="Step 1" />);
   pressButton('Whiteboard');
 }

@@ -3,8 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/TabBar';
-
-import { useQuotaGuard } from './useQuotaGuard';
+import { useQuotaGuard } from '@/modules/usage/ui/useQuotaGuard';
 
 const TABS = [
   { routeName: 'index', labelKey: 'home', icon: 'home' },
