@@ -1,5 +1,6 @@
-import type { Route } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+
+import type { Route } from '@playwright/test';
 
 import type { TopicId } from '@/lib/api/generated';
 
@@ -22,15 +23,13 @@ async function seedMastery(student: Student) {
     const { items } = await student.api.listNextItems({ path: { topicId } });
     await sendActions(
       student,
-      items
-        .slice(0, index + 1)
-        .map((item) => ({
-          kind: 'attempt.create',
-          setId: randomUUID(),
-          itemId: item.id,
-          answer: item.answerKey,
-          correct: true,
-        })),
+      items.slice(0, index + 1).map((item) => ({
+        kind: 'attempt.create',
+        setId: randomUUID(),
+        itemId: item.id,
+        answer: item.answerKey,
+        correct: true,
+      })),
     );
   }
 }

@@ -1,5 +1,6 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAccountScope, type AccountScope } from '@/lib/account/accountScope';
 import type { ItemOrigin, Locale, PracticeItem, PracticeTopic, TopicId } from '@/lib/api/generated';
@@ -54,9 +55,23 @@ export function useAnswerMutation(set: PracticeSet, item: PracticeItem) {
         itemId: item.id,
         ...markedAnswer,
       });
-      await saveSet(scope, { ...set, answers: [...set.answers, markedAnswer] });
+      await saveSet(scope, { ...set, answers: [...set.answers, markedAnswer], draft: '' });
     },
   });
+}
+
+/** The state of a question's answer, which is stored if the screen closes before it is checked. */
+export function useDraftAnswer(set: PracticeSet, itemIndex: number) {
+  const scope = useAccountScope();
+  const [draft, setDraft] = useState(set.draft);
+  const { mutate: saveDraft } = useMutation({
+    mutationFn: () => saveSet(scope, { ...set, draft }),
+  });
+  const handleUnmount = useEffectEvent(() => {
+    if (itemIndex === set.answers.length && draft !== set.draft) saveDraft();
+  });
+  useEffect(() => () => handleUnmount(), []);
+  return [draft, setDraft] as const;
 }
 
 async function createSet(
@@ -76,12 +91,16 @@ async function createSet(
       ? (await api.createAiSet({ body: { id, topicId: topic.id, locale } })).items
       : await takeBankItems(scope, topic.id, locale);
   if (items.length === 0) throw new Error(`No verified items: topicId=${topic.id}`);
+  await storage.deleteValues([requestKey]);
 
   const earlierSets = await queryClient.ensureQueryData(buildSetsOptions(scope));
-  const finishedSetKeys = earlierSets.filter(isSetFinished).map((set) => SET_PREFIX + set.id);
-  const set = { id, topic, origin, items, answers: [] };
+  // An abandoned request for the same ID may finish after the student has started its set.
+  const startedSet = earlierSets.find((set) => set.id === id);
+  if (startedSet) return startedSet;
+
+  const set = { id, topic, origin, items, answers: [], draft: '' };
   await saveSet(scope, set);
-  await storage.deleteValues([requestKey, ...finishedSetKeys]);
+  await storage.deleteValues(earlierSets.filter(isSetFinished).map(({ id }) => SET_PREFIX + id));
   return set;
 }
 

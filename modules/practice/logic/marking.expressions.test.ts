@@ -45,6 +45,11 @@ describe('single expressions', () => {
       'x^7',
       { correct: ['x⁷'], incorrect: ['x^2x^5', 'x^(5+2)', 'x*x^6'] },
     ],
+    [
+      '计算：(x+1)(x-1)',
+      'x^2 - 1',
+      { correct: ['解：-1+x²'], incorrect: ['x^2-x+x-1', 'x^2+0x-1', '[x-1][x+1]'] },
+    ],
     ['Simplify (2x^3)^2.', '4x^6', { incorrect: ['(2x^3)^2', '2^2x^6', '4(x^3)^2'] }],
     [
       'Simplify 6x^2 ÷ (4x^5).',

@@ -136,6 +136,17 @@ describe('required forms', () => {
       '12',
       { incorrect: ['84/7', '84 ÷ 7', '(84/7)', '\\frac{84}{7}', 'sqrt(144)'] },
     ],
+    ['2. Calculate 3 ÷ 4.', '0.75', { correct: ['3/4', '\\frac {3} {4}'], incorrect: ['3÷4'] }],
+    [
+      'Calculate 2 + 1/3.',
+      '7/3',
+      { correct: ['2 1/3'], incorrect: ['2 + 1/3'], invalid: ['2.(3)'] },
+    ],
+    [
+      'Calculate 125 × 8.',
+      '1000',
+      { correct: ['10³', '125 × 8 = 1000', '? = 1000'], incorrect: ['1 = 1000'] },
+    ],
     ['Evaluate 10^3.', '1000', { incorrect: ['10^3', '10³', '10*10*10'] }],
     ['Simplify 18/24.', '3/4', { correct: ['¾'], incorrect: ['18/24', '6/8', '0.75'] }],
     ['把 18/24 約分成最簡分數。', '3/4', { correct: ['3/4'], incorrect: ['9/12'] }],
@@ -265,6 +276,12 @@ describe('units', () => {
       '每箱有 6 瓶水，7 箱共有多少瓶？',
       '42',
       { correct: ['42瓶', '42 瓶水', '42（瓶）'], incorrect: ['42箱', '42万'] },
+    ],
+    ['Tom has 12 apples and eats 5. How many are left?', '7', { correct: ['7 apples'] }],
+    [
+      'A train covers 100 m in 20 s. What is its speed?',
+      '5',
+      { correct: ['5米每秒'], incorrect: ['5 m'] },
     ],
     ['Find the mass.', '5 kg', { correct: ['5', '5 kilograms', '5公斤'], incorrect: ['5 g'] }],
   ]);

@@ -15,6 +15,8 @@ export interface PracticeSet {
   items: PracticeItem[];
   /** The answers so far, in the order of `items`. */
   answers: MarkedAnswer[];
+  /** The unchecked answer to the next question when the set was closed. */
+  draft: string;
 }
 
 export function isSetFinished({ items, answers }: PracticeSet): boolean {

@@ -6,7 +6,7 @@ import { FadeInView } from '@/components/FadeInView';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { InlineRichText } from '@/components/math/InlineRichText';
-import type { PracticeItem } from '@/lib/api/generated';
+import type { PracticeItem, Step } from '@/lib/api/generated';
 import { SHADOWS } from '@/lib/theme/tokens';
 import { CompactStepList } from '@/modules/steps/ui/CompactStepList';
 
@@ -18,6 +18,13 @@ type FeedbackPanelProps = PropsWithChildren<{
   item: Pick<PracticeItem, 'answerType' | 'answerKey' | 'displayAnswer' | 'solutionSteps'>;
   isCorrect: boolean;
 }>;
+
+/** The panel draws no diagrams, so a step that consists of one would refer to nothing. */
+function omitDiagramSteps(steps: Step[]): Step[] {
+  return steps
+    .filter(({ formula, visual }) => formula !== null || visual === null)
+    .map((step, index) => ({ ...step, index }));
+}
 
 /** The mark and the short steps. `children` are small buttons, which wrap below the steps. */
 export function FeedbackPanel({ item, isCorrect, children }: FeedbackPanelProps) {
@@ -41,7 +48,7 @@ export function FeedbackPanel({ item, isCorrect, children }: FeedbackPanelProps)
             />
           </View>
         </View>
-        <CompactStepList steps={item.solutionSteps} />
+        <CompactStepList steps={omitDiagramSteps(item.solutionSteps)} />
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">{children}</View>
       </View>
     </FadeInView>

@@ -20,17 +20,15 @@ import type { PracticeItem } from '@/lib/api/generated';
 import { playHaptic } from '@/lib/theme/haptics';
 import { useLocale } from '@/state/preferences';
 
-import { FeedbackPanel } from './FeedbackPanel';
-import { ItemCardButton } from './ItemCardButton';
-import { ItemExplanationSheet, type AnsweredItem } from './ItemExplanationSheet';
+import { ItemFeedback } from './ItemFeedback';
 import { ItemPrompt } from './ItemPrompt';
 import { useAnswerInput } from './useAnswerInput';
-import { useAnswerMutation } from '../data/sets';
+import { useAnswerMutation, useDraftAnswer } from '../data/sets';
 import { markAnswer } from '../logic/marking';
 import type { PracticeSet } from '../logic/practiceSet';
 
 /** The part of the window that still shows the marked answer above the feedback panel. */
-const ANSWER_HEIGHT_FRACTION = 0.33;
+const ANSWER_HEIGHT_FRACTION = 0.55;
 
 interface SetQuestionProps {
   set: PracticeSet;
@@ -39,44 +37,20 @@ interface SetQuestionProps {
   onNext: () => void;
 }
 
-function ItemFeedback(answeredItem: AnsweredItem) {
-  const { t } = useTranslation();
-  const [isExplanationOpen, setIsExplanationOpen] = useState(false);
-  const { item, correct } = answeredItem;
-  return (
-    <>
-      <FeedbackPanel item={item} isCorrect={correct}>
-        {!correct && <ItemCardButton item={item} size="small" />}
-        <Button
-          variant="outline"
-          size="small"
-          icon="list"
-          label={t('practice.fullSteps')}
-          onPress={() => setIsExplanationOpen(true)}
-        />
-      </FeedbackPanel>
-      <ItemExplanationSheet
-        answeredItem={isExplanationOpen ? answeredItem : undefined}
-        onClose={() => setIsExplanationOpen(false)}
-      />
-    </>
-  );
-}
-
 export function SetQuestion({ set, item, itemIndex, onNext }: SetQuestionProps) {
   const { t } = useTranslation();
   const locale = useLocale();
   const windowHeight = useWindowDimensions().height;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { mutate: saveAnswer, isPending, error } = useAnswerMutation(set, item);
-  const [answer, setAnswer] = useState('');
+  const [answer, setAnswer] = useDraftAnswer(set, itemIndex);
   const [unreadableAnswer, setUnreadableAnswer] = useState<string>();
 
   const markedAnswer = set.answers[itemIndex];
   const mark = markedAnswer && (markedAnswer.correct ? 'correct' : 'incorrect');
   const { answerInput, mathKeyRow } = useAnswerInput({
     item,
-    value: answer,
+    value: markedAnswer?.answer ?? answer,
     verdict: answer === unreadableAnswer ? 'invalid' : mark,
     onChange: setAnswer,
     onSubmit: checkAnswer,

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,6 +44,8 @@ function TopicHeading({ topic }: { topic: PracticeTopic }) {
 
 export function SourceSheet({ topic, onClose }: SourceSheetProps) {
   const { t } = useTranslation();
+  // The sheet is a modal, which would otherwise cover the Plans screen that its quota link opens.
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const isSaved = useSavedTopicIds().some((topicId) => topicId === topic?.id);
   const unfinishedSets = useUnfinishedSets(topic?.id);
@@ -90,7 +92,11 @@ export function SourceSheet({ topic, onClose }: SourceSheetProps) {
   );
 
   return (
-    <BottomSheet isVisible={topic !== undefined} onClose={dismissSheet} footer={footer}>
+    <BottomSheet
+      isVisible={isFocused && topic !== undefined}
+      onClose={dismissSheet}
+      footer={footer}
+    >
       {topic && <TopicHeading topic={topic} />}
       {topic && (
         <SourceOptions topic={topic} isSaved={isSaved} value={origin} onChange={chooseOrigin} />

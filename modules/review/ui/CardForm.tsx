@@ -37,6 +37,7 @@ function FaceField({ control, name }: { control: Control<CardFaces>; name: keyof
     <View className="gap-2">
       <TextField
         multiline
+        inputClassName="min-h-[150px]"
         label={t(`review.editor.${name}`)}
         value={field.value}
         error={fieldState.error && t(`review.editor.${errorKey}`)}

@@ -5,8 +5,8 @@ import { Icon } from '@/components/Icon';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 import type { CardSchedule, Grade } from '@/lib/api/generated';
-import { playHaptic } from '@/lib/theme/haptics';
 import { mergeClasses } from '@/lib/theme/classNames';
+import { playHaptic } from '@/lib/theme/haptics';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
 import { computeIntervalDays } from '../logic/schedule';

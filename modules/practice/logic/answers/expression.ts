@@ -6,8 +6,9 @@ export type Expression = Pow['base'];
 const MAX_EXPONENT_NODE_COUNT = 9;
 
 export function parseExpression(text: string): Expression | undefined {
+  if (text.trim() === '') return undefined;
   const expression: Expression | undefined = parse(text).expr;
-  if (text.trim() === '' || expression === undefined || expression instanceof Eq) return undefined;
+  if (expression === undefined || expression instanceof Eq) return undefined;
   return listNodes(expression).some(isCostlyPower) ? undefined : expression;
 }
 

@@ -41,13 +41,17 @@ const FORM_RULES: FormRule[] = [
     isMet: isExpanded,
   },
   { requiredBy: ['factored'], request: /factor|as a product|因式|分解/, isMet: isFactored },
+  { request: /calculate|work out|[计計]算/, isMet: isCalculated },
   { request: PRIME_FACTOR_REQUEST, isMet: hasSameBases },
   {
     requiredBy: ['fraction'],
     request: /(?:as a|to a|simplest) fraction|[成为為用以简簡]分[数數式]/,
     isMet: (answer) => isSingleFraction(answer) || isMixedNumber(answer),
   },
-  { request: /(?:single|one|improper) fraction|[假个個一]分[数數式]/, isMet: isSingleFraction },
+  {
+    request: /(?:single|one|improper) fraction|[假个個一]分[数數式]|通分/,
+    isMet: isSingleFraction,
+  },
   { request: /mixed (?:number|fraction)|[带帶]分[数數]/, isMet: isMixedNumber },
   {
     requiredBy: ['decimal'],
@@ -95,6 +99,13 @@ function isSimplified(answer: Quantity, key: Quantity): boolean {
   if (isNumeral(key, 'fraction') && isNumeral(answer, 'decimal')) return false;
   const isImproperMixedNumber = isNumeral(answer, 'mixedNumber') && !isMixedNumber(answer);
   return !isImproperMixedNumber && countReducibleNodes(answer.expression) === 0;
+}
+
+export function isCalculated(answer: Quantity, key: Quantity): boolean {
+  return (
+    isAnyNumeral(answer) ||
+    countPendingOperations(answer.expression) <= countPendingOperations(key.expression)
+  );
 }
 
 function isExpanded(answer: Quantity, key: Quantity): boolean {

@@ -61,11 +61,19 @@ function matchesPart(key: Part, answer: Part, question: Question): boolean {
   if (key.kind === 'value' && answer.kind === 'value' && matchesName(key, answer, question)) {
     return matchesValue(key.value, answer.value, question);
   }
+  if (key.kind === 'value' && answer.kind === 'relation' && isTrueCalculation(answer)) {
+    return matchesValue(key.value, answer.right, question);
+  }
   const keyRelation = convertToRelation(key);
   const answerRelation = convertToRelation(answer);
   return (
     !!keyRelation && !!answerRelation && matchesRelation(keyRelation, answerRelation, question)
   );
+}
+
+/** True for working that ends in its result, such as "6 * 7 = 42". */
+function isTrueCalculation({ left, operator, right }: RelationPart): boolean {
+  return operator === '=' && areEquivalent(left.expression, right.expression);
 }
 
 function matchesName(key: ValuePart, { name }: ValuePart, question: Question): boolean {

@@ -4,9 +4,9 @@ const DECIMAL = String.raw`(?:\d+\.?\d*|\.\d+)`;
 
 const NUMERAL_PATTERNS = {
   decimal: new RegExp(`^-?${DECIMAL}$`),
-  fraction: /^-?\d+\/-?\d+$/,
+  fraction: /^-?\d+[/÷]-?\d+$/,
   mixedNumber: /^-?\d+ \d+\/\d+$/,
-  scientific: new RegExp(String.raw`^-?${DECIMAL}\*10\^-?\d+$`),
+  scientific: new RegExp(String.raw`^-?(?:${DECIMAL}\*)?10\^-?\d+$`),
 };
 
 type NumeralKind = keyof typeof NUMERAL_PATTERNS;
@@ -16,7 +16,7 @@ export function isNumeral({ text }: Quantity, kind: NumeralKind): boolean {
   const compactText = text
     .replace(/(?<=[\d)]) ?\(|\) ?(?=\d)/g, '*')
     .replace(/[(){}]/g, '')
-    .replace(/ ?([-*/^]) ?/g, '$1')
+    .replace(/ ?([-*/÷^]) ?/g, '$1')
     .trim();
   return NUMERAL_PATTERNS[kind].test(compactText);
 }

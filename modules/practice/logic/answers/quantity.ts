@@ -15,8 +15,8 @@ export interface Quantity {
 const MIXED_NUMBER_PATTERN = /(?<![\d.^/])(\d+) (\d+) ?\/ ?(\d+)(?![\d.^])/g;
 const SUFFIX_START_PATTERN = /(?<=[\d)} ]|pi)[a-z°%ω\u4e00-\u9fff]/g;
 const NOUN_PATTERN = /^(?:[a-z]{3,}(?: [a-z]+)*|[\u4e00-\u9fff]+)$/;
-// KAS would read "1 2", "1.2.3" and "x2" as products.
-const AMBIGUOUS_PATTERN = /(?<!_\d*)[\d.] [\d.]|\.\d*\.|[a-z]\d/;
+// KAS would read "1 2", "1.2.3", "x2" and the recurring decimal "0.(3)" as products.
+const AMBIGUOUS_PATTERN = /(?<!_\d*)[\d.] [\d.]|\.\d*\.|[a-z]\d|\.\d*\(\d+\)$/;
 
 /** Parses normalised `text`. `variables` holds the letters that the answer key uses. */
 export function parseQuantity(text: string, variables: string): Quantity | undefined {
@@ -33,7 +33,7 @@ export function parseQuantity(text: string, variables: string): Quantity | undef
 function findSuffixIndex(text: string, variables: string): number {
   const suffixStart = [...text.matchAll(SUFFIX_START_PATTERN)].find(({ index }) => {
     const suffix = text.slice(index).trim();
-    if (/^\s*$|[-+*/^(]\s*$/.test(text.slice(0, index))) return false;
+    if (/^\s*$|[-+*/÷^(]\s*$/.test(text.slice(0, index))) return false;
     if (parseUnit(suffix) !== undefined) return !usesOnlyVariables(suffix, variables);
     const letters = suffix.replace(FUNCTION_NAME_PATTERN, '');
     return NOUN_PATTERN.test(suffix) && !usesOnlyVariables(letters, variables);
@@ -46,7 +46,9 @@ function usesOnlyVariables(text: string, variables: string): boolean {
 }
 
 function normalizeNumbers(text: string, variables: string): string {
-  const ungrouped = removeDigitGrouping(text, ' ').replace(/^\+ ?/, '');
+  const ungrouped = removeDigitGrouping(text, ' ')
+    .replace(/^\+ ?/, '')
+    .replace(/(?<!sqrt)\[([^\]]*)\]/g, '($1)');
   const withTimes = variables.includes('x')
     ? ungrouped
     : ungrouped.replace(/(\d) ?x ?(?=\d)/g, '$1*');

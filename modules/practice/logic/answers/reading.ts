@@ -11,7 +11,8 @@ export interface AnswerKey extends Statement {
   unit: string;
 }
 
-const LEAD_IN_PATTERN = /^(?:(?:the )?answer(?: is)?|ans\b|about|答案?[是为為]?|大?[约約]) ?:? ?/;
+const LEAD_IN_PATTERN =
+  /^(?:(?:the )?answer(?: is)?|ans\b|about|解|答案?[是为為]?|大?[约約]) ?:? ?/;
 const BRACKETED_UNIT_PATTERN = /(?<=\d) ?\(([a-z\u4e00-\u9fff]+(?:\^[23])?)\)$/;
 const INTERVAL_PATTERN = /(?:[a-z] ?∈ ?)?([[(])([^,]+),([^,]+?)([\])])(?= ?(?:$|∪|u|or|或))/g;
 const UNMISTAKABLE_INTERVAL_PATTERN = /∞|^\[.*,|,.*\]$/;

@@ -32,7 +32,10 @@ function countNodeOperations(node: Expression): number {
   if (node instanceof Add) {
     const terms = listTerms(node);
     const bracketedTerms = terms.filter((term) => listFactors(term).some(isBracket));
-    return countRepeats(terms.map(describeLikeTerm)) + bracketedTerms.length;
+    const zeroTerms = terms.filter((term) =>
+      listFactors(term).some((factor) => factor.print() === '0'),
+    );
+    return countRepeats(terms.map(describeLikeTerm)) + bracketedTerms.length + zeroTerms.length;
   }
   if (node instanceof Mul) {
     const factors = listFactors(node).filter((factor) => factor.print() !== '-1');

@@ -7,12 +7,14 @@ const REQUESTED_UNIT_PATTERN = new RegExp(`(?:${REQUEST_SOURCE}) *(?!a[ )])(${UN
 const STATED_UNIT_PATTERN = new RegExp(`\\d *(${UNIT_SOURCE})`, 'g');
 // Beside an operator, as in "3m + 2", a single letter is a variable.
 const ALGEBRAIC_TERM_PATTERN = /\d[a-z](?:\^\d)? ?[-+=]|[-+] ?\d+[a-z]\b/g;
-const COUNTED_NOUN_PATTERN = /how many((?: [a-z]+){1,3})|(?:多少|[几幾])([\u4e00-\u9fff]+)/;
+const COUNTED_NOUN_PATTERN =
+  /how many(?! (?:more )?(?:are|were|is|do|does|did|will|can|has|have)\b)((?: [a-z]+){1,3})|(?:多少|[几幾])([\u4e00-\u9fff]+)/;
 const GENERIC_NOUN_PATTERN = /^(?:(?:dollar|pound|euro|(?:square )?unit)s?|yuan|[元块塊个個])$/;
 const MAGNITUDE_PATTERN = /^(?:hundred|thousand|[mb]illion|dozen|[十百千万萬亿億])/;
 
 /** Units that a question implies without naming them, such as the newton from kg and m/s². */
 const DERIVED_UNITS = ['n', 'j', 'w', 'pa', 'v', 'a', 'ω', 'c', 'hz', 'mol', 'm/s^2'];
+const SPEED_REQUEST = /(?:find|what is|calculate) \w+ (?:average )?speed|速[度率][是为為]多少/;
 const LENGTH_UNIT_PATTERN = /^([kdcm]?m|mi|ft|inch)(\^[23])?$/;
 const LENGTH_POWERS: [quantity: RegExp, power: string][] = [
   [/area|面[积積]/g, '^2'],
@@ -49,6 +51,7 @@ function isImpliedUnit(unit: string, prompt: string): boolean {
     STATED_UNIT_PATTERN,
   ).flatMap(listSymbols);
   if (statedSymbols.length === 0) return false;
+  if (SPEED_REQUEST.test(prompt) && !unit.includes('/')) return false;
   if (DERIVED_UNITS.includes(unit)) return true;
   const isStated = listSymbols(unit).every((symbol) => statedSymbols.includes(symbol));
   return isStated && hasRequestedPower(unit, prompt);

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+
+import { FeedbackPanel } from './FeedbackPanel';
+import { ItemCardButton } from './ItemCardButton';
+import { ItemExplanationSheet, type AnsweredItem } from './ItemExplanationSheet';
+
+export function ItemFeedback(answeredItem: AnsweredItem) {
+  const { t } = useTranslation();
+  const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+  const { item, correct } = answeredItem;
+  return (
+    <>
+      <FeedbackPanel item={item} isCorrect={correct}>
+        {!correct && <ItemCardButton item={item} size="small" />}
+        <Button
+          variant="outline"
+          size="small"
+          icon="list"
+          label={t('practice.fullSteps')}
+          onPress={() => setIsExplanationOpen(true)}
+        />
+      </FeedbackPanel>
+      <ItemExplanationSheet
+        answeredItem={isExplanationOpen ? answeredItem : undefined}
+        onClose={() => setIsExplanationOpen(false)}
+      />
+    </>
+  );
+}
