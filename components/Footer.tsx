@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,9 @@ const VARIANT_CLASSES = {
   bar: 'border-t border-border bg-surface pt-3',
   panel: 'rounded-t-sheet bg-surface pt-5',
 };
+
+/** True when the content scrolls beneath the footer, which then needs an edge. */
+export const ContentCutOffContext = createContext(false);
 
 type FooterProps = PropsWithChildren<{
   variant?: keyof typeof VARIANT_CLASSES;
@@ -31,11 +34,13 @@ export function Footer({
   children,
 }: FooterProps) {
   const insets = useSafeAreaInsets();
+  const hasDivider = use(ContentCutOffContext) && variant === 'plain';
   return (
     <View
       className={VARIANT_CLASSES[variant]}
       style={[{ paddingBottom: insets.bottom }, variant === 'panel' && SHADOWS.panel]}
     >
+      {hasDivider && <View className="absolute inset-x-0 top-0 h-px bg-border" />}
       {!!caption && (
         <Text variant="caption" color="textMuted" className="px-4 pb-2 text-center">
           {caption}

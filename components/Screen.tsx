@@ -13,6 +13,7 @@ import { ThemeScope } from '@/lib/theme/ThemeScope';
 import { mergeClasses } from '@/lib/theme/classNames';
 import { useTheme } from '@/lib/theme/useTheme';
 
+import { ContentCutOffContext } from './Footer';
 import { GradientFill } from './GradientFill';
 
 const CONTENT_MARGIN = 16;
@@ -52,6 +53,9 @@ function ScrollableBody({
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding(Boolean(footer));
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentCutOff = contentHeight > viewportHeight + CONTENT_MARGIN;
 
   return (
     <>
@@ -61,10 +65,15 @@ function ScrollableBody({
         style={styles.fill}
         contentContainerStyle={styles.grow}
         {...scrollViewProps}
+        onLayout={(event) => {
+          setViewportHeight(event.nativeEvent.layout.height);
+          scrollViewProps?.onLayout?.(event);
+        }}
       >
         <View
           className={mergeClasses('grow gap-3 px-4 pt-1', contentClassName)}
           style={{ paddingBottom }}
+          onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
         >
           {children}
         </View>
@@ -74,7 +83,7 @@ function ScrollableBody({
           className={BACKGROUND_CLASSES[background]}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
-          {footer}
+          <ContentCutOffContext value={isContentCutOff}>{footer}</ContentCutOffContext>
         </View>
       </KeyboardStickyView>
     </>

@@ -8,7 +8,7 @@ export function Scrim({ onPress }: { onPress: () => void }) {
       accessible={false}
       tabIndex={-1}
       onPress={() => onPress()}
-      className="absolute inset-0 bg-scrim/[0.56]"
+      className="absolute inset-0 bg-scrim/[0.56] web:outline-none"
     />
   );
 }

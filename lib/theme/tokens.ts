@@ -10,6 +10,7 @@ const sharedColors = {
   onMint: '#064E3B',
   reward: '#FBBF24',
   onReward: '#451A03',
+  streak: '#F97316',
   scrim: '#0B1220',
   white: '#FFFFFF',
 };

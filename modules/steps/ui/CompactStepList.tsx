@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Formula } from '@/components/math/Formula';
 import { InlineRichText } from '@/components/math/InlineRichText';
 import { RichText } from '@/components/math/RichText';
 import type { Step } from '@/lib/api/generated';
@@ -18,11 +19,7 @@ export function CompactStepList({ steps }: { steps: readonly Step[] }) {
           <View className="flex-1 gap-1">
             <InlineRichText text={step.title} weight="semibold" />
             {step.formula ? (
-              <RichText
-                text={`$${step.formula.trim()}$`}
-                variant="bodyLarge"
-                formulaSize={FORMULA_SIZE}
-              />
+              <Formula latex={step.formula} fontSize={FORMULA_SIZE} align="left" />
             ) : (
               <RichText text={step.body} color="textSecondary" formulaSize={FORMULA_SIZE} />
             )}
