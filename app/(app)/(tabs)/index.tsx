@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { HomeScreen } from '@/modules/home/ui/HomeScreen';
 
 export default function HomeRoute() {
-  const { t } = useTranslation();
-  return <Text className="p-4">{t('common.appName')}</Text>;
+  return <HomeScreen />;
 }

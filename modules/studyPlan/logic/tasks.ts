@@ -34,10 +34,6 @@ export function listDayTasks(tasks: PlanTaskRead[], day: number): PlanTaskRead[]
   return tasks.filter((task) => task.day === day);
 }
 
-export function getTaskPosition(tasks: PlanTaskRead[], { id, day }: PlanTaskRead): TaskPosition {
-  return { day, index: listDayTasks(tasks, day).findIndex((task) => task.id === id) };
-}
-
 export function buildMoveAction(
   tasks: PlanTaskRead[],
   taskId: string,

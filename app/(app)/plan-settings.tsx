@@ -1,0 +1,5 @@
+import { PlanSettingsScreen } from '@/modules/studyPlan/ui/PlanSettingsScreen';
+
+export default function PlanSettingsRoute() {
+  return <PlanSettingsScreen />;
+}
