@@ -44,6 +44,7 @@ def test_final_answer(text, expected):
         "A right triangle has hypotenuse 3 and one leg 5. Find the other leg.",
         "A right triangle has hypotenuse 8 and an angle of 120°. Find the opposite side.",
         "A right triangle has hypotenuse 8 and an angle of 0.5. Find the opposite side.",
+        "A right triangle has hypotenuse 8 and an angle of 30°. Find the opposite angle.",
         "Find the perimeter of a triangle with sides 3, 4 and 9",
         "Find the area of a parallelogram with sides 3 and 4",
         "Find the area and perimeter of a rectangle with length 8 and width 5",

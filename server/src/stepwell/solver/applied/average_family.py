@@ -26,6 +26,10 @@ REQUEST = (
 ITEM_COUNT = re.compile(
     r"\d\$? ?(?:[个個:]|(?:value|number|data|result|answer|score|test|mark|age)s?\b)", re.IGNORECASE
 )
+# "1, 2, 3 and 4, 5, 6" is two data sets.
+SECOND_LIST = re.compile(
+    r"\d\$? ?(?:[;\n。和与與]|\. |and (?:of )?)\D{0,3}[\d.]+\$? ?[,、]\D{0,3}\d"
+)
 REFERENCE_STATISTICS: dict[str, Callable[[list[Fraction]], list[Fraction]]] = {
     "mean": lambda values: [statistics.mean(values)],
     "median": lambda values: [statistics.median(values)],
@@ -41,7 +45,7 @@ def solve_average_question(question: Question) -> Solution | None:
     names = list(
         dict.fromkeys(part for part in question.parts if isinstance(part, str) and part in MEASURES)
     )
-    if not names or ITEM_COUNT.search(question.text):
+    if not names or ITEM_COUNT.search(question.text) or SECOND_LIST.search(question.text):
         return None
     question, rounding = extract_rounding(question)
     phrasing = read_phrasing(question, IGNORED_WORDS)

@@ -42,7 +42,7 @@ IGNORED_CONCEPTS = frozenset({"calculate", "simplify", "convert", "number"})
 IGNORED_WORDS = IGNORED_CONCEPTS | {"what", "is", "of", "as"}
 # The colon in "50 cm : 2 m" is outside the maths, so it leaves no token.
 PAIR = "#( :| to| ratio)? #"
-PARTS = "#(( :| to| ratio)? #)+"
+PARTS = "(# #|#( (:|to|ratio) #)+)"
 
 
 def solve_ratio_question(question: Question) -> Solution | None:

@@ -8,7 +8,7 @@ from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity
 from stepwell.solver.applied.units import DEGREE, PERCENT, Unit
-from stepwell.solver.equations.truth import is_satisfied
+from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.printing import format_latex
@@ -17,7 +17,7 @@ from stepwell.solver.rules.shapes import attach_sign, build_decimal, split_sign
 from stepwell.solver.solution import PassedCheck, Phrase, Solution, SolverStep
 from stepwell.solver.tree import Node
 
-DEFAULT_ROUNDING = Rounding(2)
+DEFAULT_DIGIT_COUNT = 2
 CURRENCY_PLACE_COUNT = 2
 ATTACHED_UNITS = {PERCENT: tree.Percent, DEGREE: tree.Degrees}
 
@@ -34,12 +34,7 @@ class Working:
 def conclude_working(working: Working, rounding: Rounding | None, topic_id: TopicId) -> Solution:
     """Add a rounded value if `rounding` asks for one or the exact value is not a plain decimal."""
     exact, unit = working.answer.amount, working.answer.unit
-    is_decimal = isinstance(split_sign(exact)[1], tree.Number)
-    rounded = (
-        exact
-        if is_decimal and not rounding
-        else round_quantity(working.answer, rounding or DEFAULT_ROUNDING)
-    )
+    rounded = round_quantity(working.answer, rounding)
     if tree.get_number_value(rounded) == tree.get_number_value(exact):
         return Solution(working.steps, format_quantity(working.answer), working.check, topic_id)
     sides = attach_unit(exact, unit), tree.Highlight(attach_unit(rounded, unit))
@@ -49,11 +44,16 @@ def conclude_working(working: Working, rounding: Rounding | None, topic_id: Topi
     return Solution([*working.steps, step], answer, working.check, topic_id)
 
 
-def round_quantity(quantity: Quantity, rounding: Rounding) -> Node:
+def round_quantity(quantity: Quantity, rounding: Rounding | None) -> Node:
+    amount = quantity.amount
+    if rounding is None and isinstance(split_sign(amount)[1], tree.Number):
+        return amount
     # An inverse trigonometric ratio evaluates in radians.
-    if quantity.unit == DEGREE and isinstance(quantity.amount, tree.Function):
-        return rounding.round_node(tree.Quotient(quantity.amount, tree.Degrees(tree.ONE)))
-    return rounding.round_node(quantity.amount)
+    if quantity.unit == DEGREE and isinstance(amount, tree.Function):
+        amount = tree.Quotient(amount, tree.Degrees(tree.ONE))
+    is_below_one = abs(evaluate_constant(amount)) < 1
+    default = Rounding(DEFAULT_DIGIT_COUNT, counts_significant_figures=is_below_one)
+    return (rounding or default).round_node(amount)
 
 
 def attach_unit(amount: Node, unit: Unit | None) -> Node:

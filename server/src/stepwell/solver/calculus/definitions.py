@@ -1,5 +1,6 @@
 """Reads the function and the variable of a calculus question."""
 
+import re
 from dataclasses import dataclass, replace
 
 from stepwell.solver import tree
@@ -13,6 +14,12 @@ NON_EXPRESSION_TYPES = (
     *(tree.Relation, tree.Point, tree.Ratio, tree.PlusMinus, tree.Percent, tree.Degrees),
     *(tree.Application, tree.Derivative, tree.Integral),
 )
+OPERATION = "(derivative|integral)"
+# "The derivative is 2x" and "the function with derivative 2x" give the result, not the input.
+INDIRECT_REQUEST = re.compile(
+    rf"{OPERATION}( of function)? is #|(?<!for )function \w*{OPERATION} #"
+    rf"|{OPERATION} of \w*{OPERATION}"
+)
 
 
 @dataclass(frozen=True)
@@ -20,6 +27,10 @@ class Definition:
     name: Variable | tree.Application | None
     """`y` in y = x², `f(x)` in f(x) = x², and None for a bare expression."""
     body: Node
+
+
+def is_indirect_request(question: Question) -> bool:
+    return INDIRECT_REQUEST.search(question.outline) is not None
 
 
 def extract_named_variable(question: Question) -> tuple[Question, Variable | None]:
@@ -44,7 +55,8 @@ def read_definition(statement: Node) -> Definition | None:
 
 
 def is_expression(node: Node) -> bool:
-    return not tree.contains_type(node, *NON_EXPRESSION_TYPES)
+    has_infinity = tree.Constant("∞") in tree.walk_tree(node)
+    return not has_infinity and not tree.contains_type(node, *NON_EXPRESSION_TYPES)
 
 
 def choose_variable(definition: Definition, *named_variables: Node | None) -> Variable:

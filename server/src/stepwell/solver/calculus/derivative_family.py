@@ -6,6 +6,7 @@ from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.applied.results import build_chain
 from stepwell.solver.calculus import checks
+from stepwell.solver.calculus.definitions import is_indirect_request
 from stepwell.solver.calculus.derivative_request import ORDERS, DerivativeRequest, read_request
 from stepwell.solver.calculus.derivative_rules import DERIVATIVE_RULES, split_sum
 from stepwell.solver.calculus.graphs import VERTICAL_AXIS, draw_tangent
@@ -27,7 +28,7 @@ NAMED_METHODS = {
 
 
 def solve_derivative_question(question: Question) -> Solution | None:
-    if (request := read_request(question)) is None:
+    if is_indirect_request(question) or (request := read_request(question)) is None:
         return None
     steps: list[SolverStep] = []
     function = result = request.definition.body

@@ -14,6 +14,7 @@ from stepwell.solver.calculus.definitions import (
     choose_variable,
     extract_named_variable,
     is_expression,
+    is_indirect_request,
     read_definition,
 )
 from stepwell.solver.calculus.integral_problem import Problem
@@ -48,7 +49,7 @@ NAMED_METHODS = {
 
 
 def solve_integral_question(question: Question) -> Solution | None:
-    if (integral := read_integral(question)) is None:
+    if is_indirect_request(question) or (integral := read_integral(question)) is None:
         return None
     derivation = find_antiderivative(integral)
     checks.check_named_methods(question, NAMED_METHODS, derivation.steps)

@@ -157,12 +157,15 @@ def pair_measurements(tokens: list[Token]) -> tuple[list[tuple[str, Quantity]], 
     return givens, targets
 
 
+def is_length(amount: Node) -> bool:
+    if tree.contains_type(amount, tree.Variable, tree.Ratio, tree.Percent):
+        return False
+    return bool(MIN_LENGTH <= evaluate_constant(amount) <= MAX_LENGTH)
+
+
 def check_lengths(lengths: list[Quantity]) -> Unit | None:
     """Return the shared unit of `lengths`, which must be positive constants."""
-    amounts = [length.amount for length in lengths]
-    if tree.get_variables(*amounts) or not all(
-        MIN_LENGTH <= evaluate_constant(amount) <= MAX_LENGTH for amount in amounts
-    ):
+    if not all(is_length(length.amount) for length in lengths):
         raise UnsupportedQuestionError(f"A length is not a number in {MIN_LENGTH}..{MAX_LENGTH}")
     unit = get_shared_unit(lengths)
     if unit is not None and unit.dimension not in LENGTH_DIMENSIONS:
