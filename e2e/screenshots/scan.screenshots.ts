@@ -84,6 +84,19 @@ test('denied, blank and offline', async ({
   await captureScreen('scan-offline');
 });
 
+test('stored photo', async ({ page, signIn, t, pickGalleryImage, captureScreen }) => {
+  await signIn();
+  await page.goto('/scan');
+  await expect(page.getByText(t('scan.denied.title'))).toBeVisible();
+  await pickGalleryImage('2x + 3 = 7');
+  for (const key of ['scan.crop.confirm', 'ask.solve', 'solution.menu'] as const) {
+    await page.getByRole('button', { name: t(key), exact: true }).click();
+  }
+  await page.getByText(t('solution.photo.action')).click();
+  await expect(page.getByRole('img', { name: t('solution.photo.title') })).toBeVisible();
+  await captureScreen('solution-photo');
+});
+
 test('quota', async ({ page, signIn, t, captureScreen }) => {
   await signIn({ usage: { scans: 3 } });
   await page.goto('/');

@@ -19,6 +19,12 @@ test('moving a corner keeps the opposite corner fixed', () => {
   expect(rect).toEqual({ x: 0.125, y: 0.125, w: 0.625, h: 0.5 });
 });
 
+test('a corner stops where the frame is 10% of the photo', () => {
+  const rect = moveCorner(RECT, { isRight: true, isBottom: true }, 0, -1);
+
+  expect(rect).toEqual({ x: 0.25, y: 0.125, w: 0.5, h: 0.2 });
+});
+
 test('a moved frame stops at the edges of the photo', () => {
   expect(moveRect(RECT, 2, -2)).toEqual({ x: 0.5, y: 0, w: 0.5, h: 0.25 });
 });

@@ -51,13 +51,15 @@ export function moveCorner(
   'worklet';
   const anchorX = isRight ? rect.x : rect.x + rect.w;
   const anchorY = isBottom ? rect.y : rect.y + rect.h;
-  const { width, height } = constrainSize(
-    {
-      width: rect.w + (isRight ? deltaX : -deltaX),
-      height: rect.h + (isBottom ? deltaY : -deltaY),
-    },
-    { width: isRight ? 1 - anchorX : anchorX, height: isBottom ? 1 - anchorY : anchorY },
-  );
+  const draggedSize = {
+    width: Math.min(rect.w + (isRight ? deltaX : -deltaX), isRight ? 1 - anchorX : anchorX),
+    height: Math.min(rect.h + (isBottom ? deltaY : -deltaY), isBottom ? 1 - anchorY : anchorY),
+  };
+  // At the minimum area the frame stops; no side grows to make up for another.
+  const { width, height } = constrainSize(draggedSize, {
+    width: Math.max(rect.w, draggedSize.width),
+    height: Math.max(rect.h, draggedSize.height),
+  });
   return {
     x: isRight ? anchorX : anchorX - width,
     y: isBottom ? anchorY : anchorY - height,

@@ -17,7 +17,8 @@ function FramedImage({ uri, aspectRatio }: { uri: string; aspectRatio: number })
     <View className="overflow-hidden rounded-control border border-border bg-surfaceMuted">
       <Image
         source={uri}
-        alt={t('scan.photo')}
+        accessible
+        accessibilityLabel={t('scan.photo')}
         cachePolicy="none"
         contentFit="contain"
         style={{ aspectRatio }}

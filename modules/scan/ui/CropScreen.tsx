@@ -83,7 +83,8 @@ export function CropScreen(props: CropScreenProps) {
       <>
         <Image
           source={photo.uri}
-          alt={t('scan.photo')}
+          accessible
+          accessibilityLabel={t('scan.photo')}
           cachePolicy="none"
           style={{
             position: 'absolute',

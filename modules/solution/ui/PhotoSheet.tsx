@@ -34,7 +34,8 @@ function StoredPhoto({ imageUrl }: { imageUrl: string }) {
     <View className="overflow-hidden rounded-control bg-surfaceMuted">
       <Image
         source={source}
-        alt={t('solution.photo.title')}
+        accessible
+        accessibilityLabel={t('solution.photo.title')}
         cachePolicy="memory"
         contentFit="contain"
         style={{ aspectRatio }}

@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import type { QuestionDetail } from '@/lib/api/generated';
 import { DeleteQuestionDialog } from '@/modules/history/ui/DeleteQuestionDialog';
+import { ReportSheet } from '@/modules/reports/ui/ReportSheet';
 
 import { PhotoSheet } from './PhotoSheet';
 
@@ -19,7 +20,7 @@ interface SolutionMenuProps {
 
 export function SolutionMenu({ questionId, detail }: SolutionMenuProps) {
   const { t } = useTranslation();
-  const [openModal, setOpenModal] = useState<'menu' | 'photo' | 'deletion'>();
+  const [openModal, setOpenModal] = useState<'menu' | 'photo' | 'report' | 'deletion'>();
   const closeModal = () => setOpenModal(undefined);
   const imageUrl = detail?.imageUrl ?? null;
 
@@ -46,6 +47,14 @@ export function SolutionMenu({ questionId, detail }: SolutionMenuProps) {
             />
           )}
           <ListItem icon="create" title={t('solution.editAndSolve')} onPress={editQuestion} />
+          {detail?.solution.status === 'ready' && (
+            <ListItem
+              icon="flag"
+              tone="warning"
+              title={t('reports.title')}
+              onPress={() => setOpenModal('report')}
+            />
+          )}
           <ListItem
             isDestructive
             icon="trash"
@@ -58,6 +67,12 @@ export function SolutionMenu({ questionId, detail }: SolutionMenuProps) {
       {imageUrl !== null && (
         <PhotoSheet isVisible={openModal === 'photo'} onClose={closeModal} imageUrl={imageUrl} />
       )}
+      <ReportSheet
+        isVisible={openModal === 'report'}
+        onClose={closeModal}
+        targetKind="solution"
+        targetId={questionId}
+      />
       <DeleteQuestionDialog
         questionId={openModal === 'deletion' ? questionId : undefined}
         onClose={closeModal}

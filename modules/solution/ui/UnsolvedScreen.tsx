@@ -6,10 +6,13 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Footer } from '@/components/Footer';
+import { Note } from '@/components/Note';
 import { Screen } from '@/components/Screen';
 import { useIsOnline } from '@/lib/api/connectivity';
 import { ApiError, getErrorMessage, hasErrorCode } from '@/lib/api/errors';
-import { useQuotaGuard } from '@/modules/usage/ui/useQuotaGuard';
+import { useUsageQuery } from '@/modules/usage/data/queries';
+import { getRemainingCount } from '@/modules/usage/logic/quota';
+import { QuotaCard } from '@/modules/usage/ui/QuotaCard';
 
 import { useSolveMutation, type SolvableQuestion } from '../data/solve';
 import type { UnsolvedReason } from '../logic/solutionView';
@@ -69,21 +72,23 @@ export function UnsolvedScreen({
 }: UnsolvedScreenProps) {
   const { t } = useTranslation();
   const solve = useSolveMutation();
-  const { guardAction, quotaSheet } = useQuotaGuard('scans');
-
-  function retrySolve() {
-    // After a lost response, the last scan may be this question's own, so the server decides.
-    const mayBeCharged = reason === 'unconfirmed' && !hasErrorCode(requestError, 'quota_exceeded');
-    if (mayBeCharged) solve.mutate(question);
-    else guardAction(() => solve.mutate(question));
-  }
+  const { data: usage } = useUsageQuery();
+  const isQuotaRefused =
+    hasErrorCode(requestError, 'quota_exceeded') &&
+    usage &&
+    getRemainingCount(usage, 'scans') === 0;
 
   return (
     <Screen
       header={header}
       footer={
         <Footer className="gap-1 pb-1">
-          <Button icon="refresh" label={t('common.retry')} onPress={retrySolve} />
+          <Button
+            icon="refresh"
+            label={t('common.retry')}
+            variant={isQuotaRefused ? 'outline' : 'primary'}
+            onPress={() => solve.mutate(question)}
+          />
           <Button
             variant="text"
             label={t('solution.editQuestion')}
@@ -93,8 +98,14 @@ export function UnsolvedScreen({
       }
     >
       {children}
-      <UnsolvedNotice reason={reason} requestError={requestError} />
-      {quotaSheet}
+      {isQuotaRefused ? (
+        <>
+          <QuotaCard quota="scans" />
+          <Note icon="time-outline">{t('solution.savedInHistory')}</Note>
+        </>
+      ) : (
+        <UnsolvedNotice reason={reason} requestError={requestError} />
+      )}
     </Screen>
   );
 }
