@@ -38,6 +38,7 @@ def test_final_answer(text, expected):
     [
         "Differentiate x^2 + y^2 = 4",
         "d/dx (xy)",
+        "y = u^2. Find dy/dx.",
         "Differentiate st^2",
         "Differentiate sqrt(x^2)",
         "Differentiate y^5 with respect to y^2",

@@ -30,6 +30,8 @@ from stepwell.solver.solution import Family, Phrase, Solution
 
 IGNORED_CONCEPTS = frozenset({"calculate", "solve", "simplify", "proportion", "equation"})
 DIRECTIONS = frozenset({"increase", "decrease"})
+
+# These patterns match Phrasing.outline: concepts, with # for an amount and % for a percentage.
 RATE = "percent(age)?"
 WHAT_RATE = f"(what {RATE}|what_percent)"
 WHAT = "(what( number)?|number)"
@@ -74,10 +76,8 @@ def solve_percent_question(question: Question) -> Solution | None:
     phrasing = read_percent_phrasing(question)
     if phrasing.matches(MEASURED_CHANGE):
         return solve_measured_change(phrasing, rounding)
-    working = solve_fact(
-        phrasing, uses_proportion="proportion" in question.concepts
-    ) or solve_applied_change(phrasing)
-    if working is not None:
+    fact_working = solve_fact(phrasing, uses_proportion="proportion" in question.concepts)
+    if working := fact_working or solve_applied_change(phrasing):
         return conclude_working(working, rounding, TopicId.PERCENTAGES)
     return solve_conversion(phrasing, rounding)
 

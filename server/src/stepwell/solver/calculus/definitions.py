@@ -8,6 +8,7 @@ from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.question import Question
 from stepwell.solver.tree import Node, Variable
 
+SHARED_CONCEPTS = frozenset({"with_respect_to", "function", "calculate", "simplify", "solve"})
 # By convention these letters vary, and the others are constants.
 VARIABLE_LETTERS = "rstuvwxyzθ"
 NON_EXPRESSION_TYPES = (
@@ -63,11 +64,11 @@ def choose_variable(definition: Definition, *named_variables: Node | None) -> Va
     """Return the variable that the question names or, failing that, the conventional one."""
     argument = definition.name.argument if isinstance(definition.name, tree.Application) else None
     named = {item for item in (argument, *named_variables) if isinstance(item, Variable)}
-    letters = tree.get_variables(definition.body) or [Variable("x")]
-    candidates = (
-        list(named) or [item for item in letters if item.name in VARIABLE_LETTERS] or letters
-    )
-    # In d/dx (xy), y is more often a function of x than a constant.
-    if len(candidates) != 1 or (candidates == [Variable("x")] and Variable("y") in letters):
+    letters = tree.get_variables(definition.body)
+    conventional = [letter for letter in letters if letter.name in VARIABLE_LETTERS]
+    variable, *others = named or conventional or letters or [Variable("x")]
+    # In d/dx (xy) and d/dx (u²), the other letter is more often a function of x than a constant.
+    has_implicit_y = variable == Variable("x") and Variable("y") in letters
+    if others or has_implicit_y or (conventional and variable not in letters):
         raise UnsupportedQuestionError("The question does not determine one variable")
-    return candidates[0]
+    return variable

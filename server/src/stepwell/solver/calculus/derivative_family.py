@@ -6,7 +6,7 @@ from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.applied.results import build_chain
 from stepwell.solver.calculus import checks
-from stepwell.solver.calculus.definitions import is_indirect_request
+from stepwell.solver.calculus.definitions import SHARED_CONCEPTS, is_indirect_request
 from stepwell.solver.calculus.derivative_request import ORDERS, DerivativeRequest, read_request
 from stepwell.solver.calculus.derivative_rules import DERIVATIVE_RULES, split_sum
 from stepwell.solver.calculus.graphs import VERTICAL_AXIS, draw_tangent
@@ -93,9 +93,4 @@ def evaluate_slope(
     )
 
 
-DERIVATIVE_FAMILY = Family(
-    frozenset(
-        {*ORDERS, *NAMED_METHODS, "with_respect_to", "function", "calculate", "simplify", "solve"}
-    ),
-    solve_derivative_question,
-)
+DERIVATIVE_FAMILY = Family(SHARED_CONCEPTS | {*ORDERS, *NAMED_METHODS}, solve_derivative_question)

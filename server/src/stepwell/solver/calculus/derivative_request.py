@@ -11,7 +11,7 @@ from stepwell.solver.calculus.definitions import (
     read_definition,
 )
 from stepwell.solver.question import Question
-from stepwell.solver.tree import Application, Derivative, Node, Variable
+from stepwell.solver.tree import Application, Derivative, Node, Variable, get_variables
 
 ORDERS = {"derivative": 1, "second_derivative": 2}
 MAX_ORDER = 3
@@ -56,7 +56,7 @@ def read_request(question: Question) -> DerivativeRequest | None:
         for value in (argument, *(value for _, value in points))
         if value and value != variable
     ]
-    if len(values) > 1 or tree.get_variables(*values):
+    if len(values) > 1 or get_variables(*values):
         return None
     return DerivativeRequest(definition, variable, order, values[0] if values else None)
 
@@ -67,9 +67,8 @@ def get_order(notation: Notation) -> int:
 
 def find_order(question: Question, notations: list[Notation]) -> int | None:
     """Return None unless the words and the notation ask for the same, single derivative."""
-    orders = {ORDERS[name] for name in question.concepts & ORDERS.keys()} | set(
-        map(get_order, notations)
-    )
+    orders = {ORDERS[name] for name in question.concepts & ORDERS.keys()}
+    orders.update(map(get_order, notations))
     is_single = len(orders) == 1 and len(notations) <= 1
     return orders.pop() if is_single and max(orders) <= MAX_ORDER else None
 
@@ -80,9 +79,9 @@ def extract_points(statements: list[Node]) -> tuple[list[Node], list[tuple[Varia
     points: list[tuple[Variable, Node]] = []
     for statement in statements:
         match statement:
-            case tree.Relation((Variable() as name, value), ("=",)) if not tree.get_variables(
-                value
-            ) and (len(statements) > 1 or name != Variable("y")):
+            case tree.Relation((Variable("y"), _)) if len(statements) == 1:
+                others.append(statement)
+            case tree.Relation((Variable() as name, value), ("=",)) if not get_variables(value):
                 points.append((name, value))
             case _:
                 others.append(statement)

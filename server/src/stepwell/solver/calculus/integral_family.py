@@ -10,6 +10,7 @@ from stepwell.solver import tree
 from stepwell.solver.calculus import checks
 from stepwell.solver.calculus.definite_integrals import evaluate_between
 from stepwell.solver.calculus.definitions import (
+    SHARED_CONCEPTS,
     Definition,
     choose_variable,
     extract_named_variable,
@@ -28,7 +29,6 @@ from stepwell.solver.question import Question
 from stepwell.solver.rewriting import MAX_STEP_COUNT, Derivation
 from stepwell.solver.solution import (
     Family,
-    MessageArgument,
     PassedCheck,
     Phrase,
     Solution,
@@ -70,66 +70,38 @@ def solve_integral_question(question: Question) -> Solution | None:
 
 def read_integral(question: Question) -> Integral | None:
     question, named_variable = extract_named_variable(question)
-    outline = " ".join(word for word in question.outline.split() if word in STRUCTURAL_WORDS)
     match question.statements:
         case [Integral(integrand, variable) as integral] if is_expression(integrand):
-            return replace(
-                integral,
-                variable=choose_variable(Definition(None, integrand), variable, named_variable),
-            )
+            variable = choose_variable(Definition(None, integrand), variable, named_variable)
+            return replace(integral, variable=variable)
         case [tree.Relation((tree.Derivative(name, variable, 1), body), ("=",)), requested]:
-            return (
-                Integral(body, choose_variable(Definition(None, body), variable))
-                if requested == name and is_expression(body) and name not in tree.walk_tree(body)
-                else None
-            )
+            if requested == name and (slope := read_definition(tree.build_equation(name, body))):
+                return Integral(body, choose_variable(slope, variable))
         case [statement, *limits] if "integral" in question.concepts:
-            definition = read_definition(statement)
-            if definition is not None and (not limits or WORDED_LIMITS.fullmatch(outline)):
-                return Integral(
-                    definition.body, choose_variable(definition, named_variable), *limits
-                )
+            if (function := read_definition(statement)) and (not limits or states_limits(question)):
+                return Integral(function.body, choose_variable(function, named_variable), *limits)
     return None
 
 
+def states_limits(question: Question) -> bool:
+    words = (word for word in question.outline.split() if word in STRUCTURAL_WORDS)
+    return WORDED_LIMITS.fullmatch(" ".join(words)) is not None
+
+
 def find_antiderivative(integral: Integral) -> Derivation:
-    constants = [
-        item for item in tree.get_variables(integral.integrand) if item != integral.variable
-    ]
-    integrand = convert_assuming_positive(integral.integrand)
-    if (
-        CONSTANT_OF_INTEGRATION in constants
-        or integrand == 0
-        or integrand.has(sympy.zoo, sympy.nan)
-    ):
+    letters = tree.get_variables(integral.integrand)
+    integrand, symbol = map(convert_assuming_positive, (integral.integrand, integral.variable))
+    if CONSTANT_OF_INTEGRATION in letters or integrand == 0 or integrand.has(sympy.zoo, sympy.nan):
         raise UnsupportedQuestionError("The integrand is zero, is undefined or uses the letter C")
-    integration = integrate_problem(
-        Problem(integrand, convert_assuming_positive(integral.variable))
-    )
-    if len(integration.steps) > MAX_STEP_COUNT:
+    integration = integrate_problem(Problem(integrand, symbol))
+    if len(steps := integration.steps) > MAX_STEP_COUNT:
         raise UnsupportedQuestionError(f"Step count exceeds {MAX_STEP_COUNT}")
-    arguments: dict[str, MessageArgument] = {
-        "constants": tuple(constants),
-        "variable": integral.variable,
-    }
-    assumptions = (
-        [SolverStep("integrals.assume_constants", arguments, integral)] if constants else []
-    )
-    return Derivation(assumptions + integration.steps, write_expression(integration.antiderivative))
+    if constants := tuple(letter for letter in letters if letter != integral.variable):
+        arguments = {"constants": constants, "variable": (integral.variable,)}
+        steps = [SolverStep("integrals.assume_constants", arguments, integral), *steps]
+    return Derivation(steps, write_expression(integration.antiderivative))
 
 
 INTEGRAL_FAMILY = Family(
-    frozenset(
-        {
-            "integral",
-            "with_respect_to",
-            "function",
-            "calculate",
-            "simplify",
-            "solve",
-            "point",
-            *NAMED_METHODS,
-        }
-    ),
-    solve_integral_question,
+    SHARED_CONCEPTS | {"integral", "point", *NAMED_METHODS}, solve_integral_question
 )
