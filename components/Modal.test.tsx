@@ -61,3 +61,41 @@ test('a dialog cannot be closed while its action runs', async () => {
 
   expect(onClose).not.toHaveBeenCalled();
 });
+
+test('a sheet waits while a sibling is open', async () => {
+  await renderScreen(
+    <>
+      <BottomSheet isVisible title="First" onClose={jest.fn()} />
+      <BottomSheet isVisible title="Second" onClose={jest.fn()} />
+    </>,
+  );
+
+  expect(screen.getByText('First')).toBeOnTheScreen();
+  expect(screen.queryByText('Second')).toBeNull();
+});
+
+function SheetWithNestedDialog() {
+  const [isVisible, setIsVisible] = useState(true);
+  return (
+    <BottomSheet title="Outer" isVisible={isVisible} onClose={jest.fn()}>
+      <Dialog
+        isVisible
+        title="Inner"
+        confirmLabel="Close both"
+        onConfirm={() => setIsVisible(false)}
+        onClose={jest.fn()}
+      />
+    </BottomSheet>
+  );
+}
+
+test('a sheet is dismissed only after its nested dialog', async () => {
+  await renderScreen(<SheetWithNestedDialog />);
+  const countTitles = () => screen.queryAllByText(/Outer|Inner/, { hidden: true }).length;
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close both' }));
+  expect(countTitles()).toBe(1);
+
+  await act(() => jest.advanceTimersByTimeAsync(600));
+  expect(countTitles()).toBe(0);
+});

@@ -7,11 +7,12 @@ import { useTheme } from '@/lib/theme/useTheme';
 
 import { ModalQueue } from './ModalQueue';
 
-const ModalQueueContext = createContext(new ModalQueue());
+/** The enclosing modal, or the app itself. */
+const ParentContext = createContext({ queue: new ModalQueue(), isOpen: true });
 
 export function ModalQueueProvider({ children }: PropsWithChildren) {
-  const [queue] = useState(() => new ModalQueue());
-  return <ModalQueueContext value={queue}>{children}</ModalQueueContext>;
+  const [root] = useState(() => ({ queue: new ModalQueue(), isOpen: true }));
+  return <ParentContext value={root}>{children}</ParentContext>;
 }
 
 export type ModalProps = PropsWithChildren<{
@@ -20,24 +21,28 @@ export type ModalProps = PropsWithChildren<{
   onClose: () => void;
 }>;
 
-/** A transparent, themed, full-screen layer. It waits for any other modal to finish closing. */
+/** A transparent, themed, full-screen layer. Siblings take turns; a nested one stacks on top. */
 export function Modal({ isVisible, onClose, label, children }: ModalProps & { label?: string }) {
   const { scheme } = useTheme();
-  const queue = use(ModalQueueContext);
+  const { queue: siblingQueue, isOpen: isParentOpen } = use(ParentContext);
+  const [childQueue] = useState(() => new ModalQueue());
   const [isPresented, setIsPresented] = useState(false);
+  const isOpen = isVisible && isParentOpen;
 
   // A caller usually clears its content on close, which would empty the modal as it fades out.
   const [lastChildren, setLastChildren] = useState(children);
-  if (isVisible && children !== lastChildren) setLastChildren(children);
+  if (isOpen && children !== lastChildren) setLastChildren(children);
 
   useEffect(() => {
-    if (!isVisible) return;
-    const release = queue.requestPresentation(() => setIsPresented(true));
-    return () => {
-      release();
-      setIsPresented(false);
-    };
-  }, [isVisible, queue]);
+    if (!isOpen) return;
+    const release = siblingQueue.requestPresentation(() => setIsPresented(true));
+    // On iOS, dismissing a modal that still presents another dismisses only the other.
+    return () =>
+      childQueue.runWhenIdle(() => {
+        setIsPresented(false);
+        release();
+      });
+  }, [childQueue, isOpen, siblingQueue]);
 
   return (
     <NativeModal
@@ -46,12 +51,17 @@ export function Modal({ isVisible, onClose, label, children }: ModalProps & { la
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
-      visible={isVisible && isPresented}
+      visible={isPresented}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <ThemeScope palette={scheme} aria-hidden={!isVisible} onAccessibilityEscape={onClose}>
-          {lastChildren}
+        <ThemeScope
+          palette={scheme}
+          aria-hidden={!isOpen}
+          onAccessibilityEscape={onClose}
+          className={isOpen ? 'flex-1' : 'pointer-events-none flex-1'}
+        >
+          <ParentContext value={{ queue: childQueue, isOpen }}>{lastChildren}</ParentContext>
         </ThemeScope>
       </GestureHandlerRootView>
     </NativeModal>

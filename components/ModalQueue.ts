@@ -1,28 +1,35 @@
 /** Longer than the dismissal animation of an iOS view controller. */
 const DISMISSAL_DURATION_MS = 550;
 
-/** Delays a modal while another is closing, because iOS would silently refuse to present it. */
+/** Presents sibling modals in turn: iOS silently refuses one while another is open or closing. */
 export class ModalQueue {
   private readonly waitingCallbacks = new Set<() => void>();
-  private closingCount = 0;
+  private isBusy = false;
 
-  /** Calls `present` once no modal is closing. Call the result when the modal starts to close. */
+  /** Calls `callback` once no modal is open or closing. */
+  runWhenIdle(callback: () => void): void {
+    if (this.isBusy) this.waitingCallbacks.add(callback);
+    else callback();
+  }
+
+  /** Calls `present` when its turn comes. Call the result when the modal starts to close. */
   requestPresentation(present: () => void): () => void {
-    if (this.closingCount === 0) present();
-    else this.waitingCallbacks.add(present);
+    const acquire = () => {
+      this.isBusy = true;
+      present();
+    };
+    this.runWhenIdle(acquire);
 
     return () => {
-      const wasWaiting = this.waitingCallbacks.delete(present);
-      if (wasWaiting) return;
-      this.closingCount += 1;
-      setTimeout(() => this.finishDismissal(), DISMISSAL_DURATION_MS);
+      const wasWaiting = this.waitingCallbacks.delete(acquire);
+      if (!wasWaiting) setTimeout(() => this.finishDismissal(), DISMISSAL_DURATION_MS);
     };
   }
 
   private finishDismissal(): void {
-    this.closingCount -= 1;
-    if (this.closingCount > 0) return;
-    this.waitingCallbacks.forEach((present) => present());
+    const callbacks = [...this.waitingCallbacks];
     this.waitingCallbacks.clear();
+    this.isBusy = false;
+    for (const callback of callbacks) this.runWhenIdle(callback);
   }
 }
