@@ -1,0 +1,5 @@
+import { EssayScreen } from '@/modules/essay/ui/EssayScreen';
+
+export default function EssayRoute() {
+  return <EssayScreen />;
+}

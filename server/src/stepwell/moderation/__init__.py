@@ -1,0 +1,1 @@
+"""Checks on students' requests and model output that need no model."""

@@ -1,0 +1,1 @@
+from tests.scripted_model import model_server  # noqa: F401
