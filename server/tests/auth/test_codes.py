@@ -80,7 +80,10 @@ async def test_email_is_normalized(client, email):
     assert response.json()["account"]["email"] == EMAIL
 
 
-@pytest.mark.parametrize("email", ["mia@", "mia@example", "a@example.com,b@example.com", "\x00"])
+@pytest.mark.parametrize(
+    "email",
+    ["mia@", "mia@example", "a@example.com,b@example.com", "\x00", "=?utf-8?q?a?=@example.com"],
+)
 async def test_invalid_email_is_refused(client, email):
     response = await request_code(client, email=email)
 

@@ -26,6 +26,9 @@ def normalize_typed_value(value: object) -> object:
 
 
 def normalize_email(email: str) -> str:
+    # A mail header decodes an RFC 2047 encoded word, which would change the recipient.
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
     try:
         return str(
             validate_email(email, allow_smtputf8=False, check_deliverability=False).ascii_email

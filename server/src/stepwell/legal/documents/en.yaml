@@ -7,7 +7,7 @@ privacy:
     What we keep:
       - "Your account: your e-mail address, language, time zone, reminder time and when you joined. If you use Apple or Google to sign in, we also keep the ID that they give us for you. We do not ask for your name, age, school or location."
       - "Your questions: the cropped photo, the text that we read from it, the text that you sent and the solution. We remove location and camera details from photos."
-      - Your messages to the tutor and its replies, and what you send to the essay helper with its results.
+      - Your messages to the AI tutor and its replies, and your essay prompts with their results. We do not keep an essay draft, apart from the lines that the feedback quotes.
       - "Your progress: practice answers, review cards, papers, study plan, quests, streak and how many scans, messages and papers you used each day."
       - Problems that you report, with the content that each report is about.
       - "Your subscription: its plan, status, end date and order number. The store takes the payment, so we never see card details."
