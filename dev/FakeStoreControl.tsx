@@ -1,13 +1,12 @@
-import { usePathname } from 'expo-router';
-import { useState } from 'react';
-import { View } from 'react-native';
-
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { zOrderStatus } from '@/lib/api/generated/zod.gen';
 import { ThemeScope } from '@/lib/theme/ThemeScope';
+import { usePathname } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { CURRENCY_CODES, PURCHASE_RESULTS, useFakeStore, type FakeBilling } from './billing.fake';
 

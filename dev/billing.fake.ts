@@ -1,17 +1,16 @@
+import { hasErrorCode, parseErrorResponse } from '@/lib/api/errors';
+import type { BillingEvent, OrderStatus, SubscriptionPlan } from '@/lib/api/generated';
+import { zSubscriptionPlan } from '@/lib/api/generated/zod.gen';
+import type { Billing, PurchaseOutcome, RestoreOutcome, StorePlan } from '@/lib/services/billing';
+import { useSessionStore } from '@/state/session';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { add, type Duration } from 'date-fns';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { hasErrorCode, parseErrorResponse } from '@/lib/api/errors';
-import type { BillingEvent, OrderStatus, SubscriptionPlan } from '@/lib/api/generated';
-import { zSubscriptionPlan } from '@/lib/api/generated/zod.gen';
-import type { Billing, PurchaseOutcome, RestoreOutcome, StorePlan } from '@/lib/services/billing';
-import { useSessionStore } from '@/state/session';
-
 export const CURRENCY_CODES = ['USD', 'TWD', 'JPY'] as const;
-export const PURCHASE_RESULTS = ['success', 'cancel', 'failure'] as const;
+export const PURCHASE_RESULTS = ['success', 'cancel', 'failure', 'unavailable'] as const;
 
 const PRICES = {
   USD: { week: 3.99, month: 9.99, quarter: 24.99, year: 69.99 },
@@ -50,7 +49,8 @@ export class FakeBilling implements Billing {
   constructor(private readonly apiUrl: string) {}
 
   async getPlans(): Promise<StorePlan[]> {
-    const { currencyCode } = useFakeStore.getState();
+    const { currencyCode, purchaseResult } = useFakeStore.getState();
+    if (purchaseResult === 'unavailable') return [];
     return zSubscriptionPlan.options.map((plan) => ({
       plan,
       price: PRICES[currencyCode][plan],

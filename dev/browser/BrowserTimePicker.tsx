@@ -1,8 +1,7 @@
-import { parse } from 'date-fns';
-
 import { formatClockTime } from '@/lib/i18n/dates';
 import type { TimePickerProps } from '@/lib/services/TimePicker';
 import { useTheme } from '@/lib/theme/useTheme';
+import { parse } from 'date-fns';
 
 export function BrowserTimePicker({ label, value, onChange }: TimePickerProps) {
   const { scheme } = useTheme();

@@ -53,8 +53,10 @@ test('onboarding', async ({ page, t, captureScreen, setOffline }) => {
 test('settings', async ({ page, t, signIn, captureScreen, setOffline }) => {
   async function captureModal(name: string, rowTitle: string) {
     await page.getByRole('button', { name: rowTitle }).click();
+    await page.getByRole('dialog').waitFor();
     await captureScreen(name);
     await page.keyboard.press('Escape');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
   }
 
   await signIn();
@@ -116,6 +118,26 @@ test('plans', async ({ page, t, signIn, captureScreen, setOffline }) => {
     await reportOrder(student, status);
     await captureState(status, t(`plans.notices.${status}.title`));
   }
+  await chooseFakeStoreOption(page, 'unavailable');
+  await captureState('unavailable', t('plans.unavailable.title'));
+  await chooseFakeStoreOption(page, 'success');
   await setOffline(true);
   await captureState('offline', t('plans.offline'));
+  await setOffline(false);
+  await page.route(`${API_URL}/dev/billing/orders`, () => {});
+  await buyButton.click();
+  await captureScreen('plans-buying');
+});
+
+test('crash', async ({ page, t, signIn, captureScreen }) => {
+  const { account } = await signIn();
+  // An outbox that is not JSON makes the signed-in layout throw.
+  await page.addInitScript(
+    (key) => localStorage.setItem(key, '{'),
+    `v1/${account.id}/outbox/sent-sequence`,
+  );
+  await page.goto('/');
+  await page.getByText(t('settings.crash.message')).waitFor();
+  await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
+  await captureScreen('crash');
 });

@@ -4,6 +4,17 @@ import * as Notifications from 'expo-notifications';
 /** Names the Android channel and the notification, so scheduling replaces the previous one. */
 const REMINDER_ID = 'daily-reminder';
 
+/** Without a handler, a reminder that is due while the app is open is dropped. */
+const FOREGROUND_HANDLER: Notifications.NotificationHandler = {
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+};
+
 export interface DailyReminder {
   hour: number;
   minute: number;
@@ -40,6 +51,7 @@ export const nativeReminders: Reminders = {
 
   scheduleReminder: ({ hour, minute, title, body }, channelName) =>
     scheduleMutex.runExclusive(async () => {
+      Notifications.setNotificationHandler(FOREGROUND_HANDLER);
       await createChannel(channelName);
       await Notifications.scheduleNotificationAsync({
         identifier: REMINDER_ID,

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -10,13 +11,14 @@ import { hasErrorCode } from '@/lib/api/errors';
 import { zCodeVerification } from '@/lib/api/generated/zod.gen';
 import { playHaptic } from '@/lib/theme/haptics';
 
-import { useRequestCodeMutation, useVerifyCodeMutation } from '../data/queries';
 import { OnboardingStep } from './OnboardingStep';
 import { ResendControl } from './ResendControl';
 import { getSignInErrorMessage } from './errorMessages';
+import { useRequestCodeMutation, useVerifyCodeMutation } from '../data/queries';
 
 function CodeForm({ email }: { email: string }) {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const [code, setCode] = useState('');
   const [resendCount, setResendCount] = useState(0);
   const verify = useVerifyCodeMutation(email);
@@ -48,6 +50,7 @@ function CodeForm({ email }: { email: string }) {
         verify.reset();
         setCode('');
         setResendCount((count) => count + 1);
+        inputRef.current?.focus();
       },
     });
   }
@@ -61,6 +64,7 @@ function CodeForm({ email }: { email: string }) {
   return (
     <>
       <CodeInput
+        ref={inputRef}
         autoFocus
         label={t('onboarding.code.label')}
         value={code}

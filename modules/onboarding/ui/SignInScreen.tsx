@@ -9,12 +9,12 @@ import { AppMark } from '@/components/Illustration';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 
-import { useRequestCodeMutation } from '../data/queries';
-import { emailFormSchema } from '../logic/emailForm';
 import { LegalLinks } from './LegalLinks';
 import { OnboardingStep } from './OnboardingStep';
 import { ProviderButtons } from './ProviderButtons';
 import { getSignInErrorMessage } from './errorMessages';
+import { useRequestCodeMutation } from '../data/queries';
+import { emailFormSchema } from '../logic/emailForm';
 
 function EmailForm() {
   const { t } = useTranslation();

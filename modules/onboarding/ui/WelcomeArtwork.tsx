@@ -36,7 +36,7 @@ function Step({ x, y, fill, number, coefficient, remainder }: (typeof STEPS)[num
           {number}
         </Text>
       )}
-      <Text x={56} y={38} fontFamily={MATH_FONTS.upright} fontSize={26} fill={colors.onMint}>
+      <Text x={56} y={38} fontFamily={MATH_FONTS.upright} fontSize={26} fill={colors.scrim}>
         <TSpan>{coefficient}</TSpan>
         <TSpan fontFamily={MATH_FONTS.italic}>x</TSpan>
         <TSpan>{remainder}</TSpan>

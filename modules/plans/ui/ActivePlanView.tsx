@@ -18,6 +18,8 @@ import { useUsageQuery } from '@/modules/usage/data/queries';
 import { getRemainingCount } from '@/modules/usage/logic/quota';
 import { useLocale } from '@/state/preferences';
 
+import type { PlanNotice } from '../logic/notices';
+import { NoticeBanner } from './NoticeBanner';
 import { PlansLayout } from './PlansLayout';
 import { PLUS_QUOTAS } from './plusQuotas';
 
@@ -71,14 +73,14 @@ function RemainingQuotas() {
 
 interface ActivePlanViewProps {
   entitlement: EntitlementRead;
-  banner: ReactNode;
+  notice: PlanNotice | undefined;
   restoreRow: ReactNode;
 }
 
-export function ActivePlanView({ entitlement, banner, restoreRow }: ActivePlanViewProps) {
+export function ActivePlanView({ entitlement, notice, restoreRow }: ActivePlanViewProps) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { plan, expiresAt, isCancelled } = entitlement;
+  const { plan, state, expiresAt, isCancelled } = entitlement;
   const footer = (
     <Footer className="pb-1">
       <Button label={t('common.done')} onPress={navigateBack} />
@@ -87,8 +89,11 @@ export function ActivePlanView({ entitlement, banner, restoreRow }: ActivePlanVi
   );
 
   return (
-    <PlansLayout isPlus footer={footer}>
-      {banner}
+    <PlansLayout
+      tagline={state === 'active' ? t('plans.activeTagline') : undefined}
+      footer={footer}
+    >
+      {notice && <NoticeBanner notice={notice} />}
       {plan !== null && expiresAt !== null && (
         <ListGroup>
           <ListItem

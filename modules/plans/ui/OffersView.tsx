@@ -13,10 +13,12 @@ import { useIsOnline } from '@/lib/api/connectivity';
 import type { SubscriptionPlan } from '@/lib/api/generated';
 import { useLocale } from '@/state/preferences';
 
-import { useStorePlansQuery } from '../data/queries';
-import { buildOffers, formatPrice, type Offer } from '../logic/offers';
+import type { PlanNotice } from '../logic/notices';
+import { NoticeBanner } from './NoticeBanner';
 import { OfferCard, OfferSkeletons } from './OfferCard';
 import { PlansLayout } from './PlansLayout';
+import { useStorePlansQuery } from '../data/queries';
+import { buildOffers, formatPrice, type Offer } from '../logic/offers';
 
 interface OfferListProps {
   offers: Offer[];
@@ -62,14 +64,14 @@ function OfferList({ offers, selectedOffer, onSelect }: OfferListProps) {
 }
 
 interface OffersViewProps {
-  banner: ReactNode;
+  notice: PlanNotice | undefined;
   restoreRow: ReactNode;
   isBuying: boolean;
   canBuy: boolean;
   onBuy: (plan: SubscriptionPlan) => void;
 }
 
-export function OffersView({ banner, restoreRow, isBuying, canBuy, onBuy }: OffersViewProps) {
+export function OffersView({ notice, restoreRow, isBuying, canBuy, onBuy }: OffersViewProps) {
   const { t } = useTranslation();
   const locale = useLocale();
   const isOnline = useIsOnline();
@@ -78,10 +80,10 @@ export function OffersView({ banner, restoreRow, isBuying, canBuy, onBuy }: Offe
   const offers = buildOffers(plansQuery.data ?? []);
   const offer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
 
-  // The banner is beside the buttons, because the top of the list may be scrolled out of view.
+  // An outcome is beside its button, because the top of the list may be scrolled out of view.
   const footer = (
     <Footer className="pb-1">
-      {banner}
+      {notice && notice !== 'expired' && <NoticeBanner notice={notice} />}
       {offer && (
         <Button
           label={t(`plans.periods.${offer.plan}.buy`, {
@@ -97,7 +99,8 @@ export function OffersView({ banner, restoreRow, isBuying, canBuy, onBuy }: Offe
   );
 
   return (
-    <PlansLayout isPlus={false} footer={footer}>
+    <PlansLayout hasBenefits footer={footer}>
+      {notice === 'expired' && <NoticeBanner notice={notice} />}
       {plansQuery.data === undefined ? (
         <QueryFallback query={plansQuery}>
           <OfferSkeletons />

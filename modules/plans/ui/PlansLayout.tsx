@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Header } from '@/components/Header';
 import { HeroArtwork } from '@/components/Illustration';
@@ -11,39 +11,86 @@ import { useUsageQuery } from '@/modules/usage/data/queries';
 
 import { PLUS_QUOTAS } from './plusQuotas';
 
-function BenefitTiles() {
+/** Three tiles fit side by side from this width, at the default font size. */
+const MIN_TILE_ROW_WIDTH = 380;
+
+interface BenefitProps {
+  plusLimit: number;
+  unit: string;
+  freeLabel: string;
+}
+
+function BenefitTile({ plusLimit, unit, freeLabel }: BenefitProps) {
+  return (
+    <View
+      accessible
+      aria-label={`${plusLimit} ${unit}. ${freeLabel}`}
+      className="grow rounded-control bg-primarySoft p-2.5"
+    >
+      <View className="flex-row items-baseline justify-between gap-1.5">
+        <Text variant="title2" weight="extrabold">
+          {plusLimit}
+        </Text>
+        <Text variant="caption" color="mint">
+          {freeLabel}
+        </Text>
+      </View>
+      <Text variant="caption" weight="semibold">
+        {unit}
+      </Text>
+    </View>
+  );
+}
+
+function BenefitRow({ plusLimit, unit, freeLabel }: BenefitProps) {
+  return (
+    <View accessible className="flex-row items-baseline gap-2">
+      <Text variant="headline" className="min-w-9">
+        {plusLimit}
+      </Text>
+      <Text variant="footnote" weight="semibold" className="flex-1">
+        {unit}
+      </Text>
+      <Text variant="caption" color="mint">
+        {freeLabel}
+      </Text>
+    </View>
+  );
+}
+
+function Benefits() {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { data: usage, isFetching } = useUsageQuery();
   if (usage === undefined) return isFetching && <Skeleton className="h-16" />;
 
+  const isNarrow = width / fontScale < MIN_TILE_ROW_WIDTH;
+  const Benefit = isNarrow ? BenefitRow : BenefitTile;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className={isNarrow ? 'rounded-control bg-primarySoft px-3 py-2' : 'flex-row gap-2'}>
       {PLUS_QUOTAS.map(({ quota }) => (
-        <View key={quota} accessible className="grow rounded-control bg-primarySoft px-2.5 py-2.5">
-          <View className="justify-between gap-x-1.5 min-[380px]:flex-row min-[380px]:items-baseline">
-            <Text variant="title2" weight="extrabold">
-              {usage[quota].plusLimit}
-            </Text>
-            <Text variant="caption" color="mint">
-              {t('plans.freeLimit', { limit: usage[quota].freeLimit })}
-            </Text>
-          </View>
-          <Text variant="caption" weight="semibold">
-            {t(`plans.quotas.${quota}.perDay`)}
-          </Text>
-        </View>
+        <Benefit
+          key={quota}
+          plusLimit={usage[quota].plusLimit}
+          unit={t(`plans.quotas.${quota}.perDay`)}
+          freeLabel={t('plans.freeLimit', { limit: usage[quota].freeLimit })}
+        />
       ))}
     </View>
   );
 }
 
-type PlansLayoutProps = PropsWithChildren<{ isPlus: boolean; footer?: ReactNode }>;
+type PlansLayoutProps = PropsWithChildren<{
+  tagline?: string;
+  hasBenefits?: boolean;
+  footer?: ReactNode;
+}>;
 
-export function PlansLayout({ isPlus, footer, children }: PlansLayoutProps) {
+export function PlansLayout({ tagline, hasBenefits = false, footer, children }: PlansLayoutProps) {
   const { t } = useTranslation();
   const hero = (
     <View className="gap-3 px-4 pb-4">
-      <HeroArtwork width={100} className="absolute -top-2 right-0" />
+      <HeroArtwork width={100} />
       <View className="min-h-[84px] justify-center gap-1 pl-1 pr-16">
         <View accessible role="heading" className="flex-row flex-wrap items-center gap-2">
           <Text variant="display">{t('common.appName')}</Text>
@@ -53,9 +100,9 @@ export function PlansLayout({ isPlus, footer, children }: PlansLayoutProps) {
             </Text>
           </View>
         </View>
-        <Text color="textSecondary">{t(isPlus ? 'plans.activeTagline' : 'plans.tagline')}</Text>
+        <Text color="textSecondary">{tagline ?? t('plans.tagline')}</Text>
       </View>
-      {!isPlus && <BenefitTiles />}
+      {hasBenefits && <Benefits />}
     </View>
   );
 

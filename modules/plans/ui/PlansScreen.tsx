@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { QueryFallback } from '@/components/QueryFallback';
 import { playHaptic } from '@/lib/theme/haptics';
 
-import { useEntitlementQuery, usePurchaseMutation, useRestoreMutation } from '../data/queries';
-import { selectNotice, type StoreOutcome } from '../logic/notices';
 import { ActivePlanView } from './ActivePlanView';
-import { NoticeBanner } from './NoticeBanner';
 import { OfferSkeletons } from './OfferCard';
 import { OffersView } from './OffersView';
 import { PlansLayout } from './PlansLayout';
 import { RestoreRow } from './RestoreRow';
+import { useEntitlementQuery, usePurchaseMutation, useRestoreMutation } from '../data/queries';
+import { selectNotice, type StoreOutcome } from '../logic/notices';
 
 export function PlansScreen() {
   const entitlementQuery = useEntitlementQuery();
@@ -33,7 +32,7 @@ export function PlansScreen() {
 
   if (entitlement === undefined) {
     return (
-      <PlansLayout isPlus={false}>
+      <PlansLayout hasBenefits>
         <QueryFallback query={entitlementQuery}>
           <OfferSkeletons />
         </QueryFallback>
@@ -42,7 +41,6 @@ export function PlansScreen() {
   }
 
   const notice = selectNotice(entitlement, outcome);
-  const banner = notice && <NoticeBanner notice={notice} />;
   const restoreRow = (
     <RestoreRow
       isLoading={restore.isPending}
@@ -52,11 +50,11 @@ export function PlansScreen() {
   );
 
   if (entitlement.tier === 'plus') {
-    return <ActivePlanView entitlement={entitlement} banner={banner} restoreRow={restoreRow} />;
+    return <ActivePlanView entitlement={entitlement} notice={notice} restoreRow={restoreRow} />;
   }
   return (
     <OffersView
-      banner={banner}
+      notice={notice}
       restoreRow={restoreRow}
       isBuying={purchase.isPending}
       canBuy={!restore.isPending && notice !== 'activating'}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/lib/services/services';
 
-import { parseReminderTime } from '../logic/reminderTime';
 import { useAccount } from './account';
+import { parseReminderTime } from '../logic/reminderTime';
 
 const permissionQueryKey = ['reminder-permission'] as const;
 

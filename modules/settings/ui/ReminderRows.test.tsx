@@ -58,7 +58,7 @@ test('turning the reminder on schedules a daily notification at 18:30', async ()
 });
 
 test('the native time picker moves the notification', async () => {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  const openDialog = jest.mocked(DateTimePickerAndroid.open);
   await renderSettings('18:30');
   fireEvent.press(await screen.findByRole('button', { name: 'Reminder time' }));
   const pickerProps =

@@ -7,9 +7,9 @@ import { Switch } from '@/components/Switch';
 import { formatClockTime } from '@/lib/i18n/dates';
 import { useServices } from '@/lib/services/services';
 
+import { useSaveAccount } from './useSaveAccount';
 import { useReminderState, useRequestPermissionMutation } from '../data/reminder';
 import { DEFAULT_REMINDER_TIME, parseReminderTime } from '../logic/reminderTime';
-import { useSaveAccount } from './useSaveAccount';
 
 export function ReminderSwitchRow() {
   const { t } = useTranslation();

@@ -6,12 +6,12 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/SectionHeading';
 
-import { useReminderState } from '../data/reminder';
 import { HonestyRow, LegalRow } from './AboutRows';
 import { AccountCard } from './AccountCard';
 import { DeleteAccountRow, SignOutRow } from './AccountRows';
 import { AppearanceRow, LanguageRow } from './PreferenceRows';
 import { ReminderSwitchRow, ReminderTimeRow } from './ReminderRows';
+import { useReminderState } from '../data/reminder';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
