@@ -88,6 +88,13 @@ def test_wide_gap_splits_a_row():
     assert describe_layout(canvas) == ["####", "###"]
 
 
+def test_column_vector_makes_the_layout_doubtful():
+    canvas = Canvas().write_text("(", size=140, rise=-25)
+    canvas.move_cursor(100, 90).write_text("3").move_cursor(100, 155).write_text("4")
+
+    assert analyse_canvas(canvas).is_doubtful
+
+
 def test_figure_makes_the_layout_doubtful():
     canvas = Canvas().write_text("Find x")
     canvas.draw.polygon([(300, 190), (500, 190), (300, 30)], outline=0, width=3)

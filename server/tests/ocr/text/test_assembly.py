@@ -68,6 +68,16 @@ def test_implausible_notation_is_a_low_confidence_span(text, expected):
     assert assemble_rows(text).low_confidence_spans == expected
 
 
+@pytest.mark.parametrize("text", ["lim (sin x)/x", "f x^2 dx", "(1 2\n3 4)"])
+def test_limit_integral_or_matrix_is_doubtful(text):
+    assert assemble_rows(text).confidence == 0.5
+
+
+@pytest.mark.parametrize("text", ["Find dy/dx", "The speed limit", "Find the width"])
+def test_derivative_or_ordinary_word_is_not_doubtful(text):
+    assert assemble_rows(text).confidence == 1
+
+
 def test_each_question_has_its_own_confidence_and_spans():
     questions = assemble_rows("1. 2x=4", "2. x2=9").questions
 

@@ -14,6 +14,7 @@ from tests.ocr.drawing import build_cell, build_line
         ("2x(x + 1)", "2x(x+1)"),
         ("3 × -4", "3×-4"),
         ("2O + l", "20+1"),
+        ("Work 0ut", "Workout"),
         ("So1ve", "Solve"),
     ],
 )

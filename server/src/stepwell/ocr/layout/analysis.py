@@ -10,7 +10,13 @@ from stepwell.ocr.layout.exponents import group_exponents
 from stepwell.ocr.layout.fractions import group_fractions
 from stepwell.ocr.layout.nodes import Node, get_axis_y, is_letter_sized, iterate_glyphs, map_parts
 from stepwell.ocr.layout.radicals import group_radicals
-from stepwell.ocr.layout.rows import group_rows, group_systems, merge_stacked_glyphs, split_columns
+from stepwell.ocr.layout.rows import (
+    group_rows,
+    group_systems,
+    is_tall_delimiter,
+    merge_stacked_glyphs,
+    split_columns,
+)
 from stepwell.ocr.layout.segmentation import segment_glyphs
 from stepwell.ocr.layout.underlines import detach_long_bars, remove_underlines
 from stepwell.ocr.page.normalisation import Page
@@ -56,7 +62,9 @@ def analyse_layout(page: Page) -> Layout:
             for row_index, row in enumerate(whole_rows or rows)
             for column in split_columns(row)
         ],
-        is_doubtful=has_figure or _has_interleaved_rows(whole_rows),
+        is_doubtful=has_figure
+        or _has_interleaved_rows(whole_rows)
+        or any(map(_has_matrix, whole_rows)),
     )
 
 
@@ -78,6 +86,11 @@ def _is_cut_row(row: list[Node], border: Mask) -> bool:
 def _has_interleaved_rows(rows: list[list[Node]]) -> bool:
     axes = [median(map(get_axis_y, row)) for row in rows]
     return any(lower - upper < MIN_LINE_PITCH for upper, lower in pairwise(axes))
+
+
+def _has_matrix(row: list[Node]) -> bool:
+    """Return whether `row` has a tall bracket and no group that would explain its height."""
+    return any(map(is_tall_delimiter, row)) and all(isinstance(node, Glyph) for node in row)
 
 
 def _arrange_row(row: list[Node]) -> list[Node]:

@@ -42,7 +42,7 @@ def group_rows(nodes: list[Node]) -> list[list[Node]]:
 
 
 def group_systems(nodes: list[Node]) -> list[Node]:
-    for brace in sorted(filter(_is_tall_delimiter, nodes), key=lambda node: -node.box.height):
+    for brace in sorted(filter(is_tall_delimiter, nodes), key=lambda node: -node.box.height):
         if brace not in nodes:
             continue
         enclosed = [
@@ -90,7 +90,7 @@ def _get_left(node: Node) -> int:
     return node.box.left
 
 
-def _is_tall_delimiter(node: Node) -> bool:
+def is_tall_delimiter(node: Node) -> bool:
     box = node.box
     return isinstance(node, Glyph) and box.height >= max(MIN_BRACE_HEIGHT, 2.5 * box.width)
 
@@ -99,7 +99,7 @@ def _measure_axis_distance(node: Node, neighbours: list[Node]) -> float:
     distance = abs(get_axis_y(node) - median(map(get_axis_y, neighbours)))
     last = neighbours[-1]
     is_exponent_of_tall_bracket = (
-        _is_tall_delimiter(last)
+        is_tall_delimiter(last)
         and last.box.top < node.box.bottom < last.box.bottom
         and node.box.measure_horizontal_gap(last.box) < GLYPH_HEIGHT
     )

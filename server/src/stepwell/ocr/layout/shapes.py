@@ -42,7 +42,8 @@ def classify_comma(glyph: Glyph) -> str | None:
     """Return "、" for a stroke that falls to the right, "," for an upright one, or else None."""
     if min(glyph.mask.shape) < 3 or len(find_glyphs(glyph.mask, min_area=1)) > 1:
         return None
-    if np.corrcoef(np.argwhere(glyph.mask).T)[0, 1] > 0.4:
+    rows, columns = np.nonzero(glyph.mask)
+    if np.corrcoef(rows, columns)[0, 1] > 0.4:
         return "、"
     return "," if glyph.box.height > 1.15 * glyph.box.width else None
 
@@ -62,8 +63,12 @@ def is_angle_sign(glyph: Glyph) -> bool:
 def is_letter_x(glyph: Glyph) -> bool:
     """Return whether `glyph` has a narrow, central waist and reaches all four corners."""
     height, width = glyph.mask.shape
-    waist = np.flatnonzero(glyph.mask[height // 2]) / width
-    if waist.size == 0 or not 0.8 < width / height < 1.6 or waist[0] < 0.2 or waist[-1] > 0.75:
+    middle_rows = glyph.mask[int(0.42 * height) : int(0.58 * height) + 1]
+    has_waist = any(
+        row.any() and not row[: round(0.2 * width)].any() and not row[round(0.78 * width) :].any()
+        for row in middle_rows
+    )
+    if not has_waist or not 0.8 < width / height < 1.6:
         return False
     row_count, column_count = max(1, height // 3), max(1, int(0.3 * width))
     return all(

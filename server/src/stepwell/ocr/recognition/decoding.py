@@ -109,7 +109,8 @@ def _is_fragment(cell: Cell, own: list[Character], neighbour: Character) -> bool
         is_unread = not own and not classify_operator(cell.glyph)
         return is_unread and gap < MAX_HAIRLINE_GAP and total_width < max_width
     if not own:
-        return abs(neighbour.position - cell.centre) < HAN_RADIUS
+        is_variable = total_width > MAX_HAN_WIDTH and cell.top < 0.7 and is_letter_x(cell.glyph)
+        return abs(neighbour.position - cell.centre) < HAN_RADIUS and not is_variable
     is_stroke = all(map(_can_be_han_stroke, own)) and not is_ring(cell.glyph)
     return is_stroke and gap < MAX_HAN_STROKE_GAP and total_width < MAX_HAN_WIDTH
 

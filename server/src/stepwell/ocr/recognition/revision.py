@@ -1,10 +1,12 @@
-"""Corrects the exponents of a row once its first reading tells letters from Chinese strokes."""
+"""Corrects the layout of a row once a first reading tells what its glyphs are."""
 
 import re
 from dataclasses import replace
 
-from stepwell.ocr.characters import HAN, CharactersByGlyph, join_text
-from stepwell.ocr.glyphs import Glyph
+import numpy as np
+
+from stepwell.ocr.characters import HAN, CharactersByGlyph, is_han, join_text
+from stepwell.ocr.glyphs import Glyph, find_glyphs, merge_glyphs
 from stepwell.ocr.layout.exponents import group_exponents, split_touching_exponent
 from stepwell.ocr.layout.nodes import Group, Node, Structure, iterate_glyphs
 
@@ -27,12 +29,33 @@ def revise_row(row: list[Node], by_glyph: CharactersByGlyph) -> list[Node]:
 
 def _revise_node(node: Node, by_glyph: CharactersByGlyph) -> list[Node]:
     if isinstance(node, Glyph):
-        text = _get_text([node], by_glyph)
-        if not re.fullmatch(BASE_WITH_EXPONENT, text):
-            return [node]
-        return [*split_touching_exponent(node, max_base_aspect=0.88 if text[0].isdigit() else 1.1)]
+        return [*_split_glyph(node, _get_text([node], by_glyph))]
     parts = tuple(revise_row(part, by_glyph) for part in node.parts)
     return [node if parts == node.parts else replace(node, parts=parts)]
+
+
+def _split_glyph(glyph: Glyph, text: str) -> list[Glyph]:
+    if re.fullmatch(rf"[{HAN}][a-zA-Z\dα]|[a-zA-Z\dα][{HAN}]", text):
+        return _detach_han_character(glyph, is_han_first=is_han(text[0]))
+    if re.fullmatch(BASE_WITH_EXPONENT, text):
+        is_one_letter = len(text) == 1 and not text.isdigit()
+        return split_touching_exponent(glyph, max_base_aspect=1.1 if is_one_letter else 0.85)
+    return [glyph]
+
+
+def _detach_han_character(glyph: Glyph, is_han_first: bool) -> list[Glyph]:
+    """Cut a letter from the Chinese character that it touches, near the edge of its square."""
+    height, width = glyph.mask.shape
+    if width < 1.25 * height:
+        return [glyph]
+    edge = height if is_han_first else width - height
+    columns = range(edge - height // 10, edge + height // 10 + 1)
+    cut = min(columns, key=lambda column: np.count_nonzero(glyph.mask[:, column]))
+    is_left = np.arange(width) < cut
+    return [
+        merge_glyphs(find_glyphs(glyph.mask & side, 1, glyph.box.left, glyph.box.top))
+        for side in (is_left, ~is_left)
+    ]
 
 
 def _flatten_exponent(node: Node) -> list[Node]:

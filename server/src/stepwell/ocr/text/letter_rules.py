@@ -50,6 +50,8 @@ def resolve_digit_or_letter(character: Character, context: Context) -> None:
     """1 and 0 are letters inside a word or a chemical formula; l and O are digits in a number."""
     if context.is_before("_") or context.is_after(r"[A-Z]_\d"):
         character.merge_candidates("0", "O")
+    elif context.is_between("[a-z] ", "[a-z]"):
+        character.merge_candidates("0", "o")
     elif context.is_in_word:
         if context.is_between("[A-Za-z]", r"(?!\d)") and not context.is_after("sin|cos|tan|log"):
             character.merge_candidates("1I", "l")

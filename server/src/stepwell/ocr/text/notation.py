@@ -7,6 +7,7 @@ from stepwell.ocr.geometry import GLYPH_HEIGHT
 from stepwell.ocr.layout.nodes import Group, Node, Structure
 from stepwell.ocr.text.homoglyphs import resolve_homoglyphs
 from stepwell.ocr.text.patterns import PLACEHOLDERS
+from stepwell.ocr.text.punctuation import close_label_bracket
 from stepwell.ocr.text.spacing import insert_spaces
 from stepwell.ocr.text.subscripts import insert_subscript_marks
 
@@ -20,7 +21,7 @@ def write_row(nodes: list[Node], by_glyph: CharactersByGlyph) -> list[Character]
     line, groups = _build_line(nodes, by_glyph)
     line = insert_subscript_marks(line)
     resolve_homoglyphs(line)
-    line = insert_spaces(line)
+    line = insert_spaces(close_label_bracket(line))
     text = join_text(line)
     result = []
     for index, character in enumerate(line):

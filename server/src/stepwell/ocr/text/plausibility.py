@@ -17,7 +17,8 @@ IMPLAUSIBLE_PATTERNS = (
     r"\A[\w()^+\-]{1,2}(?=\n)|(?<=\n)[a-z\d()^+\-]{1,2}$",
     # A missed or imagined radical
     rf"√|\bV\d|sqrt\([{HAN}]",
-    # A matrix or a column vector
+    # Notation that the layout does not model: a limit, an integral, a matrix
+    r"\blim(?![bei])|[∫∑]|(?<![A-Za-z]{2})(?<!/)d[xt]\b(?!/)",
     r"[(\[][^()\[\]]*\n",
     # A speck or a broken glyph read as a symbol
     r"[#@&*~`\\{}∞]|[.,]{2}|\d\.\d+\.\d|^[.,:;'。、]|\w\.[a-z](?!\.)",

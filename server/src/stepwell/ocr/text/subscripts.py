@@ -3,7 +3,8 @@
 from itertools import groupby
 
 from stepwell.ocr.characters import Character, build_characters
-from stepwell.ocr.text.spacing import FORMULA_GAP
+from stepwell.ocr.geometry import GLYPH_HEIGHT
+from stepwell.ocr.text.spacing import FORMULA_GAP, has_word_gap
 
 
 def insert_subscript_marks(line: list[Character]) -> list[Character]:
@@ -21,7 +22,10 @@ def insert_subscript_marks(line: list[Character]) -> list[Character]:
 
 def _is_lowered_digit(character: Character) -> bool:
     cell = character.cell
-    return character.text.isdigit() and cell is not None and cell.bottom < -0.1 and cell.top < 0.7
+    if cell is None or not character.text.isdigit() or has_word_gap(character):
+        return False
+    # On a curved page a full-size digit can be below the fitted baseline too.
+    return cell.bottom < -0.1 and cell.top < 0.7 and cell.glyph.box.height < 0.85 * GLYPH_HEIGHT
 
 
 def _can_take_subscript(text: str) -> bool:
