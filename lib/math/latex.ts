@@ -5,7 +5,7 @@ import { joinAtoms } from './atoms';
 import { convertMathml, HIGHLIGHT_COLOR_NAME } from './mathml';
 import { joinRuns, splitUnicodeMath, type MathRun } from './runs';
 
-export interface NativeMath {
+interface NativeMath {
   runs: MathRun[];
   text: string;
   /** True when one line of text represents the formula poorly, as with nested fractions. */

@@ -28,7 +28,7 @@ export interface Stroke extends Drawing {
   frameIndex: number;
 }
 
-export interface Board {
+interface Board {
   bounds: Box;
   strokes: Stroke[];
 }
