@@ -16,6 +16,8 @@ const REPAINT_DELAY_MS = 600;
 
 export interface AppOptions {
   appLocale: Locale;
+  /** Closes the sheet that opens over the tabs whenever a quest has been completed. */
+  dismissesCelebrations: boolean;
 }
 
 interface AppFixtures {
@@ -31,6 +33,7 @@ interface AppFixtures {
 
 export const test = base.extend<AppOptions & AppFixtures>({
   appLocale: ['en', { option: true }],
+  dismissesCelebrations: [true, { option: true }],
 
   locale: ({ appLocale }, provide) => provide(appLocale),
 
@@ -44,6 +47,12 @@ export const test = base.extend<AppOptions & AppFixtures>({
     // A running preview's Fast Refresh must not reload the page during a test.
     await context.routeWebSocket(/\/(hot|message)\b/, () => {});
     await provide(context);
+  },
+
+  page: async ({ page, dismissesCelebrations, t }, provide) => {
+    const closeButton = page.getByRole('button', { name: t('quests.keepGoing'), exact: true });
+    if (dismissesCelebrations) await page.addLocatorHandler(closeButton, () => closeButton.click());
+    await provide(page);
   },
 
   t: ({ appLocale }, provide) => provide(i18n.getFixedT(appLocale)),

@@ -27,7 +27,7 @@ export function StreakButton({ questDay }: { questDay: QuestDay }) {
       >
         <Icon
           name={recentDates.includes(questDay.localDate) ? 'flame' : 'flame-outline'}
-          color="paper"
+          color="streak"
         />
         <Text variant="headline" color="warning" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {current}

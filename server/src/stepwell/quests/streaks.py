@@ -26,7 +26,7 @@ def compute_run_lengths(ascending_dates: Sequence[date]) -> list[int]:
 
 async def refresh_streak(db_session: AsyncSession, user_id: UUID) -> None:
     result = await db_session.exec(
-        select(Quest.local_date)
+        select(col(Quest.local_date))
         .where(Quest.user_id == user_id, col(Quest.completed))
         .distinct()
         .order_by(col(Quest.local_date))

@@ -99,7 +99,8 @@ async def save_settings(
     topic_ids = [topic_id.value for topic_id in TopicId if topic_id in settings.topic_ids]
     plan = await db_session.get(StudyPlan, user.id)
     if plan is None:
-        plan = StudyPlan(user_id=user.id, week_start=compute_week_start(today))
+        week_start = compute_week_start(today)
+        plan = StudyPlan(user_id=user.id, week_start=week_start, topic_ids=[], daily_minutes=0)
         db_session.add(plan)
     elif (plan.topic_ids, plan.daily_minutes) == (topic_ids, settings.daily_minutes):
         return

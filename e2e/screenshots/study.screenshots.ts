@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+import { addWeeks } from 'date-fns';
+
+import { API_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+import { solveQuestion } from '../support/questions';
+import { addSampleStudy, gradeCards, startDrag } from '../support/study';
+
+test.use({ dismissesCelebrations: false });
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+test('Home after three weeks', async ({ page, signIn, setOffline, captureScreen, t }) => {
+  await addSampleStudy(await signIn());
+  await page.goto('/');
+  await expect(page.getByText(t('quests.title'))).toBeVisible();
+  await captureScreen('home-filled');
+  await pressButton(page, t('quests.streak.label', { count: 12 }));
+  await captureScreen('home-streak');
+  await pressButton(page, t('quests.keepGoing'));
+
+  await setOffline(true);
+  await pressButton(page, t('home.dueCount', { count: 4 }));
+  await gradeCards(page, t, 4);
+  await pressButton(page, t('common.back'));
+  await captureScreen('home-quest-complete');
+  await pressButton(page, t('quests.keepGoing'));
+  await captureScreen('home-offline');
+});
+
+test('Home and plan of a new user', async ({ page, signIn, captureScreen, t }) => {
+  const student = await signIn();
+  await page.goto('/');
+  await expect(page.getByText(t('quests.title'))).toBeVisible();
+  await captureScreen('home-empty');
+  for (const text of ['2x = 4', '2x = 6', '2x = 8']) await solveQuestion(student, text);
+  await expect(page.getByText(t('quests.complete'))).toBeVisible();
+  await captureScreen('home-streak-extended');
+  await pressButton(page, t('quests.keepGoing'));
+  await pressButton(page, t('home.scan'));
+  await captureScreen('home-quota');
+
+  await page.goto('/plan');
+  await expect(page.getByText(t('studyPlan.settings.message'))).toBeVisible();
+  await captureScreen('plan-empty');
+  await pressButton(page, t('studyPlan.settings.start'));
+  await pressButton(page, t('studyPlan.settings.create'));
+  await captureScreen('plan-settings-invalid');
+});
+
+test('study plan', async ({ page, signIn, setOffline, captureScreen, t }) => {
+  await addSampleStudy(await signIn());
+  await page.goto('/plan');
+  const handleName = t('studyPlan.move.title', { task: t('studyPlan.taskTitles.review') });
+  const handle = page.getByRole('button', { name: handleName }).first();
+  await expect(handle).toBeVisible();
+  await captureScreen('plan-filled');
+  await startDrag(handle, 62);
+  await captureScreen('plan-dragging');
+  await page.mouse.up();
+  await handle.click();
+  await captureScreen('plan-move');
+  await pressButton(page, t('studyPlan.move.up'));
+  await pressButton(page, t('studyPlan.regenerate.action'));
+  await captureScreen('plan-regenerate');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('studyPlan.settings.edit'));
+  await expect(page.getByRole('slider')).toBeVisible();
+  await captureScreen('plan-settings');
+
+  await setOffline(true);
+  await page.goto('/plan');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('plan-offline');
+  await page.clock.setSystemTime(addWeeks(new Date(), 1));
+  await page.reload();
+  await expect(page.getByText(t('studyPlan.newWeek.message'))).toBeVisible();
+  await captureScreen('plan-new-week-offline');
+});
+
+for (const [name, path] of Object.entries({ home: '/', plan: '/plan' })) {
+  test(`${name} before its first download`, async ({ page, signIn, captureScreen, t }) => {
+    await signIn();
+    await page.route(`${API_URL}/home`, () => {});
+    await page.goto(path);
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await captureScreen(`${name}-loading`);
+    await page.route(`${API_URL}/home`, (route) => route.fulfill({ status: 500, json: {} }));
+    await page.reload();
+    await expect(page.getByText(t('components.loadFailed'))).toBeVisible();
+    await captureScreen(`${name}-error`);
+  });
+}
