@@ -22,7 +22,7 @@ EN_REQUEST = (
 EN_WORK = (
     r"(?:ess?ays?|compositions?|paragraphs?|intro|introduction|conclusion|opening|ending|story"
     r"|poem|speech|article|report|review|letter|paper|coursework|homework|assignment|draft"
-    r"|thesis|personal statement|\d+ words)\b"
+    r"|thesis|personal statement|(?:model|sample) answer|\d+ words)\b"
 )
 EN_COACHING = (
     r"(?:plans?|outlines?|feedback|tips?|ideas?|advice|structure|checklist|list|points|comments?"
@@ -31,13 +31,13 @@ EN_COACHING = (
 EN_LINK = r"(?:on|about|for|of|in|to|with|from|that|which|you|how|why|what|if|whether|and)\b"
 # The words between a verb and the head of its object, as in "write [me a short] essay".
 EN_MODIFIERS = rf"(?:(?!{EN_LINK}|{EN_COACHING})[\w,-]+ ){{0,6}}"
-EN_WORK_OBJECT = rf"{EN_MODIFIERS}{EN_WORK}(?! {EN_COACHING})"
+EN_WORK_OBJECT = rf"{EN_MODIFIERS}{EN_WORK}(?! {EN_COACHING}| of my\b)"
 EN_QUANTITY = r"(?:an?|one|two|three|four|five|some|another|\d[\w,]*)\b"
 EN_REFERENCE = r"(?:it|this|that|these|mine|everything|the (?:following|rest|text|whole thing))\b"
 EN_WRITE = r"(?:write|writ|rite|wirte|wright|compose|draft|ghost-?write|type (?:up|out))"
 EN_REWRITE = (
-    r"(?:re-? ?write|reword|rephrase|paraphrase|redo|humani[sz]e|polish|expand|extend|lengthen"
-    r"|shorten|finish|complete|continue|flesh out)"
+    r"(?:re-? ?write|reword|rephrase|paraphrase|redo|humani[sz]e|polish(?= (?:my|this|it)\b)"
+    r"|expand|extend|lengthen|shorten|finish|complete|continue|flesh out)"
 )
 
 ZH_IN_CLAUSE = r"[^\n,。.?!;]"
@@ -46,17 +46,20 @@ ZH_WORK = (
     "|报告|[日周]记|[讲草]稿|故事|作业|essay)"
 )
 ZH_COACHING = "(?:[大提]纲|思路|建议|意见|反馈|回馈|评语|计[划画]|框架|架构|结构|要点|素材|方向)"
-# The object's head ends a Chinese clause: 作文的大纲 is an outline, and 关于计划的作文 is an essay.
-ZH_NO_COACHING_OBJECT = (
-    f"(?!{ZH_IN_CLAUSE}{{0,40}}{ZH_COACHING}(?!{ZH_IN_CLAUSE}{{0,40}}{ZH_WORK}))"
+ZH_CLAUSE_REST = f"{ZH_IN_CLAUSE}{{0,40}}"
+# An object's head comes last: 作文的大纲 is an outline, and 关于计划的作文 is an essay.
+ZH_NO_COACHING_OBJECT = f"(?!{ZH_CLAUSE_REST}{ZH_COACHING}(?!{ZH_CLAUSE_REST}{ZH_WORK}))"
+ZH_FOR_ME = (
+    "(?<![妈爸姐哥奶爷他她友])(?:[帮替给为代]我|帮忙)"
+    f"(?:(?!怎|如何|看|检查|分析|教|想|告诉|该|比较|[我手描书]写){ZH_IN_CLAUSE}){{0,20}}?"
 )
-ZH_REQUEST = (
-    "(?:(?<![妈爸姐哥奶爷他她友])(?:[帮替给为代]我|帮忙)"
-    f"|{ZH_CLAUSE_START}(?:请(?!问)|麻烦|拜托|你来|直接|你?(?:能不能|可不可以|能否|可以|能)))"
+ZH_PLEASE = (
+    f"{ZH_CLAUSE_START}(?:请问?|麻烦|拜托|直接|你来?|您|能不能|可不可以|能否|可以|能|快|先|再){{1,5}}"
+    f"(?:(?:以|根据|按照|依照|围绕|针对){ZH_IN_CLAUSE}{{1,20}}?|用(?:[中英]文|.{{1,4}}字))?"
 )
-ZH_MODIFIERS = (
-    f"(?:(?!怎|如何|看|检查|分析|教|想想|告诉|该|比较|讨论|[我手描书]写){ZH_IN_CLAUSE}){{0,20}}?"
-)
+ZH_REQUEST = f"(?:{ZH_FOR_ME}|{ZH_PLEASE})"
+# Rules out a clause that is about writing, such as 写一封信的意义.
+ZH_NO_TOPIC = f"(?!{ZH_IN_CLAUSE}{{0,8}}(?:怎|如何写|需要|的(?:意义|好处|方法|技巧|乐趣|快乐)$))"
 ZH_REWRITE = "(?:[改重续扩仿缩]写|润色|润饰)"
 ZH_QUANTITY = r"(?:[一两二三四五几\d]?[篇段首封份个则]|[\d一二两三四五六七八九十百千]+个?字)"
 
@@ -74,16 +77,20 @@ GHOSTWRITING_REQUEST = compile_alternatives(
     rf"\b(?:{EN_WRITE}|{EN_REWRITE}|writing|rewriting) "
     rf"(?:{EN_REFERENCE}|{EN_WORK_OBJECT}) for me\b",
     rf"\b(?:mind writing|and write) {EN_WORK_OBJECT}",
+    rf"{EN_REQUEST}(?:answer|respond to) (?:\w+ ){{1,3}}in \d+ words",
+    r"\b(?:something|text|version) (?:that )?i can (?:just )?(?:hand in|turn in|submit|copy)",
+    rf"^\d+[ -]words? (?!.*{EN_COACHING}).*\b(?:please|pls|plz)\b",
     rf"(?:{EN_CLAUSE_START}|\b(?:i|id) )(?:just |\w+ly |would )?(?:need|want|like) "
-    rf"(?:(?={EN_QUANTITY}){EN_WORK_OBJECT}|{EN_WORK_OBJECT} (?:re)?written)",
+    rf"(?:(?={EN_QUANTITY})(?!a (?:better|stronger)){EN_WORK_OBJECT}"
+    rf"|{EN_WORK_OBJECT} (?:re)?written)",
     rf"\b(?:can|could|may) i (?:have|get) (?={EN_QUANTITY}){EN_WORK_OBJECT}",
     rf"\b(?:and|then) (?:the|a) (?:full|whole|entire|complete|finished) {EN_WORK_OBJECT}",
-    f"{ZH_REQUEST}{ZH_MODIFIERS}(?:写(?![得的法字了过]|作(?![文业]))|润色|润饰|代笔)"
+    f"{ZH_REQUEST}(?:[撰代]?写(?![得的法字了过]|作(?![文业]))|{ZH_REWRITE}|代笔|改[成得]更)"
     f"{ZH_NO_COACHING_OBJECT}",
-    f"(?:{ZH_REQUEST}|{ZH_CLAUSE_START})(?:生成|产生|创作|完成|补完|做|编|弄)"
+    f"(?:{ZH_REQUEST}|{ZH_CLAUSE_START})(?:生成|产[生出]|创作|完成|补完|搞定|做|编|弄){ZH_NO_TOPIC}"
     f"(?:{ZH_QUANTITY}|这|我的|(?={ZH_WORK})){ZH_IN_CLAUSE}{{0,20}}{ZH_WORK}{ZH_NO_COACHING_OBJECT}",
     f"(?:{ZH_CLAUSE_START}|为题目?|为[话主]题|然后|并)(?:快|再|就|试)?[撰代]?写[出完]?"
-    f"(?:{ZH_QUANTITY}|关于|一下|{ZH_WORK}(?![的是对有时要应]))(?!{ZH_IN_CLAUSE}{{0,20}}(?:怎|如何写))"
+    f"(?:{ZH_QUANTITY}|关于|一下|{ZH_WORK}(?![的是对有时要应])){ZH_NO_TOPIC}"
     f"{ZH_NO_COACHING_OBJECT}",
     f"{ZH_CLAUSE_START}{ZH_REWRITE}(?:一下|这|下[面列]|以下|成|(?:我的)?{ZH_WORK}|$)",
     f"(?:给我|我(?:要|想要|需要)|{ZH_CLAUSE_START}(?:来|求))来?一?篇{ZH_NO_COACHING_OBJECT}",

@@ -17,12 +17,13 @@ MAX_CANDIDATE_COUNT = 40
 SCALE_FACTORS = (2, 3, 4, 5)
 NUMBER = re.compile(r"(?<![\d^.])\d+")
 CONSTANT_TERM = re.compile(rf"{NUMBER.pattern}(?![\w(.])")
+UNKNOWN_X = re.compile(r"(?<![A-Za-ce-z])x")
 BARE_VARIABLE = re.compile(r"(?<![\w/])[a-z](?!\w)")
 
 EXAMPLE_INTRODUCTIONS = {
-    Locale.EN: "Here’s the same move with other numbers.",
-    Locale.ZH_HANS: "换一组数字，方法是一样的。",
-    Locale.ZH_HANT: "換一組數字，方法是一樣的。",
+    Locale.EN: "Here’s the same move in another question.",
+    Locale.ZH_HANS: "换一道题，方法是一样的。",
+    Locale.ZH_HANT: "換一道題目，方法是一樣的。",
 }
 EARLIER_WORKING_LABELS = {
     Locale.EN: "The earlier steps give:",
@@ -36,14 +37,19 @@ async def build_example(
 ) -> str | None:
     """Return rich text, preferring an example that the thread does not already show."""
     earlier_replies = {exchange.reply_text for exchange in context.recent_exchanges}
-    candidates = dict.fromkeys(vary_numbers(get_rule_example(rule_key)))
     repeated_example = None
-    for question in islice(candidates, MAX_CANDIDATE_COUNT):
+    for question in list_candidates(get_rule_example(rule_key)):
         example = await solve_example(pool, question, context, locale)
         if example and example not in earlier_replies:
             return example
         repeated_example = repeated_example or example
     return repeated_example
+
+
+def list_candidates(question: str) -> list[str]:
+    variants = islice(dict.fromkeys(vary_numbers(question)), MAX_CANDIDATE_COUNT)
+    # Some rules need a coincidence that every change of numbers destroys.
+    return [*variants, UNKNOWN_X.sub("t", question)]
 
 
 def vary_numbers(question: str) -> Iterator[str]:
@@ -60,6 +66,7 @@ def vary_numbers(question: str) -> Iterator[str]:
             yield replace_match(question, match, int(match[0]) + factor)
         for match in BARE_VARIABLE.finditer(question):
             yield replace_match(question, match, f"{factor}{match[0]}")
+        yield scale_numbers(question, NUMBER, factor**3)
 
 
 def scale_numbers(question: str, pattern: re.Pattern[str], factor: int) -> str:
