@@ -42,7 +42,7 @@ async function main(): Promise<void> {
     detached: true,
     stdio: ['ignore', 'inherit', 'inherit'],
   });
-  await waitOn({ resources: [`http-get://127.0.0.1:${API_PORT}/health`], proxy: false });
+  await waitOn({ resources: [`http-get://127.0.0.1:${API_PORT}/health`] });
 
   // Expo alone reads the terminal, which keeps its QR code and keyboard commands working.
   startProcess(
