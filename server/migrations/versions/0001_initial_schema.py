@@ -253,6 +253,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_message_reservations")),
     )
     op.create_table(
+        "papers",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("topic_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("question_count", sa.Integer(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "inProgress",
+                "submitted",
+                "expired",
+                name="paperstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("score_by_topic", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_papers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_papers")),
+    )
+    op.create_index(
+        op.f("ix_papers_state_deadline_at"), "papers", ["state", "deadline_at"], unique=False
+    )
+    op.create_table(
         "plan_tasks",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -587,6 +618,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "paper_contents",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("paper_id", sa.Uuid(), nullable=False),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "paper_id"],
+            ["papers.user_id", "papers.id"],
+            name=op.f("fk_paper_contents_user_id_paper_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_paper_contents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "paper_id", name=op.f("pk_paper_contents")),
+    )
+    op.create_table(
         "questions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -812,6 +860,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.drop_table("questions")
+    op.drop_table("paper_contents")
     op.drop_index(op.f("ix_card_reviews_user_id_card_id_reviewed_at"), table_name="card_reviews")
     op.drop_table("card_reviews")
     op.drop_table("topic_mastery")
@@ -833,6 +882,8 @@ def downgrade() -> None:
     )
     op.drop_table("practice_attempts")
     op.drop_table("plan_tasks")
+    op.drop_index(op.f("ix_papers_state_deadline_at"), table_name="papers")
+    op.drop_table("papers")
     op.drop_table("message_reservations")
     op.drop_index(op.f("ix_essay_results_user_id_refusal_id"), table_name="essay_results")
     op.drop_table("essay_results")
