@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAccountScope, type AccountScope } from '@/lib/account/accountScope';
 import type { ItemOrigin, Locale, PracticeItem, PracticeTopic, TopicId } from '@/lib/api/generated';
+import { completePlanTask } from '@/modules/studyPlan/data/completion';
 import { useInvalidateUsage } from '@/modules/usage/data/queries';
 import { useLocale } from '@/state/preferences';
 
@@ -56,6 +57,9 @@ export function useAnswerMutation(set: PracticeSet, item: PracticeItem) {
         ...markedAnswer,
       });
       await saveSet(scope, { ...set, answers: [...set.answers, markedAnswer], draft: '' });
+      if (item.id === set.items.at(-1)?.id) {
+        await completePlanTask(scope, { kind: 'practice', topicId: set.topic.id });
+      }
     },
   });
 }

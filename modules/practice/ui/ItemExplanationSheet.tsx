@@ -8,6 +8,7 @@ import { Note } from '@/components/Note';
 import { Text } from '@/components/Text';
 import { InlineRichText } from '@/components/math/InlineRichText';
 import type { PracticeItem } from '@/lib/api/generated';
+import { ReportButton } from '@/modules/reports/ui/ReportButton';
 import { StepList } from '@/modules/steps/ui/StepList';
 
 import { ItemCardButton } from './ItemCardButton';
@@ -75,6 +76,7 @@ function ItemExplanation({ item, answer, correct }: AnsweredItem) {
         </AnswerRow>
       </ListGroup>
       <Note>{t(`practice.explanation.verification.${item.verificationMethod ?? 'none'}`)}</Note>
+      <ReportButton targetKind="practiceItem" targetId={item.id} className="self-center" />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { ReportButton } from '@/modules/reports/ui/ReportButton';
 
 import { FeedbackPanel } from './FeedbackPanel';
 import { ItemCardButton } from './ItemCardButton';
@@ -22,6 +23,7 @@ export function ItemFeedback(answeredItem: AnsweredItem) {
           label={t('practice.fullSteps')}
           onPress={() => setIsExplanationOpen(true)}
         />
+        <ReportButton targetKind="practiceItem" targetId={item.id} />
       </FeedbackPanel>
       <ItemExplanationSheet
         answeredItem={isExplanationOpen ? answeredItem : undefined}

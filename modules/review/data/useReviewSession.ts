@@ -1,8 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useAccountScope } from '@/lib/account/accountScope';
 import type { CardRead, Grade } from '@/lib/api/generated';
 import { zCardProgress } from '@/lib/api/generated/zod.gen';
 import { useEnqueueMutation } from '@/lib/sync/useEnqueueMutation';
+import { completePlanTask } from '@/modules/studyPlan/data/completion';
 
 import { listDueCards } from '../logic/dueCards';
 import { applyGrade } from '../logic/schedule';
@@ -15,6 +18,10 @@ interface SessionReview {
 /** One pass through the due cards. Each grade is stored before the next card is shown. */
 export function useReviewSession(cards: CardRead[], now: Date) {
   const { mutate: enqueueAction, isPending: isSaving, error: saveError } = useEnqueueMutation();
+  const scope = useAccountScope();
+  const { mutate: completeReviewTask } = useMutation({
+    mutationFn: () => completePlanTask(scope, { kind: 'review' }),
+  });
   const [reviews, setReviews] = useState<SessionReview[]>([]);
   const [revealedCardId, setRevealedCardId] = useState<string>();
 
@@ -31,6 +38,7 @@ export function useReviewSession(cards: CardRead[], now: Date) {
         onSuccess: (entry) => {
           setReviews([...reviews, { reviewId: entry.id, cardBeforeGrade: card }]);
           setRevealedCardId(undefined);
+          if (dueCards.length === 1) completeReviewTask();
         },
       },
     );

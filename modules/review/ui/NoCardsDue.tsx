@@ -11,6 +11,8 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { Screen } from '@/components/Screen';
 import type { CardRead } from '@/lib/api/generated';
+import { useQuestDay } from '@/modules/quests/data/useQuestDay';
+import { CompletedQuestRow } from '@/modules/quests/ui/CompletedQuestRow';
 
 import { useDueTimeFormatter } from './useDueTimeFormatter';
 import { findNextDue } from '../logic/dueCards';
@@ -26,6 +28,7 @@ export function NoCardsDue({ cards, now, banners, undoButton }: NoCardsDueProps)
   const { t } = useTranslation();
   const formatDueTime = useDueTimeFormatter(now);
   const nextDue = findNextDue(cards);
+  const quest = useQuestDay()?.quests.find(({ kind }) => kind === 'review10');
 
   const footer = (
     <Footer>
@@ -53,6 +56,7 @@ export function NoCardsDue({ cards, now, banners, undoButton }: NoCardsDueProps)
                 <Badge tone="review" label={t('review.cardCount', { count: nextDue.cardCount })} />
               }
             />
+            {quest?.completed && <CompletedQuestRow quest={quest} />}
             <ListItem
               icon="albums"
               tone="practice"

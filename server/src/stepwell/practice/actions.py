@@ -4,6 +4,8 @@ from uuid import UUID
 from stepwell.practice.models import PracticeAttempt
 from stepwell.practice.schemas import AnswerText
 from stepwell.practice.service import record_attempts
+from stepwell.quests.models import QuestKind
+from stepwell.quests.progress import credit_action
 from stepwell.schemas import ApiModel
 from stepwell.sync.context import ActionContext, ActionHandlers
 
@@ -27,6 +29,7 @@ async def apply_attempt(context: ActionContext, action: CreateAttemptAction) -> 
         set_id=action.set_id,
     )
     await record_attempts(context.db_session, context.user.id, [attempt])
+    await credit_action(context, QuestKind.PRACTICE)
 
 
 ACTION_HANDLERS: ActionHandlers = {CreateAttemptAction: apply_attempt}

@@ -3,6 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from stepwell.quests.models import QuestKind
+from stepwell.quests.progress import credit_action, refresh_review_quest, revoke_action
 from stepwell.review import service
 from stepwell.review.models import CardReview, ReviewCard
 from stepwell.review.schemas import CardFaces, CardProgress, CardSchedule, Grade
@@ -59,6 +61,7 @@ async def apply_card_edit(context: ActionContext, action: EditCardAction) -> Non
 
 async def apply_card_deletion(context: ActionContext, action: DeleteCardAction) -> None:
     await service.delete_card(context.db_session, await get_target_card(context, action))
+    await refresh_review_quest(context)
 
 
 async def apply_grade(context: ActionContext, action: GradeCardAction) -> None:
@@ -72,11 +75,13 @@ async def apply_grade(context: ActionContext, action: GradeCardAction) -> None:
         **dict(action.schedule),
     )
     await service.record_review(context.db_session, card, review)
+    await credit_action(context, QuestKind.REVIEW)
 
 
 async def apply_grade_undo(context: ActionContext, action: UndoGradeAction) -> None:
     card = await get_target_card(context, action)
     await service.undo_review(context.db_session, card, action.review_id, action.previous_progress)
+    await revoke_action(context, action.review_id)
 
 
 async def get_target_card(context: ActionContext, action: CardAction) -> ReviewCard:
