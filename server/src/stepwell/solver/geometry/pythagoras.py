@@ -15,6 +15,8 @@ from stepwell.solver.terms import is_decimal_number
 from stepwell.solver.tree import Node
 
 LEG_A, LEG_B, HYPOTENUSE = map(tree.Variable, "abc")
+# Between its squares, a narrower triangle has no room for side labels.
+MIN_LEG_RATIO = 0.6
 
 
 def square_node(node: Node) -> Node:
@@ -58,7 +60,7 @@ def find_third_side(figure: Figure) -> Working | None:
     steps, result = list_solving_steps(sides, unknown)
     all_sides = [(sides | {unknown: result})[letter] for letter in (LEG_A, LEG_B, HYPOTENUSE)]
     first_step = SolverStep(
-        "right_triangles.state_pythagoras", {}, THEOREM, draw_squares(sides, unknown, result)
+        "right_triangles.state_pythagoras", {}, THEOREM, draw_sides(sides, unknown, result)
     )
     check = check_relations("right_triangles.check_pythagoras", state_theorem(*all_sides))
     return Working([first_step, *steps], Quantity(result, figure.unit), check)
@@ -100,7 +102,7 @@ def list_solving_steps(sides: dict[Node, Node], unknown: Node) -> tuple[list[Sol
     return steps, result
 
 
-def draw_squares(sides: dict[Node, Node], unknown: Node, result: Node) -> VisualBuilder | None:
+def draw_sides(sides: dict[Node, Node], unknown: Node, result: Node) -> VisualBuilder | None:
     letters = (LEG_B, HYPOTENUSE, LEG_A)
     shown = [sides.get(letter, unknown) for letter in letters]
     base, hypotenuse, height = (
@@ -114,9 +116,10 @@ def draw_squares(sides: dict[Node, Node], unknown: Node, result: Node) -> Visual
         for side, square in zip(shown, map(square_node, shown), strict=True)
     ]
     labels = {"first": height.label, "second": base.label, "hypotenuse": hypotenuse.label}
-    return diagrams.prepare_drawing(
-        lambda: diagrams.add_side_squares(
-            diagrams.draw_right_triangle(base, height, hypotenuse.label), areas
-        ),
-        Phrase("right_triangles.squares_alt", labels),
-    )
+
+    def draw_figure() -> diagrams.Drawing:
+        triangle = diagrams.draw_right_triangle(base, height, hypotenuse.label)
+        is_narrow = min(base.size, height.size) < MIN_LEG_RATIO * max(base.size, height.size)
+        return triangle if is_narrow else diagrams.add_side_squares(triangle, areas)
+
+    return diagrams.prepare_drawing(draw_figure, Phrase("right_triangles.sides_alt", labels))

@@ -3,21 +3,21 @@ rules:
     example: A right-angled triangle has legs of 3 cm and 4 cm. Find the hypotenuse.
     en:
       title: Use Pythagoras’ theorem
-      body: Draw a square on each side. The two smaller areas add up to the area of the square on the hypotenuse, $c$.
+      body: The squares on the two shorter sides, $a$ and $b$, add up to the square on the hypotenuse, $c$.
       why: Pythagoras’ theorem holds in every right-angled triangle. The hypotenuse is the longest side, opposite the right angle.
-      simple: The two small squares together are exactly as big as the large one.
+      simple: Draw a square on each side. The two small squares together are exactly as big as the large one.
       hint: Which side is opposite the right angle?
     zh-Hans:
       title: 运用勾股定理
-      body: 在每条边上各画一个正方形。两个较小正方形的面积之和，等于斜边 $c$ 上正方形的面积。
+      body: 两条直角边 $a$、$b$ 的平方和，等于斜边 $c$ 的平方。
       why: 勾股定理对任何直角三角形都成立。斜边是直角所对的边，也是最长的边。
-      simple: 两个小正方形合起来，正好和大正方形一样大。
+      simple: 在每条边上各画一个正方形，两个小正方形合起来，正好和大正方形一样大。
       hint: 直角所对的是哪一条边？
     zh-Hant:
       title: 運用畢氏定理
-      body: 在每條邊上各畫一個正方形。兩個較小正方形的面積之和，等於斜邊 $c$ 上正方形的面積。
+      body: 兩股 $a$、$b$ 的平方和，等於斜邊 $c$ 的平方。
       why: 畢氏定理對任何直角三角形都成立。斜邊是直角所對的邊，也是最長的邊。
-      simple: 兩個小正方形合起來，正好和大正方形一樣大。
+      simple: 在每條邊上各畫一個正方形，兩個小正方形合起來，正好和大正方形一樣大。
       hint: 直角所對的是哪一條邊？
   square_sides:
     example: A right-angled triangle has legs of 3 cm and 4 cm. Find the hypotenuse.
@@ -256,10 +256,10 @@ phrases:
     en: A right-angled triangle drawn to scale, with <parts>.
     zh-Hans: 按比例画出的直角三角形，标有<parts>。
     zh-Hant: 按比例畫出的直角三角形，標有<parts>。
-  squares_alt:
-    en: A right-angled triangle with shorter sides <first> and <second> and hypotenuse <hypotenuse>, with a square on each side.
-    zh-Hans: 直角三角形的两条直角边是 <first> 和 <second>，斜边是 <hypotenuse>，每条边上各有一个正方形。
-    zh-Hant: 直角三角形的兩股是 <first> 和 <second>，斜邊是 <hypotenuse>，每條邊上各有一個正方形。
+  sides_alt:
+    en: A right-angled triangle with shorter sides <first> and <second> and hypotenuse <hypotenuse>.
+    zh-Hans: 直角三角形的两条直角边是 <first> 和 <second>，斜边是 <hypotenuse>。
+    zh-Hant: 直角三角形的兩股是 <first> 和 <second>，斜邊是 <hypotenuse>。
   check_pythagoras:
     en: The three sides satisfy Pythagoras’ theorem.
     zh-Hans: 三条边满足勾股定理。
