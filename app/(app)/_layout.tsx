@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { AccountProvider } from '@/lib/account/AccountProvider';
 import { BackgroundSync } from '@/lib/sync/BackgroundSync';
+import { PaperDeadlineWatcher } from '@/modules/papers/ui/PaperDeadlineWatcher';
 import { AccountEffects } from '@/modules/settings/ui/AccountEffects';
 import { SolutionCacheSync } from '@/modules/solution/ui/SolutionCacheSync';
 import { useSessionStore } from '@/state/session';
@@ -18,6 +19,7 @@ export default function SignedInLayout() {
       <BackgroundSync />
       <AccountEffects />
       <SolutionCacheSync />
+      <PaperDeadlineWatcher />
       <Stack screenOptions={{ headerShown: false }} />
     </AccountProvider>
   );

@@ -1,0 +1,5 @@
+import { PapersScreen } from '@/modules/papers/ui/PapersScreen';
+
+export default function PapersRoute() {
+  return <PapersScreen />;
+}
