@@ -116,10 +116,9 @@ test('Practise opens the practice sources for the topic of the question', async 
   page,
   signIn,
 }) => {
-  await signIn();
-  await submitQuestion(page, '2x+5=7');
+  await page.goto(`/solutions/${await solveQuestion(await signIn(), '2x+5=7')}`);
 
-  await page.getByRole('button', { name: 'Practise' }).click();
+  await page.getByRole('button', { name: 'Practise', exact: true }).click();
 
   await expect(page.getByRole('dialog').getByText('Linear equations')).toBeVisible();
 });

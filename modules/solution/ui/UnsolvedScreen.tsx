@@ -78,17 +78,21 @@ export function UnsolvedScreen({
     usage &&
     getRemainingCount(usage, 'scans') === 0;
 
+  if (isQuotaRefused) {
+    return (
+      <Screen header={header}>
+        {children}
+        <QuotaCard quota="scans" />
+        <Note icon="time-outline">{t('solution.savedInHistory')}</Note>
+      </Screen>
+    );
+  }
   return (
     <Screen
       header={header}
       footer={
         <Footer className="gap-1 pb-1">
-          <Button
-            icon="refresh"
-            label={t('common.retry')}
-            variant={isQuotaRefused ? 'outline' : 'primary'}
-            onPress={() => solve.mutate(question)}
-          />
+          <Button icon="refresh" label={t('common.retry')} onPress={() => solve.mutate(question)} />
           <Button
             variant="text"
             label={t('solution.editQuestion')}
@@ -98,14 +102,7 @@ export function UnsolvedScreen({
       }
     >
       {children}
-      {isQuotaRefused ? (
-        <>
-          <QuotaCard quota="scans" />
-          <Note icon="time-outline">{t('solution.savedInHistory')}</Note>
-        </>
-      ) : (
-        <UnsolvedNotice reason={reason} requestError={requestError} />
-      )}
+      <UnsolvedNotice reason={reason} requestError={requestError} />
     </Screen>
   );
 }
