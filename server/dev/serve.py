@@ -8,7 +8,6 @@ from dev.app import create_dev_app
 from dev.environment import apply_default_environment, apply_defaults
 from dev.identity_provider import FakeOidcProvider, build_provider_settings
 from dev.mail_sink import run_mail_sink
-from dev.seed import seed_database
 from stepwell.logs import configure_logging
 
 # A development build, Expo Go and the browser preview each have their own redirect URI.
@@ -22,7 +21,6 @@ def serve_dev_app(host: str, port: int, media_directory: Path) -> None:
     apply_default_environment(media_directory, smtp_port)
     apply_defaults(build_provider_settings(oidc_provider.issuer))
     apply_defaults({"APP_REDIRECT_PATTERN": APP_REDIRECT_PATTERN})
-    seed_database()
     configure_logging()
     with run_mail_sink(smtp_port) as mail_sink:
         app = create_dev_app(mail_sink)

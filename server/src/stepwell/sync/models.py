@@ -19,6 +19,7 @@ class SyncReceipt(SQLModel, table=True):
 class Collection(StrEnum):
     QUESTIONS = "questions"
     CARDS = "cards"
+    PAPERS = "papers"
 
 
 class RecordChange(SQLModel, table=True):
