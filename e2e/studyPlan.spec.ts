@@ -43,7 +43,7 @@ test('a task dragged to another day keeps its position after a restart', async (
   const tasksBeforeDrag = await fetchTasks(student);
 
   await startDrag(handles.last(), -Infinity);
-  await expect(page.getByText(/^\d+ of \d+ min$/)).toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeInViewport({ ratio: 1 });
   await page.mouse.up();
   await expect(tasks).toHaveText(expectedTexts);
   await expect.poll(() => fetchTasks(student)).not.toEqual(tasksBeforeDrag);

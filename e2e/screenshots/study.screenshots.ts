@@ -66,7 +66,7 @@ test('study plan', async ({ page, signIn, setOffline, captureScreen, t }) => {
   await pressButton(page, t('studyPlan.regenerate.action'));
   await captureScreen('plan-regenerate');
   await pressButton(page, t('common.cancel'));
-  await pressButton(page, t('studyPlan.settings.edit'));
+  await pressButton(page, t('studyPlan.settings.summary', { count: 4, minutes: 30 }));
   await expect(page.getByRole('slider')).toBeVisible();
   await captureScreen('plan-settings');
 

@@ -10,6 +10,7 @@ import typer
 from sqlmodel.ext.asyncio.session import AsyncSession
 from tzlocal import get_localzone_name
 
+from dev.sample_papers import add_sample_paper
 from dev.users import grant_plus
 from stepwell.accounts.models import User
 from stepwell.auth.users import find_user_by_email
@@ -69,11 +70,12 @@ QUESTION_TEXTS = [
 ]
 MISSED_DAY_AGE = 12
 ACCURACY_BY_TOPIC = {
-    TopicId.QUADRATIC_EQUATIONS: 0.45,
+    TopicId.QUADRATIC_EQUATIONS: 0.35,
     TopicId.FRACTIONS: 0.7,
-    TopicId.TRIGONOMETRY: 0.35,
-    TopicId.LINEAR_EQUATIONS: 0.85,
+    TopicId.TRIGONOMETRY: 0.2,
+    TopicId.LINEAR_EQUATIONS: 0.75,
 }
+PAPER_SCORES_BY_DAY_INDEX = {5: 4, 11: 6, 17: 8}
 DUE_CARD_COUNT = 4
 REVIEWED_CARD_COUNT = 6
 MAX_INTERVAL_DAYS = 6
@@ -127,6 +129,8 @@ async def add_sample_study(db_session: AsyncSession, user: User, now: datetime) 
         question, final_answer = await add_question(day)
         await create_card(db_session, build_card(question, final_answer, day.index, now))
         await add_practice_set(day)
+        if day.index in PAPER_SCORES_BY_DAY_INDEX:
+            await add_paper(day, PAPER_SCORES_BY_DAY_INDEX[day.index])
     await credit_quest(days[-1], QuestKind.REVIEW, REVIEWED_CARD_COUNT)
     await add_plan(db_session, user, now)
 
@@ -203,6 +207,12 @@ async def add_practice_set(day: StudyDay) -> None:
 
     await record_attempts(day.db_session, day.user.id, [*map(build_attempt, items[:SET_SIZE])])
     await credit_quest(day, QuestKind.PRACTICE, SET_SIZE)
+
+
+async def add_paper(day: StudyDay, correct_count: int) -> None:
+    topic_ids = list(ACCURACY_BY_TOPIC)
+    await add_sample_paper(day.db_session, day.user, topic_ids, correct_count, day.studied_at)
+    await credit_quest(day, QuestKind.PAPER, 1)
 
 
 async def add_plan(db_session: AsyncSession, user: User, now: datetime) -> None:

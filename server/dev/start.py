@@ -63,11 +63,15 @@ def main(port: int) -> None:
     require_free_port(port)
     prepare_database()
 
-    # Deferred: this import loads OpenCV, which require_ocr_libraries must check first.
+    # Deferred: these imports load OpenCV, which require_ocr_libraries must check first.
+    from dev.sample_study import seed_test_logins
+    from dev.seed import seed_database
     from dev.serve import serve_dev_app
 
     DATA_DIRECTORY.mkdir(exist_ok=True)
     apply_default_environment(MEDIA_DIRECTORY, smtp_port=port + 1)
+    seed_database()
+    seed_test_logins()
     with run_celery_worker():
         serve_dev_app(HOST, port, MEDIA_DIRECTORY)
 

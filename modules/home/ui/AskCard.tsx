@@ -12,7 +12,10 @@ import { getRemainingCount } from '@/modules/usage/logic/quota';
 import { useIsCompactWidth } from './useIsCompactWidth';
 
 const COUNTER_ICONS = { scans: 'scan', tutorMessages: 'chatbubble-ellipses-outline' } as const;
-const ARTWORK_WIDTHS = { compact: 84, regular: 124 };
+const LAYOUTS = {
+  compact: { artworkWidth: 84, buttonSize: 'medium' },
+  regular: { artworkWidth: 124, buttonSize: 'large' },
+} as const;
 
 interface AskCardProps {
   usage: UsageRead | undefined;
@@ -40,7 +43,7 @@ function UsageCounter({ usage, quota }: { usage: UsageRead; quota: keyof typeof 
 
 export function AskCard({ usage, onScan, onType }: AskCardProps) {
   const { t } = useTranslation();
-  const artworkWidth = ARTWORK_WIDTHS[useIsCompactWidth() ? 'compact' : 'regular'];
+  const { artworkWidth, buttonSize } = LAYOUTS[useIsCompactWidth() ? 'compact' : 'regular'];
 
   return (
     <HeroCard className="p-0">
@@ -54,9 +57,16 @@ export function AskCard({ usage, onScan, onType }: AskCardProps) {
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-2 p-4 pt-5">
-        <Button icon="camera" label={t('home.scan')} onPress={onScan} className="grow-[8] px-3" />
+        <Button
+          size={buttonSize}
+          icon="camera"
+          label={t('home.scan')}
+          onPress={onScan}
+          className="grow-[8] px-3"
+        />
         <Button
           variant="soft"
+          size={buttonSize}
           icon="text"
           label={t('home.type')}
           onPress={onType}

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { formatDate } from '@/lib/i18n/dates';
 import { useNow } from '@/lib/useNow';
+import { ResumePaperCard } from '@/modules/papers/ui/ResumePaperCard';
 import { DATE_CHECK_INTERVAL_MS, useQuestDay } from '@/modules/quests/data/useQuestDay';
 import { QuestsCard } from '@/modules/quests/ui/QuestsCard';
 import { StreakButton } from '@/modules/quests/ui/StreakButton';
@@ -55,6 +56,7 @@ export function HomeScreen() {
   return (
     <Screen header={header}>
       {home && <OfflineBanner message={t('home.offline')} />}
+      <ResumePaperCard />
       <AskCard
         usage={home && applyDailyReset(home.usage, now)}
         onScan={() => openActivity('scan')}

@@ -33,6 +33,12 @@ test('the server’s review target applies until the cards are downloaded', () =
   expect(projectReviewQuest([buildQuest({ target: 7 })], undefined)?.target).toBe(7);
 });
 
+test('an outdated copy of the cards does not complete the review quest', () => {
+  const quest = buildQuest({ target: 3, progress: 1, activityIds: ['grade'] });
+
+  expect(projectReviewQuest([quest], 0)?.completed).toBe(false);
+});
+
 test('an entry that the server has counted is not counted again', () => {
   const quests = applyQuestEntry([buildQuest({ activityIds: ['grade'] })], gradeEntry);
 

@@ -1,5 +1,6 @@
 import type { HomeRead, QuestKind, QuestRead, StreakRead, SyncAction } from '@/lib/api/generated';
 import type { OutboxEntry } from '@/lib/sync/Outbox';
+import { hasAnswer } from '@/modules/papers/logic/score';
 
 import { projectStreak } from './streak';
 
@@ -17,6 +18,8 @@ function getCreditedKind(action: SyncAction): QuestKind | undefined {
       return 'practice5';
     case 'card.grade':
       return 'review10';
+    case 'paper.submit':
+      return hasAnswer(action) ? 'paper1' : undefined;
     default:
       return undefined;
   }
@@ -84,7 +87,11 @@ export function projectQuestDay(
 }
 
 function countReviewableCards(quest: QuestRead, dueCardCount: number | undefined): number {
-  return dueCardCount === undefined ? quest.target : quest.activityIds.length + dueCardCount;
+  if (dueCardCount === undefined) return quest.target;
+  const localCount = quest.activityIds.length + dueCardCount;
+  // Cards made on another device may be missing here, which alone must not complete the quest.
+  const hasUnsentGrades = quest.activityIds.length !== quest.progress;
+  return hasUnsentGrades ? localCount : Math.max(localCount, quest.target);
 }
 
 export function countQuests(quests: QuestRead[]): { done: number; total: number } {

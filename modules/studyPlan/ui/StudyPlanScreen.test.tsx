@@ -26,7 +26,7 @@ test('a screen reader moves a task without dragging', async () => {
   mockPlan([practiceTask, paperTask]);
   await renderScreen(<StudyPlanScreen />);
 
-  fireEvent(await screen.findByRole('button', { name: 'Move Fractions' }), 'accessibilityAction');
+  fireEvent(await screen.findByRole('button', { name: 'Move “Fractions”' }), 'accessibilityAction');
   fireEvent.press(await screen.findByRole('button', { name: 'Move down' }));
 
   await waitFor(() => expect(screen.getAllByRole('checkbox')[1]).toHaveAccessibleName('Fractions'));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { PressableScale } from '@/components/PressableScale';
@@ -87,9 +88,11 @@ interface WeekGridProps {
   plan: StudyPlanRead;
   today: number;
   onSelectDay: (day: number) => void;
+  onEditSettings: () => void;
 }
 
-export function WeekGrid({ plan: { weekStart, tasks }, today, onSelectDay }: WeekGridProps) {
+export function WeekGrid({ plan, today, onSelectDay, onEditSettings }: WeekGridProps) {
+  const { weekStart, tasks, settings } = plan;
   const { t } = useTranslation();
   const locale = useLocale();
   const minutes = sumMinutes(tasks);
@@ -123,6 +126,18 @@ export function WeekGrid({ plan: { weekStart, tasks }, today, onSelectDay }: Wee
           />
         ))}
       </View>
+      <Button
+        variant="text"
+        size="small"
+        icon="options"
+        trailingIcon="chevron-forward"
+        label={t('studyPlan.settings.summary', {
+          count: settings.topicIds.length,
+          minutes: settings.dailyMinutes,
+        })}
+        onPress={onEditSettings}
+        className="-mx-2 -mb-2 rounded-none border-t border-border"
+      />
     </Card>
   );
 }

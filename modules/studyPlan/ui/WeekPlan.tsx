@@ -4,8 +4,6 @@ import { ScrollView, View } from 'react-native';
 import { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 
 import { BottomSheet } from '@/components/BottomSheet';
-import { ListGroup } from '@/components/ListGroup';
-import { ListItem } from '@/components/ListItem';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import type { StudyPlanRead } from '@/lib/api/generated';
 
@@ -73,7 +71,12 @@ export function WeekPlan({ plan, today, onEditSettings }: WeekPlanProps) {
     >
       <View className="gap-3 py-1" onLayout={measureListHeader}>
         <OfflineBanner message={t('studyPlan.offline')} />
-        <WeekGrid plan={plan} today={today} onSelectDay={scrollToDay} />
+        <WeekGrid
+          plan={plan}
+          today={today}
+          onSelectDay={scrollToDay}
+          onEditSettings={onEditSettings}
+        />
       </View>
       <View style={{ height: sumHeights(rows) }}>
         {rows.map((row) => (
@@ -87,17 +90,6 @@ export function WeekPlan({ plan, today, onEditSettings }: WeekPlanProps) {
           </PositionedRow>
         ))}
       </View>
-      <ListGroup className="mt-4">
-        <ListItem
-          icon="options"
-          title={t('studyPlan.settings.edit')}
-          subtitle={t('studyPlan.settings.summary', {
-            count: plan.settings.topicIds.length,
-            minutes: plan.settings.dailyMinutes,
-          })}
-          onPress={onEditSettings}
-        />
-      </ListGroup>
       <BottomSheet isVisible={movingTask !== undefined} onClose={() => setMovingTaskId(undefined)}>
         {movingTask && (
           <MoveTaskOptions

@@ -27,7 +27,9 @@ interface Drag {
 export function useRowDrag(options: RowDragOptions) {
   const { rows, today, getViewportOffset, scrollNearEdge, onDrop } = options;
   const dragRef = useRef<Drag>(null);
-  const [draggedKey, setDraggedKey] = useState<string>();
+  const [gestureKey, setGestureKey] = useState<string>();
+  // A refetch can remove the row, whose gesture then never ends.
+  const draggedKey = rows.find(({ key }) => key === gestureKey)?.key;
   const [dropIndex, setDropIndex] = useState(0);
 
   function positionRow({ row, animatedOffset, startViewportY, translationY }: Drag) {
@@ -56,7 +58,7 @@ export function useRowDrag(options: RowDragOptions) {
     dragRef.current = { row, animatedOffset, startViewportY, translationY: 0 };
     playHaptic('medium');
     positionRow(dragRef.current);
-    setDraggedKey(row.key);
+    setGestureKey(row.key);
   }
 
   function updateDrag(translationY: number) {
@@ -69,7 +71,7 @@ export function useRowDrag(options: RowDragOptions) {
     const drag = dragRef.current;
     dragRef.current = null;
     // The preview stays until the move is stored, so that the row does not jump back meanwhile.
-    const clearPreview = () => setDraggedKey(dragRef.current?.row.key);
+    const clearPreview = () => setGestureKey(dragRef.current?.row.key);
     if (drag && isDropped) onDrop(drag.row.key, positionRow(drag).position, clearPreview);
     else clearPreview();
   }
