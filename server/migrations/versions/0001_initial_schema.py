@@ -411,7 +411,9 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
             "collection",
-            sa.Enum("questions", "cards", name="collection", native_enum=False, length=40),
+            sa.Enum(
+                "questions", "cards", "papers", name="collection", native_enum=False, length=40
+            ),
             nullable=False,
         ),
         sa.Column("record_id", sa.Uuid(), nullable=False),
