@@ -62,11 +62,12 @@ function ResultNotes({ result }: { result: EssayRead }) {
 
 export function EssayResult({ result, onBack }: { result: EssayRead; onBack: () => void }) {
   const { t } = useTranslation();
+  const title = hasNotes(result) ? t(`essay.modes.${result.mode}.name`) : undefined;
   useBackOverride(onBack);
 
   return (
     <Screen
-      header={<EssayHeader title={t(`essay.modes.${result.mode}.name`)} onBack={onBack} />}
+      header={<EssayHeader title={title} onBack={onBack} />}
       footer={
         hasNotes(result) && (
           <Footer>

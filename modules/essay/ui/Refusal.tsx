@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { Footer } from '@/components/Footer';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { Illustration } from '@/components/Illustration';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useIsOnline } from '@/lib/api/connectivity';
@@ -17,9 +17,13 @@ import { RequestBanner } from './RequestBanner';
 import { MODES } from './modes';
 import type { EssayHelper } from './useEssayHelper';
 
+/** In a shorter window, the illustration would push the three options off the screen. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
+
 export function Refusal({ helper, prompt }: { helper: EssayHelper; prompt: string }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   useBackOverride(helper.showForm);
 
   return (
@@ -38,12 +42,16 @@ export function Refusal({ helper, prompt }: { helper: EssayHelper; prompt: strin
         </Text>
         <Text numberOfLines={3}>{t('essay.quotation', { text: prompt })}</Text>
       </View>
-      <EmptyState
-        illustration="essay"
-        title={t('essay.refusal.title')}
-        message={t('essay.refusal.message')}
-        className="py-0"
-      >
+      <View className="grow justify-center gap-4">
+        <View className="items-center gap-2">
+          {hasIllustration && <Illustration name="essay" />}
+          <Text role="heading" variant="title1" className="text-center">
+            {t('essay.refusal.title')}
+          </Text>
+          <Text color="textSecondary" className="max-w-[310px] text-center">
+            {t('essay.refusal.message')}
+          </Text>
+        </View>
         <View className="gap-2">
           {MODES.map(({ mode, icon, tone }) => (
             <Card
@@ -64,7 +72,7 @@ export function Refusal({ helper, prompt }: { helper: EssayHelper; prompt: strin
             </Card>
           ))}
         </View>
-      </EmptyState>
+      </View>
     </Screen>
   );
 }

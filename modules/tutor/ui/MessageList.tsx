@@ -27,11 +27,18 @@ export function MessageList({ thread, canSend }: { thread: Thread; canSend: bool
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({ animated: false });
+  const newExchangeOffsetRef = useRef<number>(null);
   const { repliesQuery, unansweredMessages, isSending } = thread;
   const replies = repliesQuery.data;
   const isSettled = unansweredMessages.length === 0;
   const lastSource = replies?.at(-1)?.source;
+
+  function scrollToLatest() {
+    const y = isSettled ? newExchangeOffsetRef.current : null;
+    // Scrolling to the end would hide the start of a long reply, or of one above the quota card.
+    if (y === null) scrollViewRef.current?.scrollToEnd({ animated: false });
+    else scrollViewRef.current?.scrollTo({ y, animated: false });
+  }
 
   return (
     <ScrollView
@@ -39,8 +46,8 @@ export function MessageList({ thread, canSend }: { thread: Thread; canSend: bool
       aria-live="polite"
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={scrollToEnd}
-      onLayout={scrollToEnd}
+      onContentSizeChange={scrollToLatest}
+      onLayout={scrollToLatest}
       className="flex-1"
       contentContainerClassName="grow gap-3 px-4 pb-3 pt-1"
     >
@@ -58,9 +65,23 @@ export function MessageList({ thread, canSend }: { thread: Thread; canSend: bool
       {replies?.map((reply) => (
         <AnsweredExchange key={reply.id} reply={reply} />
       ))}
-      {unansweredMessages.map((message) => (
-        <UnansweredExchange key={message.id} thread={thread} message={message} canSend={canSend} />
-      ))}
+      {!isSettled && (
+        <View
+          className="gap-3"
+          onLayout={({ nativeEvent }) => {
+            newExchangeOffsetRef.current = nativeEvent.layout.y;
+          }}
+        >
+          {unansweredMessages.map((message) => (
+            <UnansweredExchange
+              key={message.id}
+              thread={thread}
+              message={message}
+              canSend={canSend}
+            />
+          ))}
+        </View>
+      )}
       {isSettled && (lastSource === 'model' || lastSource === 'solver') && (
         <Text variant="caption" color="textMuted" className="-mt-2 pl-9">
           {t(`tutor.notices.${lastSource}`)}
