@@ -1,0 +1,1 @@
+"""Writes another question of the same kind."""

@@ -1,0 +1,1 @@
+"""Finds the first line of working that does not follow."""

@@ -1,0 +1,113 @@
+"""Checks the working of a calculation or an expression: every line must keep its value."""
+
+from collections.abc import Iterator, Sequence
+from itertools import combinations
+
+from stepwell.solver import tree
+from stepwell.solver.limits import check_magnitude
+from stepwell.solver.tree import Node, Relation
+from stepwell.solver.working.clauses import Clause, get_sides, list_comparisons, list_items
+from stepwell.solver.working.corrections import WrongStep, explain_mistake
+from stepwell.solver.working.diagnosis import find_faulty_rule, is_same_claim
+from stepwell.solver.working.forms import is_final_expression
+from stepwell.solver.working.problem import Problem
+from stepwell.solver.working.solution_sets import is_equation
+from stepwell.solver.working.values import Precision, list_shared_samples
+from stepwell.solver.working.verdicts import Failure, Mistake, Progress, UnsupportedLine, Verdict
+
+
+def list_parts(expression: Node) -> Iterator[Node]:
+    """Yield what a side calculation may work out: a subtree, or two of its terms or factors."""
+    for node in tree.walk_tree(expression):
+        yield node
+        yield from map(tree.Sum, combinations(tree.get_terms(node), 2))
+        yield from map(tree.Product, combinations(tree.get_factors(node), 2))
+
+
+class ExpressionChecker:
+    def __init__(self, problem: Problem, clauses: Sequence[Clause]) -> None:
+        self.problem = problem
+        self.precision = Precision(problem, clauses)
+        self.target = tree.substitute_nodes(problem.statement, dict(problem.given_values.items()))
+        check_magnitude(self.target)
+        self.main_line = self.target
+        self.side_result: Node | None = None
+        # The first true calculation, since the last main line, that is no part of that line.
+        self.unrelated_index: int | None = None
+        results = [get_sides(x)[-1] for clause in clauses for x in list_items(clause.statement)]
+        self.ends_on_target = any(is_same_claim(self.target, last) for last in results[-1:])
+
+    def check_clause(self, clause: Clause) -> Failure | None:
+        # Inequalities are notes on the domain, such as x ≠ 1.
+        items = list(filter(is_equation, list_items(clause.statement)))
+        failures = (self.check_item(item, clause, is_listed=len(items) > 1) for item in items)
+        return next(filter(None, failures), None)
+
+    def check_item(self, item: Node, clause: Clause, *, is_listed: bool) -> Failure | None:
+        first, last = get_sides(item)[0], get_sides(item)[-1]
+        is_main = any(self.continues(x, first, clause) for x in (self.main_line, self.target))
+        if not is_main and (failure := self.check_side_start(item, clause, is_listed=is_listed)):
+            return failure
+        for equality in list_comparisons(item):
+            if not self.precision.is_equality_true(equality):
+                return self.explain_equality(equality, item, clause, is_main=is_main)
+        if is_main:
+            self.main_line, self.side_result, self.unrelated_index = last, None, None
+        else:
+            self.side_result = last
+        return None
+
+    def continues(self, previous: Node, written: Node, clause: Clause) -> bool:
+        equality = Relation((previous, written), (clause.leading_operator or "=",))
+        return self.precision.is_equality_true(equality)
+
+    def check_side_start(self, item: Node, clause: Clause, *, is_listed: bool) -> Failure | None:
+        """`item` starts with another value than the question: a side calculation, or a mistake."""
+        first = get_sides(item)[0]
+        if clause.is_aside or (
+            self.side_result and self.continues(self.side_result, first, clause)
+        ):
+            return None
+        if clause.leading_operator:
+            is_open = self.side_result and tree.get_number_value(self.side_result) is None
+            previous = self.side_result if is_open and self.side_result else self.main_line
+            return self.explain_step(previous, first, clause)
+        is_calculation = isinstance(item, Relation)
+        if self.is_part(first) and (is_calculation or self.ends_on_target):
+            return None
+        is_faulty = not self.ends_on_target and find_faulty_rule(self.main_line, first)
+        if is_faulty or not (is_calculation or is_listed):
+            return self.explain_step(self.main_line, first, clause)
+        if self.unrelated_index is None:
+            self.unrelated_index = clause.line_index
+        return None
+
+    def is_part(self, expression: Node) -> bool:
+        parts = {*list_parts(self.main_line), *list_parts(self.target)}
+        return any(is_same_claim(part, expression) for part in parts)
+
+    def explain_equality(
+        self, equality: Relation, item: Node, clause: Clause, *, is_main: bool
+    ) -> Failure:
+        left, right = equality.sides
+        # "x - 2 = 0" is an equation, and "3 × 4 = 12 + 2 = 14" uses "=" to mean "and then".
+        is_solving = tree.get_variables(left) and (
+            right == tree.ZERO or not (is_main or tree.get_variables(right))
+        )
+        sides = get_sides(item)
+        is_run_on = not is_main and len(sides) > 2 and is_same_claim(self.target, sides[-1])
+        if is_solving or is_run_on:
+            return UnsupportedLine(clause.line_index)
+        return self.explain_step(left, right, clause)
+
+    def explain_step(self, previous: Node, written: Node, clause: Clause) -> Mistake:
+        samples = list_shared_samples(previous, written)[:1]
+        step = WrongStep(previous, written, lambda line: is_same_claim(previous, line), samples)
+        return explain_mistake(self.problem, clause.line_index, step)
+
+    def conclude_working(self) -> Verdict:
+        if is_final_expression(self.problem, self.main_line):
+            return Progress.FINISHED
+        if self.unrelated_index is not None:
+            return UnsupportedLine(self.unrelated_index)
+        return Progress.UNFACTORIZED if self.problem.asks_for_factors else Progress.UNSIMPLIFIED

@@ -1,0 +1,130 @@
+"""Reduces the words, arrows and LaTeX layout in a line of working to a few marker characters."""
+
+import re
+
+from stepwell.solver.reading.labels import QUESTION_NUMBER
+from stepwell.solver.reading.normalization import CIRCLED_LABELS, normalize_text
+from stepwell.solver.reading.segments import LATEX_LAYOUT, LATEX_TEXT
+from stepwell.solver.reading.separators import remove_thousands_separators
+
+THEN, OR, AND, ASIDE, REJECTED, NO_SOLUTION, ALL_REALS = "⇒∨∧§✗∅ℝ"
+RELATION = "[=<>≤≥≠≈]"
+NO_RELATION = "[^=<>≤≥≠≈:,;⇒]"
+
+
+def match_words(english: str, other: str) -> str:
+    return rf"(?i:(?<![a-z\\])(?:{english})(?![a-z]))|{other}"
+
+
+PRECISION_WORDS = match_words(
+    r"(?:(?:correct )?to |(?<=[ (]))\d ?(?:d\.?p|s\.?f|decimal places?|sig\w*\.? fig\w*)\.?",
+    r"(?:保留|精[确確]到|四[舍捨]五入)[^(),]*",
+)
+NO_SOLUTION_WORDS = match_words(
+    "no (?:real )?(?:solution|root)s?",
+    r"(?:[无無]|[没沒]有)(?:[实實][数數]?)?[解根]|(?:[a-z] ?∈ ?)?∅|空集合?",
+)
+ALL_REALS_WORDS = match_words(
+    r"(?:all|any|every) (?:real )?(?:numbers?|values?(?: of [a-z])?|reals|[a-z])"
+    "|infinite(?:ly many)? solutions|always true|identity",
+    r"(?:[a-z] ?[为為是] ?)?(?:全[体體]|所有|任意|一切)[实實][数數]|[恒恆]成立"
+    r"|[无無](?:[数數]|[穷窮限]多)[个個组組]?解|^[a-z] ?∈ ?R$",
+)
+REJECTION_WORDS = match_words(
+    r"rej(?:ect(?:ed)?|\.)?|discard(?:ed)?|extraneous|invalid|impossible|false|fails|n/a|no"
+    r"|(?:not|isn't|doesn't) (?:an? )?(?:valid|possible|allowed|solution|root|work|satisfy|fit)",
+    "[舍捨][去弃棄]?|不符?合|不符|不成立|增根|不是|[✗✘❌]",
+)
+OPERATION_WORDS = match_words(
+    "(?:add|subtract|multiply|cancel)(?:ing)?|(?:divid|mov|tak)(?:e|ing)|factor out"
+    "|^(?:minus|plus|times)",
+    "[两兩][边邊]|移[项項]|提取?公因[式数數]",
+)
+ASIDE_WORDS = match_words(
+    r"check(?:ing)?|verify|test(?:ing)?|try|sub(?:stitut(?:e|ing))?|put|when|if|let|since|because",
+    "[经經]?[检檢][验驗]|[验驗][算证證]|代入|因[为為]|[当當若设設令把将將∵]",
+)
+FILLER_WORDS = match_words(
+    "so|then|thus|hence|therefore|gives?|giving|get|we|have|has|either|but|only|which|there|this"
+    "|is|are|the|(?<![^ ⇒§])(?:an?|of|to|by|in|it|as|on)(?= [a-z]{3})|for|from|with|where|into"
+    "|final|ans(?:wer)?s?|sol(?:ution)?s?|roots?(?! ?[\\d(])|original|equation|inequality|domain"
+    "|(?:expand|simplify|collect|group|factor|clear)(?:ing)?|(?:factori[sz]|solv|us)(?:e|ing)"
+    "|(?:combin|rearrang|squar|complet|isolat|remov)(?:e|ing)|like|terms|brackets|parentheses"
+    "|both|sides|quadratic|formula|fractions|denominators?|common|distribute|cross-?|critical"
+    "|values?|points?|flip|reverse|sign|true|ok|valid|works|correct|accept(?:ed)?|yes",
+    "原?(?:分式)?(?:方程式?|不等式)|原式|所以|因此|[于於]是|答案?|解集?|去括[号號]|去分母|合[并併]"
+    "|同[类類][项項]|[系係][数數]化[为為成] ?1|化[简簡]|整理|展[开開]|因式|分解|配方|通分|[约約]分"
+    "|[开開]?平方|十字[相交]乘法?|(?:求根)?公式法?|符?合|[题題]意|成立|[则則即故由的根是为為有时時但均都]"
+    "|[∴→⟹⟶⇔⟺✓✔✅]|√$",
+)
+SIDE_NAMES = match_words(r"[lr]\.?h\.?s\.?", "[左右][边邊式]")
+NAMED_NUMBERS = match_words("lc[dm]|hcf|gc[fd]|sum|product", "最[小简簡]公(?:分母|倍[数數])")
+
+LATEX_REWRITES = (
+    (r"\$|\\[()\[\]]|\\(?:left|right)(?![a-z])|&(?= ?\\)|^&", ""),
+    (r"\\boxed ?\{(.*)\}", r"\1"),
+    (r"\\(?:(?:[Ll]ong)?(?:[Ll]eft)?[Rr]ightarrow|implies|iff|therefore|to|checkmark)", THEN),
+    (r"\\neq?(?![a-z])|!=|=/=", "≠"),
+    (r"\\le(?:q(?:slant)?)?(?![a-z])|<=(?!>)", "≤"),
+    (r"\\ge(?:q(?:slant)?)?(?![a-z])|>=", "≥"),
+    (r"\\lt", "<"),
+    (r"\\gt", ">"),
+    (r"\\approx|[≒≃≅]", "≈"),
+    (r"\\infty|\binf(?:inity)?\b", "∞"),
+    (r"\\in(?![a-z])", "∈"),
+    (r"\\(?:emptyset|varnothing)", NO_SOLUTION),
+    (r"\\mathbb ?\{R\}", "R"),
+    (r"\\(?:cup|lor|vee)|∪|(?<=[\])]) ?[uU] ?(?=[\[(].*,)", OR),
+    (r"\\(?:cap|land|wedge)|∩|&", AND),
+    (r"\\([{}])", r"\1"),
+)
+WORD_REWRITES = (
+    (rf"(?i:^(?:step|case|line) ?\d+ ?[:.)]?)|[{CIRCLED_LABELS}]|\.{{2,}} ?\(\d\)$|^[·>] ", ""),
+    (rf"^([^=<>≤≥]*[a-z\d)] ?)=>(?!.*{RELATION})(?<![\d)] =>)(?<![\d)]=>)", r"\1≥"),
+    ("<?=+>|-+>", THEN),
+    (r"(?<==) ?\+ ?-|(?:\+|plus) or (?:-|minus)", "±"),
+    # x₁ = 2 and x2 = 3 name roots of the same unknown.
+    (
+        r"(?<![-+*/×·^\da-z}])(?<![-+*×·] )([a-zA-Z])_?\{?[1-4]\}?(?:,_?\{?2\}?)?(?= ?[=≈])",
+        r"\1",
+    ),
+    (rf"=([^=]*?\d)(?:\.{{3}}|(?=.*(?:{PRECISION_WORDS})))", r"≈\1"),
+    (rf"\(?(?:{PRECISION_WORDS})\)?|\.{{3}}", ""),
+    (match_words("discriminant|delta", r"\\Delta|[Δ△∆]|判[别別]式"), "D"),
+    (r"D[ :]*D", "D"),
+    (NO_SOLUTION_WORDS, f"{THEN}{NO_SOLUTION}{THEN}"),
+    (ALL_REALS_WORDS, f"{THEN}{ALL_REALS}{THEN}"),
+    (REJECTION_WORDS, REJECTED),
+    (rf"\(([a-z] ?=[^()]*{REJECTED})[^()]*\)|\(({REJECTED} ?[a-z] ?=[^()]*)\)", r",\1\2"),
+    (rf"\([^()]*[{REJECTED}{NO_SOLUTION}][^()]*\)", REJECTED),
+    (rf"[(\[][^()]*(?:{OPERATION_WORDS}|both sides)(?:[^()]|\([^()]*\))*[)\]]", THEN),
+    (match_words("to get|to give", "可?得到?"), THEN),
+    (rf"(?:{OPERATION_WORDS}){NO_RELATION}*?(?:[:,;{THEN}]|$|sides?\b(?! by))", THEN),
+    (r"^[-+×÷*/] ?\S+ (?:\w+ )?(?:both|each) sides?", THEN),
+    (rf"(?:{NAMED_NUMBERS})[^=:]*?(?:[=:是为為]|is) ?[^,;{THEN}]+", THEN),
+    (rf"[=≠] ?(?:{SIDE_NAMES})", ""),
+    (rf"(?:{SIDE_NAMES}) ?=?|{ASIDE_WORDS}", THEN + ASIDE),
+    (match_words("or", "或者?"), OR),
+    (match_words("and", "[并並]?且|[和与與及]"), AND),
+    (FILLER_WORDS, THEN),
+    (rf"\([ {THEN}{ASIDE}{AND}]*\)|。|\.(?!\d)", THEN),
+    (rf"\(([^()]*{RELATION}[^()]*)\)$", rf"{THEN}{ASIDE}\1"),
+    # In "x = 2: 4 + 1 = 5", the text before the colon is a condition and not a ratio.
+    (rf"([^{THEN}:]*{RELATION}[^{THEN}:]*):(?=.*{RELATION})", rf"{ASIDE}\1{THEN}"),
+    (rf"[ ,:{THEN}{REJECTED}]*{REJECTED}(?= ?(?:$|[,;{THEN}{OR}{AND}]))", REJECTED),
+    (rf"{ASIDE}[ ,:{THEN}{ASIDE}]*", ASIDE),
+    ("[;、]", ","),
+)
+REWRITES = [
+    *LATEX_LAYOUT,
+    (LATEX_TEXT, r" \1 "),
+    *((re.compile(pattern), text) for pattern, text in (*LATEX_REWRITES, *WORD_REWRITES)),
+]
+
+
+def mark_wording(line: str) -> str:
+    """Unknown words stay, so the line then fails to parse or has letters that nothing defines."""
+    text = remove_thousands_separators(QUESTION_NUMBER.sub("", normalize_text(line)))
+    for pattern, replacement in REWRITES:
+        text = " ".join(pattern.sub(replacement, text).split())
+    return text
