@@ -62,7 +62,13 @@ def test_chinese_sentence_is_joined_with_full_width_punctuation():
 
 @pytest.mark.parametrize(
     ("text", "expected"),
-    [("x2+1=5", ((0, 2),)), ("2(x+1=4", ((1, 2),)), ("3+×4", ((1, 3),)), ("x^2+(x-1)/3=5", ())],
+    [
+        ("x2+1=5", ((0, 2),)),
+        ("sqrt(?)", ((0, 6),)),
+        ("2(x+1=4", ((1, 2),)),
+        ("3+×4", ((1, 3),)),
+        ("x^2+(x-1)/3=5", ()),
+    ],
 )
 def test_implausible_notation_is_a_low_confidence_span(text, expected):
     assert assemble_rows(text).low_confidence_spans == expected

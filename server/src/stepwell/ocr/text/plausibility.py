@@ -16,7 +16,7 @@ IMPLAUSIBLE_PATTERNS = (
     # A numerator or denominator on a line of its own
     r"\A[\w()^+\-]{1,2}(?=\n)|(?<=\n)[a-z\d()^+\-]{1,2}$",
     # A missed or imagined radical
-    rf"√|\bV\d|sqrt\([{HAN}]",
+    rf"√|\bV\d|sqrt\([{HAN}?!.,:;]",
     # Notation that the layout does not model: a limit, an integral, a matrix
     r"\blim(?![bei])|[∫∑]|(?<![A-Za-z]{2})(?<!/)d[xt]\b(?!/)",
     r"[(\[][^()\[\]]*\n",
