@@ -11,6 +11,7 @@ from stepwell.questions.solver_calls import format_rich_text, try_solver_call
 from stepwell.solver.api import solve_question
 from stepwell.solver.catalog import get_rule_example
 from stepwell.steps import Step
+from stepwell.tutor.example_wordings import translate_example
 from stepwell.tutor.threads import ThreadContext
 
 MAX_CANDIDATE_COUNT = 40
@@ -87,7 +88,8 @@ async def solve_example(
     if step is None or is_own_question(question, steps, context):
         return None
 
-    paragraphs = [EXAMPLE_INTRODUCTIONS[locale], await format_rich_text(pool, question)]
+    question_text = translate_example(await format_rich_text(pool, question), locale)
+    paragraphs = [EXAMPLE_INTRODUCTIONS[locale], question_text]
     if earlier_formulas := list_formulas(steps[: step.index]):
         unhighlighted_formula = earlier_formulas[-1].replace(r"\hl{", "{")
         paragraphs += [EARLIER_WORKING_LABELS[locale], f"$${unhighlighted_formula}$$"]
