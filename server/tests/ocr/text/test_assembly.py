@@ -65,6 +65,7 @@ def test_chinese_sentence_is_joined_with_full_width_punctuation():
     [
         ("x2+1=5", ((0, 2),)),
         ("sqrt(?)", ((0, 6),)),
+        ("12y-51<5", ((0, 1),)),
         ("2(x+1=4", ((1, 2),)),
         ("3+×4", ((1, 3),)),
         ("x^2+(x-1)/3=5", ()),

@@ -67,8 +67,5 @@ def mark_surplus_ink(character: Character, context: Context) -> None:
     is_recurring = context.is_after(r"\.\d*") and has_accent(cell.glyph)
     if character.text.isdigit() and (is_recurring or cell.height > 1.4):
         character.mark_doubtful()
-    can_be_modulus_bar = cell.bottom < -0.1 and context.relative_height > 1.1 and cell.width < 0.25
-    if character.text == "1" and can_be_modulus_bar:
-        character.mark_doubtful()
     if character.text == "×" and cell.width > 1.3:
         character.mark_doubtful()

@@ -24,6 +24,8 @@ IMPLAUSIBLE_PATTERNS = (
     r"[#@&*~`\\{}∞]|[.,]{2}|\d\.\d+\.\d|^[.,:;'。、]|\w\.[a-z](?!\.)",
     rf"[{OPERATORS}][.,:;'\"]|(?<=[a-z)])[.'\"][\d{OPERATORS}]|(?<!\d)[°%]",
     rf"[{HAN}][^\w\s，。、：；？！（）《》「」“”…/][{HAN}]",
+    # Modulus bars read as digits: 12y-51<5 for |2y-5|<5
+    rf"(?<![\d.])1(?=\d*[a-z][+\-]\d+1[{RELATIONS}])",
     # A homoglyph: soLve, 1O
     r"[a-z]{2}[A-Z]|(?<!_)\d[lIOo](?![A-Za-z])",
 )
