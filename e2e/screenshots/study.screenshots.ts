@@ -53,16 +53,17 @@ test('Home and plan of a new user', async ({ page, signIn, captureScreen, t }) =
 test('study plan', async ({ page, signIn, setOffline, captureScreen, t }) => {
   await addSampleStudy(await signIn());
   await page.goto('/plan');
-  const handleName = t('studyPlan.move.title', { task: t('studyPlan.taskTitles.review') });
-  const handle = page.getByRole('button', { name: handleName }).first();
+  const handleName = new RegExp(t('studyPlan.move.title', { task: '.+' }));
+  const handle = page.getByRole('button', { name: handleName }).nth(1);
   await expect(handle).toBeVisible();
   await captureScreen('plan-filled');
-  await startDrag(handle, 62);
+  // Upwards: a downward drag would auto-scroll while the smaller viewport is captured.
+  await startDrag(handle, -62);
   await captureScreen('plan-dragging');
   await page.mouse.up();
   await handle.click();
   await captureScreen('plan-move');
-  await pressButton(page, t('studyPlan.move.up'));
+  await pressButton(page, t('components.dismiss'));
   await pressButton(page, t('studyPlan.regenerate.action'));
   await captureScreen('plan-regenerate');
   await pressButton(page, t('common.cancel'));

@@ -69,3 +69,18 @@ test('yesterday’s unsent work counts for the streak and not for today’s ques
   expect(quests.map(({ progress }) => progress)).toEqual([0, 0, 0]);
   expect(streak.current).toBe(1);
 });
+
+test.each([
+  ['7', ['paper1']],
+  ['', []],
+])('a paper whose only answer is %j is credited to %j', (answer, expectedKinds) => {
+  const entry = buildOutboxEntry('submission', {
+    kind: 'paper.submit',
+    paperId: 'paper',
+    submittedAt: '2027-03-03T12:00:00Z',
+    answers: [{ itemId: 'item', answer, correct: false }],
+    scoreByTopic: [],
+  });
+
+  expect(applyQuestEntry([], entry).map(({ kind }) => kind)).toEqual(expectedKinds);
+});
