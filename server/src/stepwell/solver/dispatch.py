@@ -8,6 +8,7 @@ from stepwell.solver.families.expressions import EXPRESSION_FAMILY
 from stepwell.solver.families.factoring import FACTORING_FAMILY
 from stepwell.solver.families.index_forms import INDEX_FORM_FAMILY
 from stepwell.solver.families.logarithm_laws import LOGARITHM_FAMILY
+from stepwell.solver.families.rounded_values import ROUNDED_VALUE_FAMILY
 from stepwell.solver.question import Question
 from stepwell.solver.solution import Solution
 
@@ -20,6 +21,7 @@ FAMILIES = (
     EXPRESSION_FAMILY,
     LOGARITHM_FAMILY,
     INDEX_FORM_FAMILY,
+    ROUNDED_VALUE_FAMILY,
 )
 
 

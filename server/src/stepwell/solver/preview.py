@@ -4,7 +4,8 @@ import re
 
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.printing import format_latex
-from stepwell.solver.reading.labels import QUESTION_NUMBER
+from stepwell.solver.reading.ambiguities import reject_ambiguous_text
+from stepwell.solver.reading.labels import QUESTION_NUMBER, remove_part_label
 from stepwell.solver.reading.normalization import (
     SUBSCRIPTS,
     SUPERSCRIPTS,
@@ -35,8 +36,10 @@ SCRIPT_CHARACTERS = {
 def format_preview(text: str) -> str:
     normalized = normalize_text(text)
     label = match[0] if (match := QUESTION_NUMBER.match(normalized)) else ""
+    body = remove_part_label(normalized.removeprefix(label))
     try:
-        segments = split_segments(remove_thousands_separators(normalized.removeprefix(label)))
+        reject_ambiguous_text(body)
+        segments = split_segments(remove_thousands_separators(body))
     except UnsupportedQuestionError:
         segments = []
     formulas = [format_maths(segment.text) if segment.is_maths else None for segment in segments]

@@ -7,6 +7,7 @@ from functools import cached_property
 from stepwell.solver import tree
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.limits import MAX_QUESTION_LENGTH
+from stepwell.solver.reading.ambiguities import reject_ambiguous_text
 from stepwell.solver.reading.labels import remove_labels
 from stepwell.solver.reading.normalization import normalize_text
 from stepwell.solver.reading.parser import parse_statement
@@ -46,11 +47,14 @@ def read_question(text: str) -> Question:
     if len(text) > MAX_QUESTION_LENGTH:
         raise UnsupportedQuestionError(f"Question length exceeds {MAX_QUESTION_LENGTH}")
     text = remove_thousands_separators(remove_labels(normalize_text(text)))
+    reject_ambiguous_text(text)
     parts: list[str | Node] = []
     for segment in split_segments(text):
         parts += (
             [parse_statement(segment.text)] if segment.is_maths else find_concepts(segment.text)
         )
+    if parts[:1] == ["is"]:
+        raise UnsupportedQuestionError("The question asks for yes or no")
     parts = remove_nouns(Question(tuple(parts)))
     renames = resolve_letters(Question(tuple(parts)).statements)
     if renames:
@@ -72,8 +76,8 @@ def parse_maths(text: str) -> Node:
 def remove_nouns(question: Question) -> list[str | Node]:
     """Drop nouns that describe the maths; decline "the logarithm of 100" and "is √8 a surd"."""
     outline = question.outline
-    has_relation = any(isinstance(item, tree.Relation) for item in question.statements)
-    is_only_task = question.concepts == {NOUN} and f"of {NOUN}" not in outline and not has_relation
+    has_values = len(question.statements) > 1
+    is_only_task = question.concepts == {NOUN} and f"of {NOUN}" not in outline and not has_values
     if is_only_task or re.search(f"{NOUN} of #|# of {NOUN}", outline):
         raise UnsupportedQuestionError("A noun in the question may name an unsupported task")
     return [part for part in question.parts if part != NOUN]

@@ -32,9 +32,11 @@ class Rounding:
         if self.counts_significant_figures and value:
             place_count -= math.floor(math.log10(abs(value))) + 1
         scale = Fraction(10) ** place_count
-        magnitude = tree.Number(
-            math.floor(abs(value) * scale + Fraction(1, 2)) / scale, place_count
-        )
+        digits = math.floor(abs(value) * scale + Fraction(1, 2))
+        # A carry adds a leading digit: 9.99 to 2 significant figures is 10, not 10.0.
+        if self.counts_significant_figures and digits == 10**self.digit_count:
+            place_count -= 1
+        magnitude = tree.Number(digits / scale, place_count)
         return tree.Negation(magnitude) if value < 0 and magnitude.value else magnitude
 
 

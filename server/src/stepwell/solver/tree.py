@@ -313,3 +313,7 @@ def get_factors(node: Node) -> tuple[Node, ...]:
 
 def negate_term(node: Node) -> Node:
     return node.operand if isinstance(node, Negation) else Negation(node)
+
+
+def build_difference(minuend: Node, subtrahend: Node) -> Node:
+    return Sum((minuend, Negation(subtrahend)))

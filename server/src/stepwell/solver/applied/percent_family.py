@@ -85,10 +85,10 @@ def solve_percent_question(question: Question) -> Solution | None:
 def read_percent_phrasing(question: Question) -> Phrasing:
     """Drop the "and" of "translate and solve", but not that of "a decimal and a fraction"."""
     following_parts = (*question.parts[1:], None)
+    renames: dict[object, str] = {"more_than": "increase", "less_than": "decrease"}
     # "80 increased by 15%" is a change, whereas "80 plus 15%" may be the sum 80.15.
-    renames: dict[object, str] = (
-        {"plus": "increase", "minus": "decrease"} if "creased by" in question.text.lower() else {}
-    )
+    if "creased by" in question.text.lower():
+        renames |= {"plus": "increase", "minus": "decrease"}
     parts = [
         renames.get(part, part)
         for part, following in zip(question.parts, following_parts, strict=True)
@@ -150,6 +150,6 @@ PERCENT_FAMILY = Family(
     | DIRECTIONS
     | ROUNDING_CONCEPTS
     | {"percentage", "what_percent", "out_of", "convert", "ratio", "plus", "minus", *UNITS}
-    | {"decimal", "fraction", "mixed_number", "number"},
+    | {"decimal", "fraction", "mixed_number", "number", "more_than", "less_than"},
     solve_percent_question,
 )

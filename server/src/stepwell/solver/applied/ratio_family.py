@@ -68,6 +68,9 @@ def solve_ratio_question(question: Question) -> Solution | None:
         "(share|divide) #( to)?( ratio)? #( : #)+|# ratio #( : #)+( ratio| proportion)? share"
     ):
         return share_total(quantities[0], quantities[1:])
+    # In "calculate 12 : 4", the colon may be a division sign.
+    if question.concepts == {"calculate"}:
+        return None
     if phrasing.matches(f"(ratio )?(to )?{PARTS}( to)?( ratio)?|# and # ratio"):
         return simplify_ratio(*unify_units(quantities))
     return None

@@ -1,5 +1,6 @@
 """Reads a question about one equation: the unknown, given values, the method and the rounding."""
 
+import re
 from dataclasses import replace
 from itertools import takewhile
 
@@ -27,6 +28,7 @@ METHODS = {
     "formula": Method.QUADRATIC_FORMULA,
     "square_root_method": Method.SQUARE_ROOT,
     "factor": Method.FACTORING,
+    "trial_and_error": Method.FACTORING,
     "zero_product": Method.FACTORING,
 }
 # A question that names a method is declined unless one of these rules is shown.
@@ -48,7 +50,7 @@ def solve_equation_question(question: Question) -> Solution | None:
     if not asks_for_solutions(question) or not (has_relation or "zeros" in question.concepts):
         return None
     question, rounding = extract_rounding(question)
-    if rounding is None and "as decimal" in question.outline:
+    if rounding is None and re.search("as decimal|#.* decimal$", question.outline):
         rounding = DEFAULT_ROUNDING
     equations = list_equations(question)
     values = dict(filter(None, map(read_assignment, equations))) if len(equations) > 1 else {}

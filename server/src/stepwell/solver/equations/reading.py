@@ -9,19 +9,13 @@ from stepwell.solver.tree import Node, Relation, Variable
 
 # Without "solve", these ask for something other than the roots.
 DEPENDENT_CONCEPTS = frozenset(
-    {"equation_detail", "factor", "simplify", "fraction", "decimal", "clearing"}
+    {"equation_detail", "factor", "trial_and_error", "simplify", "fraction", "decimal", "clearing"}
 )
 SOLVING_CONCEPTS = DEPENDENT_CONCEPTS | {"solve", "equation", "calculate", "balance_property"}
 
 
 def asks_for_solutions(question: Question) -> bool:
-    if is_yes_or_no(question):
-        return False
     return "solve" in question.concepts or not question.concepts & DEPENDENT_CONCEPTS
-
-
-def is_yes_or_no(question: Question) -> bool:
-    return question.parts[:1] == ("is",)
 
 
 def list_words_between(question: Question, statements: Sequence[Node]) -> list[str]:

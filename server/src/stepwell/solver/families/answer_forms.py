@@ -4,6 +4,7 @@ import re
 from collections.abc import Callable
 
 from stepwell.solver import tree
+from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.methods.number_forms import (
     convert_to_decimal,
     convert_to_fraction,
@@ -27,10 +28,14 @@ CONVERSIONS: dict[str, Callable[[Node], Derivation]] = {
     "fraction": convert_to_fraction,
 }
 FORM_CONCEPTS = frozenset({*CONVERSIONS, "standard_form"})
+FORM = f"({'|'.join(sorted(FORM_CONCEPTS))})"
+SEVERAL_FORMS = re.compile(f"(as|to|convert) {FORM} and (as |to )?{FORM}")
 
 
 def find_answer_form(question: Question, expression: Node) -> str | None:
     """Return a key of CONVERSIONS. In "convert the fraction to a decimal" it is "decimal"."""
+    if SEVERAL_FORMS.search(question.outline):
+        raise UnsupportedQuestionError("The question asks for the answer in several forms")
     clauses = reversed(re.split(r"\b(?:to|as|convert)\b", question.outline))
     named = next(filter(None, (FORM_CONCEPTS & set(clause.split()) for clause in clauses)), None)
     if named is None:

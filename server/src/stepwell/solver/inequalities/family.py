@@ -34,6 +34,7 @@ from stepwell.solver.tree import Node, Relation
 MAX_CHAIN_LENGTH = 2
 CONCEPTS = SOLVING_CONCEPTS | {
     "inequality",
+    "system",
     "interval_notation",
     "number_line",
     "graph",
@@ -77,11 +78,13 @@ def is_supported(relation: Relation) -> bool:
 def read_connective(
     question: Question, inequalities: Sequence[Node]
 ) -> Literal["and", "or"] | None:
-    """A list or a brace means "and". A mixture of "and" and "or" is ambiguous."""
-    or_count = list_words_between(question, inequalities).count("or")
-    if or_count == 0:
-        return "and"
-    return "or" if or_count == len(inequalities) - 1 else None
+    """Return None for a mixture of "and" and "or", and for a list of separate exercises."""
+    words = list_words_between(question, inequalities)
+    if "or" in words:
+        return "or" if words.count("or") == len(inequalities) - 1 else None
+    is_system = "system" in question.concepts or r"\begin" in question.text
+    is_joined = "and" in words and "solve" not in words
+    return "and" if len(inequalities) == 1 or is_system or is_joined else None
 
 
 def list_closing_steps(

@@ -1,12 +1,13 @@
 """Decides what a question about a line asks for and assembles its solution."""
 
+import re
 from collections.abc import Sequence
+from dataclasses import replace
 
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.equations import graphs
 from stepwell.solver.equations.drawing import draw_within_limits
-from stepwell.solver.equations.reading import is_yes_or_no
 from stepwell.solver.lines import checks, rules
 from stepwell.solver.lines.reading import (
     SLOPE,
@@ -36,6 +37,7 @@ from stepwell.visuals import SampledCurve
 RELATIONSHIPS = {"parallel", "perpendicular"}
 DIRECTIONS = {"horizontal": tree.ZERO, "vertical": None}
 INTERCEPT_AXES = {"x_intercept": (X,), "y_intercept": (Y,), "intercepts": (X, Y)}
+SLOPE_AND_EQUATION = re.compile(r"\bslope\b.* equation|equation .*and slope\b")
 EQUATION_CONCEPTS = {"equation", "slope_intercept_form"}
 CONCEPTS = frozenset(
     {
@@ -58,7 +60,7 @@ def solve_line_question(question: Question) -> Solution | None:
     concepts = question.concepts
     has_template = any(item in SLOPE_INTERCEPT_TEMPLATES for item in question.statements)
     givens = read_givens(question) if has_template or concepts - {"calculate"} else None
-    if givens is None or is_yes_or_no(question):
+    if givens is None:
         return None
     axes = [axis for axis in (X, Y) if any(axis in INTERCEPT_AXES.get(c, ()) for c in concepts)]
     qualifiers = sorted(concepts & {*RELATIONSHIPS, *DIRECTIONS})
@@ -72,7 +74,10 @@ def solve_line_question(question: Question) -> Solution | None:
         return None
     steps, slope, check = derivation
     if givens.points and (has_template or concepts & EQUATION_CONCEPTS):
-        return find_equation(givens, steps, slope)
+        solution = find_equation(givens, steps, slope)
+        if SLOPE_AND_EQUATION.search(question.outline) and not givens.slopes:
+            return replace(solution, final_answer=(state_slope(slope), solution.final_answer))
+        return solution
     if "slope" not in concepts or axes or check is None:
         return None
     lines = givens.lines or [rules.derive_equation(givens.points[0], slope, givens.as_decimal)[1]]

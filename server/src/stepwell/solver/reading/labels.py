@@ -2,8 +2,15 @@
 
 import re
 
+BRACKETED_LABEL = r"\((?:\d{1,2}|[a-h]|[ivx]{2,4}|i)\)"
+# "(2) (3)" and "(a) - 1" are maths, so a label must precede a word or the start of an expression.
+PART_LABEL = (
+    rf"{BRACKETED_LABEL}"
+    r"(?:\s+(?=[\w$\\√|]|-\S|\((?!-?[\d.]+\)))|(?=\d|[a-z]{5}|[\u4e00-\u9fff]))"
+)
 QUESTION_NUMBER = re.compile(
-    r"""^(?:
+    rf"^(?:{PART_LABEL}|"
+    r"""
         (?:question|problem|exercise|ex\.?|no\.|\#)\s*\d+[a-z]?\s*[.):]?\s
         | q\.?\s?\d+[a-z]?(?:\s*[.):]|\s(?!\s*[-+=*/]))
         | 第\s*\w{1,3}\s*[题題][.:、]?
@@ -11,15 +18,17 @@ QUESTION_NUMBER = re.compile(
         | \d{1,3}\.(?:\s|(?=[a-z]{3}|[\u4e00-\u9fff]))
         | [\d一二三四五六七八九十]{1,3}、(?![^\u4e00-\u9fff]*、)
         | [a-h][.)]\s
-        # "(2) (3)" and "(a) - 1" are maths, so a bracketed label must precede a word or an operand.
-        | \((?:\d{1,2}|[a-h]|[ivx]{2,4}|i)\)(?:\s+(?=[\w$\\√|])|(?=[a-z]{5}|[\u4e00-\u9fff]))
     )\s*(?=\S)""",
     re.IGNORECASE | re.VERBOSE,
 )
+LABEL_AFTER_INSTRUCTION = re.compile(
+    rf"^([^\d=(]*(?:[A-Za-z]{{5}}\.?\s|[:\u4e00-\u9fff。]\s?)){PART_LABEL}"
+)
+TRAILING_MARK_COUNT = re.compile(r"(?<=[\w)}$.])\s\[\d{1,2}\]$")
 MARK_ALLOCATION = re.compile(
     r"[(\[]\s*(?:total:?\s*|本题|本題|共)?\d+\s*(?:marks?|points?|pts?|分)\s*[)\]]", re.IGNORECASE
 )
-ANSWER_BLANK = re.compile(r"= ?(?:\?|_+|\( *\)|□)?(?=\$*[ .。?]*$)")
+ANSWER_BLANK = re.compile(r"= ?(?:\?|_+|\.{2,}|\( *\)|□)?(?=\$*[ .。?]*$)")
 ITEM_COUNT = re.compile(r"(?<=[a-z] )\d+ (?=(?:[a-z]+ )?(?:values|numbers|fractions|results) ?:)")
 POINT_NAME = re.compile(r"(?<![A-Za-z\d])[A-Z] ?(?=(?:\\left)?\([^(),]+,[^(),]+\))")
 SYSTEM_BRACES = re.compile(
@@ -34,12 +43,26 @@ UNSEPARATED_VALUE = re.compile(r"(\bevaluate\b[^=]*[\d)]) (?=[a-z] ?=)", re.IGNO
 
 def remove_labels(text: str) -> str:
     """`text` must be normalised."""
-    for pattern in (MARK_ALLOCATION, ITEM_COUNT, POINT_NAME, ANSWER_BLANK):
+    text = remove_point_names(text)
+    for pattern in (MARK_ALLOCATION, ITEM_COUNT, ANSWER_BLANK):
         text = pattern.sub(" ", text).strip()
     # A part label can follow the question number, as in "3. (a)".
     text = QUESTION_NUMBER.sub("", QUESTION_NUMBER.sub("", text))
-    text = UNSEPARATED_VALUE.sub(r"\1, ", text)
-    return remove_equation_labels(SYSTEM_BRACES.sub(r"\1", text))
+    text = UNSEPARATED_VALUE.sub(r"\1, ", remove_part_label(text))
+    return TRAILING_MARK_COUNT.sub("", remove_equation_labels(SYSTEM_BRACES.sub(r"\1", text)))
+
+
+def remove_part_label(text: str) -> str:
+    """Simplify (a) 3x + 5x  ->  Simplify 3x + 5x"""
+    return LABEL_AFTER_INSTRUCTION.sub(r"\1", text)
+
+
+def remove_point_names(text: str) -> str:
+    """Remove A and B from "A(1, 2), B(3, 4)", and with them the name AB of their segment."""
+    names = "".join(POINT_NAME.findall(text)).replace(" ", "")
+    if len(names) == 2:
+        text = re.sub(rf"(?<![A-Za-z\d])(\$?)(?:{names}|{names[::-1]})\1(?![A-Za-z])", " ", text)
+    return POINT_NAME.sub(" ", text)
 
 
 def remove_equation_labels(text: str) -> str:

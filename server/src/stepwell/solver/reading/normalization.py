@@ -28,7 +28,9 @@ def normalize_text(text: str) -> str:
     text = re.sub(r"(?<![\w)])\^\{(\w+)\}√", r"√[\1]", text)
     text = re.sub(r"(?<=\d)[¼-¾⅐-⅞]", r" \g<0>", text)
     text = re.sub(r"(?<!\d\s)[¼-¾⅐-⅞]", r"(\g<0>)", text).replace("º", "°")
-    # It would also turn the part label "①" into the number 1.
+    # Chinese text has no space after the part label "（2）", which would then read as a factor.
+    text = re.sub(r"(?<![A-Za-z\d)）])（\d{1,2}）(?=\S)", r"\g<0> ", text)
+    # NFKC would also turn the part label "①" into the number 1.
     text = re.sub(f"[^{CIRCLED_LABELS}]+", lambda run: unicodedata.normalize("NFKC", run[0]), text)
     return text.translate(CHARACTER_REPLACEMENTS).strip()
 

@@ -32,7 +32,7 @@ SPELLINGS = [
         (">=", "≥"),
         (r"\+/-", "±"),
         (rf"(?i:{FUNCTION_PATTERN}|sqrt|cbrt)(?=[ (_])", lambda match: match[0].lower()),
-        ("sqrt", "√"),
+        (r"sqrt|√\[\]", "√"),
         ("cbrt|∛", "√[3]"),
         ("∜", "√[4]"),
         ("cosec", "csc"),

@@ -11,19 +11,16 @@ from stepwell.solver.tree import Node
 OPERATION_CONCEPTS = frozenset(
     {"add", "subtract", "difference", "multiply", "divide", "plus", "minus", "times", "divided_by"}
     | {"squared", "cubed", "square_root", "cube_root", "reciprocal", "additive_inverse"}
-    | {"absolute_value", "power_of"}
+    | {"absolute_value", "power_of", "more_than", "less_than"}
 )
 STRUCTURAL_WORDS = OPERATION_CONCEPTS | CONNECTIVES | {"#", "number", "integers"}
 INTERROGATIVE = re.compile(r"^what (is |(?=#))| (is|is what|what)$")
+MISSING_OPERAND = re.compile("((multiply|divide) by|subtract from|add to) #")
 # Words that may surround a complete expression without changing it, as in "Add or subtract: …".
 BARE_EXPRESSION = re.compile(
     r"((add|subtract|difference|multiply|divide|number|integers|and|or|of|to|as|from|by|for) )*"
     r"#( (of|to|as|and))*"
 )
-
-
-def build_difference(minuend: Node, subtrahend: Node) -> Node:
-    return tree.Sum((minuend, tree.Negation(subtrahend)))
 
 
 def build_fraction_of(fraction: Node, amount: Node) -> Node | None:
@@ -33,11 +30,12 @@ def build_fraction_of(fraction: Node, amount: Node) -> Node | None:
 
 
 WORDED_OPERATIONS: dict[str, Callable[..., Node | None]] = {
-    r"add (of )?(# )+and #|add # to #|#( plus #)+|# and # (of and|add)": lambda *terms: tree.Sum(
-        terms
+    r"add (of )?(# )+and #|add # to #|#( plus #)+|# and # add": lambda *terms: tree.Sum(terms),
+    r"# more_than #": lambda change, start: tree.Sum((start, change)),
+    r"subtract # from #|# less_than #": lambda change, start: tree.build_difference(start, change),
+    r"difference of # and #|# minus #|from # subtract #|# and # of difference": (
+        tree.build_difference
     ),
-    r"subtract # from #": lambda subtrahend, minuend: build_difference(minuend, subtrahend),
-    r"difference of # and #|# minus #|from # subtract #": build_difference,
     r"multiply (of )?# (and|by) #|#( times #)+|# and # of multiply": build_multiplication,
     r"divide # by #|divide of # and #|# divided_by #( of divide)?": tree.Division,
     r"# of #": build_fraction_of,
@@ -56,7 +54,10 @@ def read_expression(question: Question) -> Node | None:
     """Return the single expression that `question` is about, or None if there is none."""
     match question.parts:
         # A trailing "where x ≠ 3" only repeats the domain.
-        case (*parts, "when" | "for", tree.Relation(_, ("≠",))):
+        case (*parts, "when" | "for", tree.Relation(_, ("≠",))) | (
+            *parts,
+            tree.Relation(_, ("≠",)),
+        ):
             question = Question(tuple(parts))
     statements = question.statements
     unsupported = (tree.Relation, tree.Point, tree.Ratio, tree.PlusMinus, tree.Application)
@@ -68,15 +69,21 @@ def read_expression(question: Question) -> Node | None:
     words = INTERROGATIVE.sub("", question.outline).split()
     outline = " ".join(word for word in words if word in STRUCTURAL_WORDS)
     if BARE_EXPRESSION.fullmatch(outline):
-        return statements[0]
-    # In "2 + 3 times 4" and "-3 squared", the extent of the operand is ambiguous.
-    is_postfix = re.search("squared|cubed|power_of", outline)
-    compound_types = (
-        (tree.Sum, tree.Negation, tree.Product, tree.Quotient) if is_postfix else tree.Sum
-    )
-    if outline.startswith("#") and any(isinstance(item, compound_types) for item in statements):
+        return None if MISSING_OPERAND.fullmatch(question.outline) else statements[0]
+    if has_ambiguous_operand(outline, statements):
         return None
     for pattern, build_expression in WORDED_OPERATIONS.items():
         if re.fullmatch(f"(and )?({pattern})( and| as)?", outline):
             return build_expression(*statements)
     return None
+
+
+def has_ambiguous_operand(outline: str, statements: tuple[Node, ...]) -> bool:
+    """True for "2 + 3 times 4", "-3 squared", "the square root of 16 + 9" and "x less than 5"."""
+    if "_than" in outline and tree.get_variables(*statements):
+        return True
+    if re.match("#.*(squared|cubed|power_of)", outline):
+        compound_types = (tree.Sum, tree.Negation, tree.Product, tree.Quotient)
+        return any(isinstance(item, compound_types) for item in statements)
+    is_delimited = len(statements) > 1 and not outline.startswith("#")
+    return not is_delimited and any(isinstance(item, tree.Sum) for item in statements)

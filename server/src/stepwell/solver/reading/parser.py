@@ -1,5 +1,6 @@
 """Parses one statement (an expression, a point or a relation) into a tree."""
 
+import math
 from dataclasses import dataclass
 from fractions import Fraction
 from itertools import pairwise
@@ -93,8 +94,12 @@ class TreeBuilder(Transformer[Token, Node]):
             return tree.Quotient(numerator, denominator)
         first, *others = denominator.factors
         if isinstance(numerator, tree.Number) and isinstance(first, tree.Number):
-            if isinstance(others[0], tree.Root | tree.Constant):
-                raise UnsupportedQuestionError("Ambiguous notation: denominator as in 1/2√3")
+            # A coefficient, as in 1/2x, is written in lowest terms.
+            is_reducible = math.gcd(numerator.value.numerator, first.value.numerator) > 1
+            if isinstance(others[0], tree.Root | tree.Constant) or (
+                is_reducible and not isinstance(others[0], Group)
+            ):
+                raise UnsupportedQuestionError("Ambiguous notation: denominator as in 1/2√3, 6/2x")
             return tree.Product((tree.Quotient(numerator, first), *others))
         if any(isinstance(item, Group | tree.Function) for item in denominator.factors):
             raise UnsupportedQuestionError("Ambiguous notation: denominator as in x/2(x + 1)")

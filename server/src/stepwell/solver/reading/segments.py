@@ -29,6 +29,7 @@ LATEX_LAYOUT = [
         (rf"\\text ?\{{([-+\d.% ]+|{FUNCTION_PATTERN})\}}", r" \1"),
         (r"\{,\}", ","),
         (r"\\\$", "$"),
+        (r"(?<=\b[xy]) -(?=intercept|axis)", "-"),
     )
 ]
 TOKEN = re.compile(

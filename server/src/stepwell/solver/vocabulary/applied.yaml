@@ -2,9 +2,9 @@
 percentage: [percentage, percentages, percents, 百分数, 百分數, 百分比, 百分率]
 what_percent: [百分之几, 百分之幾, 百分之多少]
 out_of: [out of]
-increase: [increase, increases, increased, more than, 增加, 增加了, 增长, 增长了, 增長, 提高, 提高了, 上涨, 上漲, 多]
+increase: [increase, increases, increased, 增加, 增加了, 增长, 增长了, 增長, 提高, 提高了, 上涨, 上漲, 多]
 decrease: [
-  decrease, decreases, decreased, reduced by, less than, off, 减少, 減少, 减少了, 減少了, 降低, 降低了, 下降, 少,
+  decrease, decreases, decreased, reduced by, off, 减少, 減少, 减少了, 減少了, 降低, 降低了, 下降, 少,
 ]
 is: [占, 佔]
 from: [从, 從]

@@ -6,8 +6,6 @@ derivative: [
 ]
 second_derivative: [second derivative, 2nd derivative, 二阶导数, 二階導數, 二階導函數]
 with_respect_to: [with respect to, wrt, w.r.t., 对, 對]
-# No family shows this method. Listing it keeps "definition" from being dropped as a noun.
-first_principles: [definition of derivative, definition of the derivative, definition of a derivative]
 chain_rule: [chain rule, 链式法则, 連鎖律]
 product_rule: [product rule]
 quotient_rule: [quotient rule]

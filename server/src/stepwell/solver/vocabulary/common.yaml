@@ -7,9 +7,9 @@ filler: [
   exercise, exercises, problem, problems, question, questions, expression, expressions, algebraic,
   find, determine, give, giving, write, writing, express, state, show, identify, get, leave, leaving,
   answer, answers, result, results, value, values, exact, exactly, working, work, steps,
-  step by step, use, using, apply, applying, with, method, methods, appropriate, form,
+  step by step, use, using, by using, apply, applying, with, method, methods, appropriate, form,
   if possible, when possible, where possible, if necessary, when necessary, as necessary,
-  if needed, as needed, when needed, check, verify, indicated, perform, how do i, how to,
+  if needed, as needed, when needed, check, verify, indicated, various, how do i, how to,
   without a calculator, without using a calculator, do not use a calculator,
   请, 請, 求, 求出, 试, 試, 下列, 下面, 以下, 各, 式, 各式, 题, 題, 式子, 算式, 代数式, 代數式, 值, 的值, 之值,
   结果, 結果, 答案, 写出, 寫出, 用, 利用, 使用, 运用, 運用, 时, 時, 则, 則, 那么, 那麼, 先, 再, 帮我, 幫我,
@@ -29,7 +29,7 @@ is: [is, are, equals, equal to, is equal to, 是, 为, 為, 等于, 等於]
 when: [when, if, where, at, let, given that, 当, 當, 若, 如果, 已知, 其中, 设, 設]
 what: [what, what's, how much, 多少, 几, 幾, 何, 什么, 什麼]
 
-calculate: [calculate, compute, work out, evaluate, 计算, 計算, 算, 算出, 求值]
+calculate: [calculate, compute, work out, evaluate, perform, 计算, 計算, 算, 算出, 求值]
 simplify: [
   simplify, simplifying, simplified, simplification, simplest, lowest terms, simplest terms, reduce,
   化简, 化簡, 简化, 簡化, 最简, 最簡, 约分, 約分,

@@ -2,15 +2,16 @@ noun: [
   monomial, monomials, binomial, binomials, trinomial, trinomials,
   polynomial, polynomials, conjugate, conjugates, rational, radical, radicals, surd, surds,
   square roots, cube roots, higher roots, complex fraction, complex fractions, complex rational,
-  logarithm, logarithms, exponents, indices,
+  logarithm, logarithms, exponents, indices, like terms, operation, operations,
   property, properties, law, laws, rule, rules, pattern, patterns, definition,
   property of, properties of, laws of, rules of, definition of,
   多项式, 多項式, 单项式, 單項式, 整式, 分式, 根式, 二次根式, 对数, 對數,
 ]
 
 filler: [
-  operation, operations, pair, pairs, set, several, either, choose, variable expression, numerical,
+  pair, pairs, set, several, either, choose, variable expression, numerical,
   mixed practice, translate, phrase, phrases, model, draw a picture, completely, fully,
+  math notation, absolute value expression, percent problem, percent problems,
   write down, diagram, illustrate, fraction circles, fraction bar, counters,
   as far as possible, as much as possible, 运算, 運算,
   # Laws and methods that the steps follow, or that do not affect the answer
@@ -30,7 +31,7 @@ filler: [
 ]
 
 simplify: [
-  combine, combining, collect, collecting, like terms, rationalize, rationalise, rationalizing,
+  combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
   rationalising, rationalize the denominator, rationalise the denominator,
   rationalizing the denominator, rationalising the denominator, single fraction,
   合并同类项, 合併同類項, 分母有理化, 有理化分母, 有理化,
@@ -41,7 +42,7 @@ expand: [
   difference of logarithms, sum or difference of logarithms, 展开, 展開, 乘开, 乘開, 去括号, 去括號,
 ]
 
-add: [add, sum, 之和]
+add: [add, sum, 之和, 的和]
 subtract: [subtract]
 difference: [difference, 差]
 multiply: [
@@ -49,6 +50,8 @@ multiply: [
   积, 積, 乘积, 乘積,
 ]
 divide: [divide, quotient, long division, 商]
+more_than: [more than]
+less_than: [less than]
 plus: [plus, increased by, added to, 加, 加上]
 minus: [minus, decreased by, take away, 减, 減, 减去, 減去]
 times: [times, multiplied by, 乘, 乘以]

@@ -51,5 +51,3 @@ adjacent_side: [
   length of the side adjacent to, 邻边, 鄰邊, 邻边长, 鄰邊長, 邻边的长, 鄰邊的長,
 ]
 angle: [angle, one angle, acute angle, size of the angle, 角, 锐角, 銳角, 一銳角, 角的度数, 角的度數]
-# No family accepts this. Listing it keeps it from being read as a side.
-other_angle: [opposite angle, adjacent angle]

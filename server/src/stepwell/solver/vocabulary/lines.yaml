@@ -7,8 +7,6 @@ point: [
 origin: [origin, 原点, 原點]
 slope: [slope, slopes, gradient, slope formula, whose slope, whose gradient, has slope, has gradient, 斜率]
 slope_intercept_form: [slope intercept form, gradient intercept form, 斜截式]
-# No family accepts this form. Listing it keeps it from being read as "point" and "slope".
-point_slope_form: [point slope form, point gradient form]
 x_intercept: [x intercept, x 截距, 横截距]
 y_intercept: [y intercept, y 截距, 纵截距]
 intercepts: [intercepts, x and y intercepts]

@@ -1,0 +1,40 @@
+"""Text that parses, but whose literal reading is often not what the student means."""
+
+import re
+
+from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.reading.labels import BRACKETED_LABEL
+
+STATEMENT_START = r"(?:^|(?<=[\n,;:.。、\u4e00-\u9fff])|(?<=[\w,;:.。)}$] ))"
+MONOMIAL = r"\d*[a-z](?:\^\{?\d\}?)?"
+
+AMBIGUOUS_TEXTS = {
+    cause: re.compile(pattern, re.DOTALL)
+    for cause, pattern in {
+        "omitted digits or items, as in 0.333...": r"[\d,、]\$? ?[.。]{2,}(?! ?[(\[]\d[)\]])",
+        "recurring digits, as in 0.1(6)": r"^(?=.*(?:fraction|分[数數])).*\.\d+\(\d+\)",
+        "decimal commas, as in 1,5, 2,5": r"\d,\d{1,2}, \d+,\d{1,2}(?!\d)",
+        "label of a further part, as in 3 + 5 (b) 2x": (
+            rf"{STATEMENT_START}{BRACKETED_LABEL} ?[A-Za-z√]|(?<![_^]){BRACKETED_LABEL} ?\d"
+        ),
+        "label or operand, as in (2)(x + 1) and (1)-3": (
+            rf"{STATEMENT_START}\([\da-h]\) ?(?:-\S|(?!(?:\(-?[\d.]+\))+\.?$)\((?![\d.]+\)))"
+        ),
+        "fraction without brackets, as in x^2-9/x+3": (
+            rf"{MONOMIAL} ?[-+] ?\d+[a-z]? ?/ ?{MONOMIAL}[-+]\w|\w[-+]\w+ / [\w(]|[\w)] / \w+[-+]\w"
+        ),
+        "coefficient or denominator, as in 1/2x + 1/x": (
+            r"^(?=.*(?<![\w^])\d+/\d+[a-z]).*/\(?(?!d[a-z])[a-z]"
+        ),
+        "fractional exponent without brackets, as in 27^2/3": r"\d\^-?\d/\d(?![\d^])",
+        "base or factor, as in log3x": r"log\d+[a-z]",
+        "letter or multiplication sign, as in 2x(3 + 4)": r"\d[xX]\([-+\d. ]+\)",
+    }.items()
+}
+
+
+def reject_ambiguous_text(text: str) -> None:
+    """`text` must be normalised, and without its question number and first part label."""
+    for cause, pattern in AMBIGUOUS_TEXTS.items():
+        if pattern.search(text):
+            raise UnsupportedQuestionError(f"Ambiguous notation: {cause}")

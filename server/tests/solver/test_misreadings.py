@@ -1,0 +1,95 @@
+"""A check proves only that the answer fits the question as read, so these test the reading."""
+
+import pytest
+
+from stepwell.locales import Locale
+from stepwell.solver.api import format_question, solve_question
+from stepwell.solver.errors import UnsupportedQuestionError
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("(1) -3+5", "$2$"),
+        ("（1）-3+5", "$2$"),
+        ("（2）3x=12", "$x = 4$"),
+        ("（2）x+1=5", "$x = 4$"),
+        ("(b) (x+1)(x+2)", "$x^{2} + 3x + 2$"),
+        ("Simplify (a) 3x+5x", "$8x$"),
+        ("计算：(2)3×5", "$15$"),
+        ("解方程式（3）2x=12", "$x = 6$"),
+        ("Solve 2x+1=7 [2]", "$x = 3$"),
+        ("(3)(-4)", "$-12$"),
+        ("(5) - (-3)", "$8$"),
+    ],
+)
+def test_label_is_distinguished_from_a_factor(text, expected):
+    assert solve_question(text, Locale.EN).final_answer == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("3 less than 10", "$7$"),
+        ("8 more than -2", "$6$"),
+        ("What is 20% less than 50?", "$40$"),
+        ("3与5的和", "$8$"),
+        ("Round 9.99 to 2 significant figures", r"$9.99 \approx 10$"),
+        ("Work out 1.26 × 3 to 1 d.p.", r"$3.78 \approx 3.8$"),
+        ("Solve 3x = 1 in decimal form", r"$x = \frac{1}{3} \approx 0.33333$"),
+        ("解不等式组：x+1>3，2x<10", "$2 < x < 5$"),
+        ("Find the slope and equation of the line through (1, 2), (3, 8)", "$m = 3$, $y = 3x - 1$"),
+    ],
+)
+def test_word_that_changes_the_task_is_followed(text, expected):
+    assert solve_question(text, Locale.EN).final_answer == expected
+
+
+AMBIGUOUS_NOTATIONS = [
+    "Write 0.333... as a fraction",
+    "Convert 0.1(6) to a fraction",
+    "Find the mean of 1, 2, 3, …, 10",
+    "Find the mean of 1,5, 2,5, 3,5",
+    "(2)(x+1)(x+2)",
+    "(1)-3+5",
+    "Simplify x^2-9/x+3",
+    "Solve 2x+1 / 3 = 5",
+    "Simplify 6/2x",
+    "Solve 1/2x + 1/x = 3",
+    "27^2/3",
+    "log3x=2",
+    "2x(3+4)",
+    "Calculate 12:4",
+    "Square root of 16 + 9",
+    "Multiply by 2 x+3",
+    "Simplify 2x less than 5x",
+]
+SEVERAL_QUESTIONS = [
+    "(1) 3+5 (2) 4+6",
+    "Simplify (a) 3x+5x (b) x+x",
+    "Solve each inequality: x+1>3, 2x<10",
+    "解下列不等式：x+1>3；2x<10",
+    "Write 1/2 + 1/4 as a fraction and a decimal",
+]
+OTHER_TASKS = [
+    "Show that x^2+1 > 2x",
+    "Identify the property: 3(x+2)=3x+6",
+    "Identify the like terms in 3x+2y+5x",
+    "Is x^2+5x+6 a perfect square trinomial?",
+    "方程x^2-4=0的根的和",
+    "求不等式2x-1<7的正整数解",
+    "Find 2x if x + 3 = 7",
+    "Find the equation of the line through (1,2) and (3,8) in general form",
+    "Work out 4.9 × 2.6, rounding each to 1 s.f.",
+    "Round to 1 d.p. and add: 1.26 + 1.26",
+]
+
+
+@pytest.mark.parametrize("text", AMBIGUOUS_NOTATIONS + SEVERAL_QUESTIONS + OTHER_TASKS)
+def test_question_with_another_likely_meaning_is_declined(text):
+    with pytest.raises(UnsupportedQuestionError):
+        solve_question(text, Locale.EN)
+
+
+def test_preview_does_not_choose_a_reading_of_ambiguous_text():
+    assert format_question("27^2/3") == "27^2/3"
