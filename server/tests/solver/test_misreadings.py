@@ -19,6 +19,9 @@ from stepwell.solver.errors import UnsupportedQuestionError
         ("计算：(2)3×5", "$15$"),
         ("解方程式（3）2x=12", "$x = 6$"),
         ("Solve 2x+1=7 [2]", "$x = 3$"),
+        ("1(a) 2x+3=7", "$x = 2$"),
+        ("x+y=5（1）\nx-y=1（2）", "$x = 3$, $y = 2$"),
+        ("Multiply (65)2", "$130$"),
         ("(3)(-4)", "$-12$"),
         ("(5) - (-3)", "$8$"),
     ],
@@ -45,13 +48,37 @@ def test_word_that_changes_the_task_is_followed(text, expected):
     assert solve_question(text, Locale.EN).final_answer == expected
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Solve for x x+3=7", "$x = 4$"),
+        ("2x+3=7 x=?", "$x = 2$"),
+        ("Differentiate with respect to x x^2", "$2x$"),
+        ("Integrate 2x dx", "$x^{2} + C$"),
+        ("sin pi/6", r"$\frac{1}{2}$"),
+    ],
+)
+def test_omitted_punctuation_is_supplied(text, expected):
+    assert solve_question(text, Locale.EN).final_answer == expected
+
+
 AMBIGUOUS_NOTATIONS = [
+    "Solve for x -2x+3=7",
+    "find x x^2=9",
+    "x+3=7 2x=?",
+    "Solve:- 2x+3=7",
+    "Differentiate x^2 dx",
+    "Differentiate e^kx",
+    "Differentiate sin x/2",
+    "√16/25",
     "Write 0.333... as a fraction",
     "Convert 0.1(6) to a fraction",
     "Find the mean of 1, 2, 3, …, 10",
     "Find the mean of 1,5, 2,5, 3,5",
     "(2)(x+1)(x+2)",
     "(1)-3+5",
+    "Multiply (3) (x+2)",
+    "Multiply (5) and 8",
     "Simplify x^2-9/x+3",
     "Solve 2x+1 / 3 = 5",
     "Simplify 6/2x",

@@ -1,6 +1,7 @@
 """Step-by-step factorisation of a polynomial."""
 
 from collections.abc import Callable, Sequence
+from fractions import Fraction
 from functools import partial
 
 from stepwell.solver import tree
@@ -8,8 +9,9 @@ from stepwell.solver.polynomials import read_factored_form
 from stepwell.solver.rewriting import Derivation, Move, Moves, Rule, apply_moves, apply_rules
 from stepwell.solver.rules import factoring, trinomials
 from stepwell.solver.rules.rational import simplify_polynomial
+from stepwell.solver.rules.trial_and_error import factor_by_trial
 from stepwell.solver.simplification import simplify_expression
-from stepwell.solver.terms import Term, add_like_terms, read_terms
+from stepwell.solver.terms import Term, add_like_terms, build_multiple, build_term, read_terms
 from stepwell.solver.tree import Node
 
 SUBSTITUTION_LETTERS = "uvwtszyx"
@@ -28,11 +30,13 @@ def build_rule(rewrite: Callable[[list[Term]], Moves]) -> Rule:
 
 
 COMMON_FACTOR_RULES = [(tree.Sum, simplify_polynomial), build_rule(factoring.extract_common_factor)]
-FACTORING_RULES = [
+OPENING_RULES = [
     (tree.Sum, simplify_polynomial),
     build_rule(trinomials.group_perfect_square),
     build_rule(factoring.order_terms),
     build_rule(factoring.extract_common_factor),
+]
+PATTERN_RULES = [
     build_rule(factoring.factor_difference_of_squares),
     build_rule(factoring.factor_cubes),
     build_rule(trinomials.factor_perfect_square),
@@ -41,6 +45,8 @@ FACTORING_RULES = [
     build_rule(trinomials.factor_trinomial),
     build_rule(factoring.apply_factor_theorem),
 ]
+FACTORING_RULES = [*OPENING_RULES, *PATTERN_RULES]
+TRIAL_RULES = [*OPENING_RULES, build_rule(factor_by_trial), *PATTERN_RULES]
 
 
 def factor_expression(node: Node, rules: Sequence[Rule] = FACTORING_RULES) -> Derivation:
@@ -49,21 +55,37 @@ def factor_expression(node: Node, rules: Sequence[Rule] = FACTORING_RULES) -> De
     if moves := factoring.extract_common_bracket(node):
         derivation = apply_moves(node, moves)
     elif isinstance(node, tree.Sum) and read_terms(node.terms) is None:
-        derivation = factor_by_substitution(node, rules) or simplify_expression(node)
+        sums = (item for item in tree.walk_tree(node) if isinstance(item, tree.Sum))
+        _, *brackets = dict.fromkeys(sums)
+        derivation = factor_by_substitution(node, brackets, rules) or simplify_expression(node)
     else:
         derivation = Derivation([], node)
     return derivation.extend(factor_sums).extend(collect_factors)
 
 
-def factor_by_substitution(node: tree.Sum, rules: Sequence[Rule]) -> Derivation | None:
-    """Replace each distinct bracket with a letter, factorise, and restore the brackets."""
-    sums = (item for item in tree.walk_tree(node) if isinstance(item, tree.Sum))
-    _, *brackets = dict.fromkeys(sums)
-    if not 0 < len(brackets) <= MAX_SUBSTITUTION_COUNT:
+def factor_quadratic_form(node: Node, rules: Sequence[Rule]) -> Derivation:
+    """x⁴ - 5x² + 4  ->  (x²)² - 5x² + 4  ->  (u - 4)(u - 1)  ->  (x² - 4)(x² - 1)"""
+    unchanged = Derivation([], node)
+    terms = read_terms(tree.get_terms(node)) or []
+    if not trinomials.is_quadratic_trinomial(terms) or terms[2].powers:
+        return unchanged
+    if not isinstance(power := build_term(Term(Fraction(1), terms[1].powers)), tree.Power):
+        return unchanged
+    parts = [tree.Power(power, tree.TWO), power]
+    multiples = map(build_multiple, (Term(term.coefficient) for term in terms), parts)
+    rewritten = tree.Sum((*multiples, build_term(terms[2])))
+    return factor_by_substitution(rewritten, [power], rules) or unchanged
+
+
+def factor_by_substitution(
+    node: Node, parts: Sequence[Node], rules: Sequence[Rule]
+) -> Derivation | None:
+    """Replace each of `parts` with a letter, factorise, and restore the parts."""
+    if not 0 < len(parts) <= MAX_SUBSTITUTION_COUNT:
         return None
     used = tree.get_variables(node)
     unused = (letter for letter in map(tree.Variable, SUBSTITUTION_LETTERS) if letter not in used)
-    pairs = list(zip(unused, brackets, strict=False))
+    pairs = list(zip(unused, parts, strict=False))
     arguments = {"working": tuple(tree.build_equation(*pair) for pair in pairs)}
     short = tree.substitute_nodes(node, {item: tree.Highlight(letter) for letter, item in pairs})
     derivation = apply_moves(node, [Move("factoring.substitute", short, arguments)])

@@ -14,7 +14,10 @@ from stepwell.solver.reading.normalization import (
 )
 from stepwell.solver.reading.parser import parse_statement
 from stepwell.solver.reading.segments import split_segments
-from stepwell.solver.reading.separators import remove_thousands_separators
+from stepwell.solver.reading.separators import (
+    insert_missing_separators,
+    remove_thousands_separators,
+)
 
 MARKDOWN_SYNTAX = re.compile(
     r"[\\`*_\[\]<>$#|~&]|^[-+=]|(?<=^\d)[.)](?= )|(?<=^\d\d)[.)](?= )", re.M
@@ -36,7 +39,7 @@ SCRIPT_CHARACTERS = {
 def format_preview(text: str) -> str:
     normalized = normalize_text(text)
     label = match[0] if (match := QUESTION_NUMBER.match(normalized)) else ""
-    body = remove_part_label(normalized.removeprefix(label))
+    body = remove_part_label(insert_missing_separators(normalized.removeprefix(label)))
     try:
         reject_ambiguous_text(body)
         segments = split_segments(remove_thousands_separators(body))

@@ -12,7 +12,10 @@ from stepwell.solver.reading.labels import remove_labels
 from stepwell.solver.reading.normalization import normalize_text
 from stepwell.solver.reading.parser import parse_statement
 from stepwell.solver.reading.segments import split_segments
-from stepwell.solver.reading.separators import remove_thousands_separators
+from stepwell.solver.reading.separators import (
+    insert_missing_separators,
+    remove_thousands_separators,
+)
 from stepwell.solver.reading.vocabulary import find_concepts
 from stepwell.solver.tree import Node
 
@@ -46,7 +49,9 @@ def read_question(text: str) -> Question:
     """Read all of `text`, or raise UnsupportedQuestionError."""
     if len(text) > MAX_QUESTION_LENGTH:
         raise UnsupportedQuestionError(f"Question length exceeds {MAX_QUESTION_LENGTH}")
-    text = remove_thousands_separators(remove_labels(normalize_text(text)))
+    text = remove_thousands_separators(
+        remove_labels(insert_missing_separators(normalize_text(text)))
+    )
     reject_ambiguous_text(text)
     parts: list[str | Node] = []
     for segment in split_segments(text):

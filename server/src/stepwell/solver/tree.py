@@ -251,6 +251,10 @@ def substitute_nodes(node: Node, replacements: Mapping[Node, Node]) -> Node:
     return map_children(node, lambda child: substitute_nodes(child, replacements))
 
 
+def highlight_substitution(node: Node, replacements: Mapping[Node, Node]) -> Node:
+    return substitute_nodes(node, {old: Highlight(new) for old, new in replacements.items()})
+
+
 def remove_highlights(node: Node) -> Node:
     if isinstance(node, Highlight):
         return remove_highlights(node.operand)

@@ -9,8 +9,6 @@ from stepwell.solver import tree
 from stepwell.solver.equations.truth import evaluate_constant, evaluate_real
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.numeric import Numeric, compute_value
-from stepwell.solver.question import Question
-from stepwell.solver.solution import SolverStep
 from stepwell.solver.tree import Node, Variable
 
 # Both signs and several magnitudes, so that some fall inside any school function's domain.
@@ -104,12 +102,3 @@ def check_area(
         measured = QUADRATURE.quad(evaluate_integrand, points)
     if abs(measured - evaluate_constant(area)) > AREA_TOLERANCE * max(1, abs(measured)):
         raise UnsupportedQuestionError("The answer failed the numerical integration check")
-
-
-def check_named_methods(
-    question: Question, message_keys: dict[str, str], steps: list[SolverStep]
-) -> None:
-    """`message_keys` maps the concept of each method to the rule that shows it."""
-    named_keys = {key for concept, key in message_keys.items() if concept in question.concepts}
-    if not named_keys <= {step.message_key for step in steps}:
-        raise UnsupportedQuestionError("The steps do not use the method that the question names")

@@ -13,16 +13,18 @@ from stepwell.solver.calculus.graphs import VERTICAL_AXIS, draw_tangent
 from stepwell.solver.calculus.notation import match_decimals, tidy_expression, write_expression
 from stepwell.solver.equations.drawing import draw_within_limits
 from stepwell.solver.limits import check_magnitude
+from stepwell.solver.named_methods import check_named_methods
 from stepwell.solver.polynomials import is_polynomial
 from stepwell.solver.printing import format_latex
 from stepwell.solver.question import Question
 from stepwell.solver.rewriting import Derivation, apply_moves, apply_rules
+from stepwell.solver.rules.rational import simplify_polynomial
 from stepwell.solver.solution import Family, PassedCheck, Phrase, Solution, SolverStep
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Derivative, Node, Variable
 
-NAMED_METHODS = {
-    name: f"derivatives.{name}"
+METHOD_RULE_KEYS = {
+    name: {f"derivatives.{name}"}
     for name in ("chain_rule", "product_rule", "quotient_rule", "power_rule")
 }
 
@@ -40,7 +42,7 @@ def solve_derivative_question(question: Question) -> Solution | None:
     if request.point is not None:
         evaluation = evaluate_slope(request, function, result, request.point)
         steps, result = steps + evaluation.steps, evaluation.result
-    checks.check_named_methods(question, NAMED_METHODS, steps)
+    check_named_methods(question.concepts, METHOD_RULE_KEYS, steps)
     answer = state_result(request.name_derivative(request.order, request.point), result)
     return Solution(
         steps, answer, PassedCheck(Phrase("derivatives.check_slopes"), []), TopicId.DERIVATIVES
@@ -54,13 +56,25 @@ def state_result(name: Node | None, result: Node) -> Node:
 def differentiate_expression(function: Node, variable: Variable) -> Derivation:
     start = Derivative(function, variable)
     derivation = apply_moves(start, split_sum(start)).extend(
-        lambda node: apply_rules(node, DERIVATIVE_RULES)
+        lambda node: apply_rules(node, DERIVATIVE_RULES).extend(expand_numerator)
     )
     result = simplify_result(derivation.result)
     if format_latex(result) == format_latex(derivation.result):
         return derivation
     step = SolverStep("derivatives.simplify", {}, tree.Highlight(result))
     return Derivation([*derivation.steps, step], result)
+
+
+def expand_numerator(node: Node) -> Derivation:
+    """(2(x² + 3) - 2x(2x + 1))/v²  ->  (-2x² - 2x + 6)/v², after the quotient rule"""
+    if not isinstance(node, tree.Quotient) or not is_polynomial(node.numerator):
+        return Derivation([], node)
+    powers = (item for item in tree.walk_tree(node.numerator) if isinstance(item, tree.Power))
+    if any(isinstance(power.base, tree.Sum) for power in powers):
+        return Derivation([], node)
+    expansion = apply_rules(node.numerator, [(tree.Sum, simplify_polynomial)])
+    restore_denominator = partial(tree.Quotient, denominator=node.denominator)
+    return Derivation(expansion.embed(restore_denominator), restore_denominator(expansion.result))
 
 
 def simplify_result(node: Node) -> Node:
@@ -93,4 +107,6 @@ def evaluate_slope(
     )
 
 
-DERIVATIVE_FAMILY = Family(SHARED_CONCEPTS | {*ORDERS, *NAMED_METHODS}, solve_derivative_question)
+DERIVATIVE_FAMILY = Family(
+    SHARED_CONCEPTS | {*ORDERS, *METHOD_RULE_KEYS}, solve_derivative_question
+)

@@ -25,6 +25,7 @@ from stepwell.solver.calculus.notation import (
     write_expression,
 )
 from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.named_methods import check_named_methods
 from stepwell.solver.question import Question
 from stepwell.solver.rewriting import MAX_STEP_COUNT, Derivation
 from stepwell.solver.solution import (
@@ -40,11 +41,11 @@ CONSTANT_OF_INTEGRATION = Variable("C")
 STRUCTURAL_WORDS = frozenset({"#", "from", "to", "point", "and", "or", "by"})
 # "Between" belongs to the concept "point".
 WORDED_LIMITS = re.compile("# (from # to|point # and) #")
-NAMED_METHODS = {
-    "substitution": "integrals.substitute_back",
-    "by_parts": "integrals.apply_parts",
-    "partial_fractions": "integrals.partial_fractions",
-    "power_rule": "integrals.power_rule",
+METHOD_RULE_KEYS = {
+    "substitution": {"integrals.substitute_back"},
+    "by_parts": {"integrals.apply_parts"},
+    "partial_fractions": {"integrals.partial_fractions"},
+    "power_rule": {"integrals.power_rule"},
 }
 
 
@@ -52,7 +53,7 @@ def solve_integral_question(question: Question) -> Solution | None:
     if is_indirect_request(question) or (integral := read_integral(question)) is None:
         return None
     derivation = find_antiderivative(integral)
-    checks.check_named_methods(question, NAMED_METHODS, derivation.steps)
+    check_named_methods(question.concepts, METHOD_RULE_KEYS, derivation.steps)
     if integral.lower is not None and integral.upper is not None:
         return evaluate_between(integral, (integral.lower, integral.upper), derivation)
     checks.check_antiderivative(integral.integrand, derivation.result, integral.variable)
@@ -103,5 +104,5 @@ def find_antiderivative(integral: Integral) -> Derivation:
 
 
 INTEGRAL_FAMILY = Family(
-    SHARED_CONCEPTS | {"integral", "point", *NAMED_METHODS}, solve_integral_question
+    SHARED_CONCEPTS | {"integral", "point", *METHOD_RULE_KEYS}, solve_integral_question
 )

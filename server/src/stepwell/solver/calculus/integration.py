@@ -29,7 +29,11 @@ from stepwell.solver.calculus.parts import (
     choose_differentiated_factor,
     find_cyclic_factor,
 )
-from stepwell.solver.calculus.standard_integrals import find_standard_integral, select_general_rule
+from stepwell.solver.calculus.standard_integrals import (
+    find_standard_integral,
+    is_searchable,
+    select_general_rule,
+)
 from stepwell.solver.calculus.substitutions import Substitution
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.solution import SolverStep
@@ -206,6 +210,8 @@ def integrate_cyclic_parts(problem: Problem) -> Integration | None:
 
 def follow_sympy(problem: Problem) -> Integration | None:
     """Take the first move of `integral_steps`, for an integrand that no earlier method fits."""
+    if not is_searchable(problem.core, problem.variable):
+        return None
     match select_general_rule(rules.integral_steps(problem.core, problem.variable)):
         case rule if rule.contains_dont_know():
             return None

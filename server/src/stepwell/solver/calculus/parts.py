@@ -9,7 +9,7 @@ from sympy import Expr, Symbol
 from stepwell.solver import tree
 from stepwell.solver.calculus.integral_problem import Integration, Problem, state_equality
 from stepwell.solver.calculus.notation import write_expression
-from stepwell.solver.calculus.substitutions import is_linear
+from stepwell.solver.calculus.standard_integrals import is_linear
 from stepwell.solver.solution import SolverStep
 
 SIMPLIFIED_BY_DIFFERENTIATION = (sympy.log, sympy.asin, sympy.acos, sympy.atan)

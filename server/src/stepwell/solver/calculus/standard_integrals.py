@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import sympy
 from sympy import Expr, Symbol, cos, cosh, cot, csc, sec, sin, sinh, tan
+from sympy.functions.elementary.trigonometric import TrigonometricFunction
 from sympy.integrals import manualintegrate as rules
 
 from stepwell.solver.calculus.notation import LOG_ABSOLUTE
@@ -15,6 +16,7 @@ MESSAGE_KEYS = {
     rules.ExpRule: "integrals.exponential_rule",
     rules.TrigRule: "integrals.trigonometric_rule",
 }
+MAX_SEARCHED_OPERATION_COUNT = 8
 TABLE_MESSAGE_KEY = "integrals.standard_result"
 
 
@@ -48,6 +50,28 @@ def is_standard_form(integrand: Expr, x: Symbol) -> bool:
         return bool(abs(exponent) == sympy.S.Half or (exponent == -1 and base.is_positive))
     derivatives = (sec(x) ** 2, csc(x) ** 2, sec(x) * tan(x), csc(x) * cot(x))
     return integrand in (sin(x), cos(x), sinh(x), cosh(x), *derivatives)
+
+
+def is_searchable(integrand: Expr, x: Symbol) -> bool:
+    """Return whether `integrand` is a short function of e^x or ln x, or a trigonometric monomial.
+
+    `integral_steps` has no time limit, and ends its search quickly only on these.
+    """
+    if sympy.count_ops(integrand) > MAX_SEARCHED_OPERATION_COUNT:
+        return False
+    if not integrand.has(sympy.Add) and depends_only_on(integrand, TrigonometricFunction, x):
+        return len({function.args for function in integrand.atoms(TrigonometricFunction)}) == 1
+    return depends_only_on(integrand, sympy.exp, x) or depends_only_on(integrand, sympy.log, x)
+
+
+def depends_only_on(integrand: Expr, function_type: type, x: Symbol) -> bool:
+    """Return whether x occurs only in linear arguments of `function_type`."""
+    functions = (item for item in integrand.atoms(function_type) if is_linear(item.args[0], x))
+    return not integrand.xreplace({function: sympy.Dummy() for function in functions}).has(x)
+
+
+def is_linear(expression: Expr, x: Symbol) -> bool:
+    return not expression.diff(x).has(x)
 
 
 def is_pure_quadratic(expression: Expr, x: Symbol) -> bool:

@@ -7,7 +7,7 @@ import sympy
 from sympy import Expr, Symbol, cos, cot, csc, sec, sin, tan
 
 from stepwell.solver.calculus.notation import differentiate_textbook
-from stepwell.solver.calculus.standard_integrals import is_pure_quadratic
+from stepwell.solver.calculus.standard_integrals import is_linear, is_pure_quadratic
 
 
 @dataclass(frozen=True)
@@ -35,10 +35,6 @@ def list_inner_functions(expression: Expr, x: Symbol) -> Iterator[Expr]:
         if part.has(x) and part != x:
             yield part
             yield from list_inner_functions(part, x)
-
-
-def is_linear(expression: Expr, x: Symbol) -> bool:
-    return not expression.diff(x).has(x)
 
 
 def find_linear_substitution(integrand: Expr, x: Symbol, u: Symbol) -> Substitution | None:

@@ -14,8 +14,8 @@ from stepwell.solver.equations.reading import (
 )
 from stepwell.solver.equations.solving import rearrange_formula, solve_equation
 from stepwell.solver.equations.structure import has_decimals
-from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.limits import check_magnitude
+from stepwell.solver.named_methods import check_named_methods
 from stepwell.solver.question import Question
 from stepwell.solver.rounding import ROUNDING_CONCEPTS, Rounding, extract_rounding
 from stepwell.solver.solution import Family, MessageArgument, Phrase, Solution, SolverStep
@@ -31,7 +31,6 @@ METHODS = {
     "trial_and_error": Method.FACTORING,
     "zero_product": Method.FACTORING,
 }
-# A question that names a method is declined unless one of these rules is shown.
 METHOD_RULE_KEYS = {
     Method.COMPLETING_THE_SQUARE: {"equations.take_root", "equations.never_negative"},
     Method.SQUARE_ROOT: {"equations.take_root", "equations.never_negative"},
@@ -66,7 +65,9 @@ def solve_equation_question(question: Question) -> Solution | None:
         solution = solve_equation(equation, context, rounding)
     else:
         solution = rearrange_formula(equation, context)
-    check_named_method(solution, context)
+    check_named_methods(
+        [context.method] if context.method else [], METHOD_RULE_KEYS, solution.steps
+    )
     if "classify" in question.concepts:
         solution = classify_equation(solution)
     return replace(solution, steps=[*steps, *solution.steps]) if steps or solution.steps else None
@@ -118,12 +119,6 @@ def classify_equation(solution: Solution) -> Solution:
     if isinstance(answer, Phrase) and answer.key != "equations.either":
         kind = "identity" if answer.key.startswith("equations.all_reals") else "contradiction"
     return replace(solution, final_answer=Phrase(f"equations.{kind}", {"answer": answer}))
-
-
-def check_named_method(solution: Solution, context: Context) -> None:
-    required_keys = METHOD_RULE_KEYS.get(context.method) if context.method else None
-    if required_keys and required_keys.isdisjoint(step.message_key for step in solution.steps):
-        raise UnsupportedQuestionError(f"{context.method} does not apply to the equation")
 
 
 EQUATION_FAMILY = Family(CONCEPTS, solve_equation_question)

@@ -11,6 +11,7 @@ from stepwell.solver.families.results import build_solution, classify_topic, fin
 from stepwell.solver.methods.columns import add_written
 from stepwell.solver.methods.long_arithmetic import multiply_or_divide_written
 from stepwell.solver.methods.polynomial_division import divide_polynomials
+from stepwell.solver.methods.polynomial_multiplication import MULTIPLICATION_METHODS
 from stepwell.solver.methods.rational_expressions import simplify_rational_expression
 from stepwell.solver.methods.scientific_notation import calculate_scientific, read_scientific
 from stepwell.solver.question import Question
@@ -18,6 +19,7 @@ from stepwell.solver.reading.operations import OPERATION_CONCEPTS, read_expressi
 from stepwell.solver.rewriting import Derivation, Move, apply_moves, apply_rules, has_zero_divisor
 from stepwell.solver.rules.denominators import split_numerator
 from stepwell.solver.rules.powers import convert_typed_root
+from stepwell.solver.rules.rational import clear_inner_fractions
 from stepwell.solver.rules.shapes import get_fraction_parts
 from stepwell.solver.simplification import simplify_expression
 from stepwell.solver.solution import Family, Solution
@@ -27,7 +29,7 @@ from stepwell.solver.tree import Node
 TASK_CONCEPTS = frozenset(
     {"calculate", "simplify", "expand", "convert", "solve", "absolute_signs", "assume_positive"}
     | {"number", "integers", "complex_numbers", "dollar"}
-    | {"product_rule", "quotient_rule", "power_rule"}
+    | {"product_rule", "quotient_rule", "power_rule", "lcd_method", *MULTIPLICATION_METHODS}
 )
 
 
@@ -71,14 +73,28 @@ def derive_answer(
     if form in ("decimal", "scientific_notation") and read_scientific(expression):
         return apply_answer_form(Derivation([], expression), form)
     is_division = "divide" in question.concepts or isinstance(expression, tree.Division)
+    opening_moves = clear_inner_fractions(expression) if "lcd_method" in question.concepts else None
     derivation = (
-        add_written(expression)
+        multiply_by_named_methods(question, expression)
+        or add_written(expression)
         or multiply_or_divide_written(expression)
         or (divide_polynomials(expression) if is_division else None)
-        or simplify_rational_expression(expression)
-        or simplify_expression(expression, positive_variables).extend(write_complex_number)
+        or simplify_rational_expression(expression, opening_moves)
+        or apply_moves(expression, opening_moves)
+        .extend(lambda node: simplify_expression(node, positive_variables))
+        .extend(write_complex_number)
     )
     return apply_answer_form(derivation, form)
+
+
+def multiply_by_named_methods(question: Question, expression: Node) -> Derivation | None:
+    """A question that compares methods gets the distributive law, then each one that it names."""
+    methods = [item for name, item in MULTIPLICATION_METHODS.items() if name in question.concepts]
+    derivations = [multiply(expression) for multiply in methods]
+    if len(derivations) > 1:
+        derivations.insert(0, simplify_expression(expression))
+    steps = [step for derivation in derivations for step in derivation.steps]
+    return Derivation(steps, derivations[0].result) if derivations else None
 
 
 def write_complex_number(node: Node) -> Derivation:

@@ -9,8 +9,15 @@ from stepwell.locales import Locale
 from stepwell.solver import tree
 from stepwell.solver.catalog import render_text
 from stepwell.solver.errors import UnsupportedQuestionError
-from stepwell.solver.factorization import COMMON_FACTOR_RULES, FACTORING_RULES, factor_expression
+from stepwell.solver.factorization import (
+    COMMON_FACTOR_RULES,
+    FACTORING_RULES,
+    TRIAL_RULES,
+    factor_expression,
+    factor_quadratic_form,
+)
 from stepwell.solver.linear_text import format_label
+from stepwell.solver.named_methods import check_named_methods
 from stepwell.solver.polynomials import (
     expand_polynomial,
     find_irreducible_factors,
@@ -27,6 +34,10 @@ from stepwell.steps import Visual
 from stepwell.visuals import MAX_TABLE_ROWS, TableRow, TableSpec, build_visual
 
 MAX_TABULATED_PRODUCT = 10_000
+METHOD_RULE_KEYS = {
+    "substitution": {"factoring.substitute"},
+    "trial_and_error": {"factoring.test_brackets"},
+}
 
 
 def solve_factoring(question: Question) -> Solution | None:
@@ -35,8 +46,7 @@ def solve_factoring(question: Question) -> Solution | None:
         return None
     irreducible = find_irreducible_factors(polynomial)
     is_common_factor_only = "common_factor" in question.concepts
-    rules = COMMON_FACTOR_RULES if is_common_factor_only else FACTORING_RULES
-    derivation = factor_expression(polynomial, rules)
+    derivation = factor_by_named_method(polynomial, question.concepts)
     if expand_polynomial(tree.Sum((polynomial, tree.Negation(derivation.result)))):
         raise UnsupportedQuestionError("The factors do not multiply out to the question")
     bracket_count = read_factored_form(derivation.result).brackets.total()
@@ -49,9 +59,20 @@ def solve_factoring(question: Question) -> Solution | None:
         return explain_prime(derivation)
     if not derivation.steps:
         return None
+    check_named_methods(question.concepts, METHOD_RULE_KEYS, derivation.steps)
     formulas = [tree.build_equation(derivation.result, polynomial)]
     check = PassedCheck(Phrase("checks.multiplied_out"), formulas)
     return Solution(derivation.steps, derivation.result, check, TopicId.FACTORING)
+
+
+def factor_by_named_method(polynomial: Node, concepts: frozenset[str]) -> Derivation:
+    if "common_factor" in concepts:
+        return factor_expression(polynomial, COMMON_FACTOR_RULES)
+    rules = TRIAL_RULES if "trial_and_error" in concepts else FACTORING_RULES
+    derivation = Derivation([], polynomial)
+    if "substitution" in concepts:
+        derivation = factor_quadratic_form(polynomial, rules)
+    return derivation.extend(partial(factor_expression, rules=rules))
 
 
 def read_polynomial(question: Question) -> Node | None:
@@ -108,7 +129,7 @@ def draw_factor_pairs(product: int, locale: Locale) -> Visual | None:
 
 FACTORING_FAMILY = Family(
     frozenset(
-        {"factor", "extract_factor", "common_factor", "general_form", "substitution", "simplify"}
+        {"factor", "extract_factor", "common_factor", "general_form", "simplify", *METHOD_RULE_KEYS}
     ),
     solve_factoring,
 )

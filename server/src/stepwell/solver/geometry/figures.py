@@ -46,6 +46,8 @@ class Figure:
     target: str
     unit: Unit | None
     pi_value: Node
+    labels: tuple[str, ...] = ()
+    """The question's own names, such as "AB", for the givens and then for the target."""
 
     @property
     def given_names(self) -> tuple[str, ...]:

@@ -1,5 +1,7 @@
 """The third side of a right-angled triangle."""
 
+from collections.abc import Sequence
+
 from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity
 from stepwell.solver.applied.results import Working, build_chain, check_relations
@@ -43,9 +45,6 @@ def state_theorem(first_leg: Node, second_leg: Node, hypotenuse: Node) -> tree.R
     )
 
 
-THEOREM = state_theorem(LEG_A, LEG_B, HYPOTENUSE)
-
-
 def find_third_side(figure: Figure) -> Working | None:
     match figure.given_names, figure.target:
         case ("leg", "leg"), "hypotenuse" | "side":
@@ -56,20 +55,33 @@ def find_third_side(figure: Figure) -> Working | None:
             unknown, given_letters = LEG_B, (HYPOTENUSE, LEG_A)
         case _:
             return None
-    sides: dict[Node, Node] = dict(zip(given_letters, figure.amounts, strict=True))
-    steps, result = list_solving_steps(sides, unknown)
-    all_sides = [(sides | {unknown: result})[letter] for letter in (LEG_A, LEG_B, HYPOTENUSE)]
+    labels = dict(zip((*given_letters, unknown), map(tree.Variable, figure.labels), strict=False))
+    letters = [labels.get(letter, letter) for letter in (LEG_A, LEG_B, HYPOTENUSE)]
+    unknown = labels.get(unknown, unknown)
+    sides: dict[Node, Node] = {
+        labels.get(letter, letter): amount
+        for letter, amount in zip(given_letters, figure.amounts, strict=True)
+    }
+    steps, result = list_solving_steps(letters, sides, unknown)
+    all_sides = [sides.get(letter, result) for letter in letters]
     first_step = SolverStep(
-        "right_triangles.state_pythagoras", {}, THEOREM, draw_sides(sides, unknown, result)
+        "right_triangles.state_pythagoras",
+        dict(zip("abc", letters, strict=True)),
+        state_theorem(*letters),
+        draw_sides(letters, sides, result),
     )
     check = check_relations("right_triangles.check_pythagoras", state_theorem(*all_sides))
     return Working([first_step, *steps], Quantity(result, figure.unit), check)
 
 
-def list_solving_steps(sides: dict[Node, Node], unknown: Node) -> tuple[list[SolverStep], Node]:
+def list_solving_steps(
+    letters: Sequence[Node], sides: dict[Node, Node], unknown: Node
+) -> tuple[list[SolverStep], Node]:
+    """`letters` names the two legs and then the hypotenuse."""
+    theorem = state_theorem(*letters)
     squares = {letter: calculate_node(square_node(side)) for letter, side in sides.items()}
     first, second = squares.values()
-    is_hypotenuse = unknown == HYPOTENUSE
+    is_hypotenuse = unknown == letters[-1]
     combination = tree.Sum((first, second if is_hypotenuse else tree.Negation(second)))
     if evaluate_constant(combination) <= 0:
         raise UnsupportedQuestionError("The hypotenuse is not the longest side")
@@ -82,11 +94,11 @@ def list_solving_steps(sides: dict[Node, Node], unknown: Node) -> tuple[list[Sol
         tree.build_equation(square_node(sides[letter]), squares[letter]) for letter in sides
     )
     steps = [
-        *substitute_lengths(THEOREM, sides).steps,
+        *substitute_lengths(theorem, sides).steps,
         SolverStep(
             "right_triangles.square_sides",
             {"equalities": equalities},
-            tree.substitute_nodes(THEOREM, highlights),
+            tree.substitute_nodes(theorem, highlights),
         ),
         SolverStep(
             "right_triangles.add_squares" if is_hypotenuse else "right_triangles.subtract_square",
@@ -102,16 +114,18 @@ def list_solving_steps(sides: dict[Node, Node], unknown: Node) -> tuple[list[Sol
     return steps, result
 
 
-def draw_sides(sides: dict[Node, Node], unknown: Node, result: Node) -> VisualBuilder | None:
-    letters = (LEG_B, HYPOTENUSE, LEG_A)
-    shown = [sides.get(letter, unknown) for letter in letters]
+def draw_sides(
+    letters: Sequence[Node], sides: dict[Node, Node], result: Node
+) -> VisualBuilder | None:
+    letters = [*letters[1:], letters[0]]
+    shown = [sides.get(letter, letter) for letter in letters]
     base, hypotenuse, height = (
         diagrams.measure_length(Quantity(sides.get(letter, result)), format_label(side))
         for letter, side in zip(letters, shown, strict=True)
     )
     areas = [
         format_label(
-            square if side == unknown else tree.build_equation(square, calculate_node(square))
+            square if side in letters else tree.build_equation(square, calculate_node(square))
         )
         for side, square in zip(shown, map(square_node, shown), strict=True)
     ]

@@ -46,7 +46,8 @@ def apply_ratio(figure: Figure) -> Working | None:
 
 
 def solve_with_ratio(figure: Figure, ratio_name: str) -> Working:
-    unknown = UNKNOWN_ANGLE if figure.target == "angle" else UNKNOWN_SIDE
+    side = tree.Variable(figure.labels[-1]) if figure.labels else UNKNOWN_SIDE
+    unknown = UNKNOWN_ANGLE if figure.target == "angle" else side
     terms = {name: attach_unit(item.amount, item.unit) for name, item in figure.givens}
     terms[figure.target] = unknown
     function = tree.Function(ratio_name, terms["angle"])
@@ -55,7 +56,7 @@ def solve_with_ratio(figure: Figure, ratio_name: str) -> Working:
         derivation = find_angle(ratio_name, fraction)
         answer = Quantity(derivation.result, DEGREE)
     else:
-        derivation = find_side(figure, function, fraction)
+        derivation = find_side(figure, unknown, function, fraction)
         answer = Quantity(derivation.result, figure.unit)
     solved: dict[Node, Node] = {unknown: attach_unit(answer.amount, answer.unit)}
     solved_sides = (tree.substitute_nodes(side, solved) for side in (function, fraction))
@@ -84,35 +85,35 @@ def list_opening_steps(
     ]
 
 
-def find_side(figure: Figure, function: tree.Function, fraction: tree.Quotient) -> Derivation:
+def find_side(
+    figure: Figure, unknown: Node, function: tree.Function, fraction: tree.Quotient
+) -> Derivation:
     """sin θ = x/h  ->  x = h sin θ, and sin θ = a/x  ->  x = a/sin θ"""
     angle = dict(figure.givens)["angle"]
     if angle.unit != DEGREE or not 0 < angle.value < RIGHT_ANGLE_DEGREES:
         raise UnsupportedQuestionError("The angle is not an acute angle in degrees")
-    if fraction.numerator == UNKNOWN_SIDE:
+    if fraction.numerator == unknown:
         key, result = (
             "multiply_by_side",
             tree.build_product([fraction.denominator, function], is_explicit=True),
         )
     else:
         key, result = "divide_by_ratio", tree.Quotient(fraction.numerator, function)
-    arguments = {"side": fraction.denominator, "ratio": function}
+    arguments = {"side": fraction.denominator, "ratio": function, "unknown": unknown}
     derivation = Derivation(
-        [SolverStep(f"right_triangles.{key}", arguments, build_chain(UNKNOWN_SIDE, result))], result
+        [SolverStep(f"right_triangles.{key}", arguments, build_chain(unknown, result))], result
     )
     if angle.value not in SPECIAL_ANGLE_DEGREES:
         return derivation
-    return derivation.extend(lambda expression: use_exact_value(expression, function))
+    return derivation.extend(lambda expression: use_exact_value(unknown, expression, function))
 
 
-def use_exact_value(expression: Node, function: tree.Function) -> Derivation:
+def use_exact_value(unknown: Node, expression: Node, function: tree.Function) -> Derivation:
     """10 × sin 60°  ->  10 × √3/2  ->  5√3"""
     ratio, exact = (convert_from_sympy(convert_to_sympy(node)) for node in (function, expression))
     value = tree.get_number_value(exact)
     result = exact if value is None else build_decimal(value)
-    formula = build_chain(
-        UNKNOWN_SIDE, tree.substitute_nodes(expression, {function: ratio}), result
-    )
+    formula = build_chain(unknown, tree.substitute_nodes(expression, {function: ratio}), result)
     arguments = {"equality": tree.build_equation(function, ratio)}
     return Derivation([SolverStep("right_triangles.use_exact_value", arguments, formula)], result)
 

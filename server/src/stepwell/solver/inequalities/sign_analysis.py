@@ -24,6 +24,7 @@ from stepwell.solver.equations.strategy import reduce_equation
 from stepwell.solver.equations.structure import get_degree
 from stepwell.solver.inequalities import intervals
 from stepwell.solver.inequalities.diagrams import draw_sign_table
+from stepwell.solver.rules.rational import use_common_denominator
 from stepwell.solver.solution import MessageArgument, Phrase, SolverStep
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Relation
@@ -92,10 +93,22 @@ def write_as_one_fraction(
         return terms.split_quotient(rewrites[-1].cases[0].sides[0])
 
     if None in (get_degree(part, context.variable) for part in list_fraction_parts()):
+        rewrites += scale_fractions(rewrites[-1].cases[0])
         rewrite_left_side("inequalities.combine_fractions", terms.build_polynomial(top))
     if any(map(is_reducible_sum, list_fraction_parts())):
         rewrite_left_side("inequalities.factorise_fraction", build_factored(top))
     return Rewrite([step for rewrite in rewrites for step in rewrite.steps], rewrites[-1].cases)
+
+
+def scale_fractions(inequality: Relation) -> list[Rewrite]:
+    """a/b - c > 0  ->  a/b - cb/b > 0"""
+    left, right = inequality.sides
+    moves = use_common_denominator(left) if isinstance(left, tree.Sum) else None
+    return [
+        rewrite_sides(move.message_key, inequality, (move.result, right), **move.message_arguments)
+        for move in moves or ()
+        if move.result != left
+    ]
 
 
 def is_reducible_sum(node: tree.Node) -> bool:

@@ -37,7 +37,7 @@ from stepwell.visuals import SampledCurve
 RELATIONSHIPS = {"parallel", "perpendicular"}
 DIRECTIONS = {"horizontal": tree.ZERO, "vertical": None}
 INTERCEPT_AXES = {"x_intercept": (X,), "y_intercept": (Y,), "intercepts": (X, Y)}
-SLOPE_AND_EQUATION = re.compile(r"\bslope\b.* equation|equation .*and slope\b")
+SLOPE_AND_EQUATION = re.compile(r"^((what|is|calculate) )*slope .*equation|equation and slope\b")
 EQUATION_CONCEPTS = {"equation", "slope_intercept_form"}
 CONCEPTS = frozenset(
     {

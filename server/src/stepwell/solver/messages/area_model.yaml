@@ -50,7 +50,7 @@ phrases:
   find_sides_caption:
     en: Take the common factor out of each row and each column.
     zh-Hans: 横着看、竖着看，分别提出公因式。
-    zh-Hant: 橫著看、直著看，分別提出公因式。
+    zh-Hant: 每一列、每一行，分別提出公因式。
   add_middle_title:
     en: Add the two middle terms
     zh-Hans: 把中间两项相加

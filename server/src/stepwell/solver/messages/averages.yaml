@@ -16,7 +16,7 @@ rules:
     zh-Hant:
       title: 求總和
       body: 這 <count> 個數的和是 <total>。
-      why: 平均數是把總和平均分，所以要先求總和。
+      why: 平均數是把總和平分，所以要先求總和。
       simple: 先把所有的數加在一起。
       hint: 這些數加起來是多少？
   divide_by_count:
@@ -36,7 +36,7 @@ rules:
     zh-Hant:
       title: 除以個數
       body: 一共有 <count> 個數，用 <total> 除以 <count>。
-      why: 把總和平均分，每一份的大小就是平均數。
+      why: 把總和平分，每一份的大小就是平均數。
       simple: 有幾個數，就把總和平均分成幾份。
       hint: 連重複的數和 $0$ 在內，一共有幾個數？
   sort_values:
@@ -56,9 +56,9 @@ rules:
     zh-Hant:
       title: 從小到大排列
       body: 把這 <count> 個數從小到大排列。
-      why: 中位數是按大小排在正中間的數，所以必須先排序。
+      why: 中位數是依大小排在正中間的數，所以必須先排序。
       simple: 讓這些數從小到大排好隊。
-      hint: 這些數已經按大小排好了嗎？
+      hint: 這些數已經依大小排好了嗎？
   find_middle_value:
     example: Find the median of 43, 38, 51, 40, 46
     en:
@@ -143,7 +143,7 @@ rules:
     example: Find the mode of 2, 5, 1, 5, 2, 2
     en:
       title: Pick the most frequent
-      body: The highest count is <frequency>, for <modes>.
+      body: No value appears more often than <modes>, with a count of <frequency>.
       why: The mode is the value that appears most often. If values tie, each of them is a mode.
       simple: Choose the number that you see most, not the number of times that you see it.
       hint: Which value has the highest count?
@@ -178,7 +178,7 @@ rules:
       body: 每個數都只出現一次，所以沒有眾數。
       why: 眾數出現的次數必須比其他的數多。
       simple: 沒有重複的數，也就沒有最常出現的數。
-      hint: 有沒有出現不止一次的數？
+      hint: 有沒有出現不只一次的數？
   find_extremes:
     example: Find the range of 12, 5, 9, 20
     en:

@@ -36,7 +36,7 @@ rules:
     zh-Hant:
       title: 常數的導數是 $0$
       body: 常數不會變化，所以 <working>。
-      why: 常數函數的圖形是水平直線，斜率處處為 $0$。
+      why: 常數函數的圖形是水平線，斜率都是 $0$。
       simple: 不含變數的項，微分後就消失了。
       hint: 變數改變時，這一項會變嗎？
   power_rule:
@@ -98,7 +98,7 @@ rules:
       body: 先寫成 <working>，就能使用冪函數的微分公式。
       why: 根式可以寫成分數指數，分母中的冪可以寫成負指數。
       simple: 先把根號和分式都改寫成指數形式。
-      hint: 怎樣只用指數來表示它？
+      hint: 如何只用指數來表示它？
   constant_factor_rule:
     example: Differentiate 5(x^2 + sin x)
     en:
@@ -175,7 +175,7 @@ rules:
       hint: 哪个函数在内层？
     zh-Hant:
       title: 用連鎖律
-      body: 把 <inner> 看作內層。對外層微分得到 <outer>，再乘以內層的導數 <slope>。
+      body: 把 <inner> 看成內層。對外層微分得到 <outer>，再乘以內層的導數 <slope>。
       why: 一個函數套在另一個函數裡面時，兩層的變化率相乘。
       simple: 先對外層微分，裡面不動，再乘以裡面的導數。
       hint: 哪個函數在內層？
@@ -296,7 +296,7 @@ rules:
     zh-Hant:
       title: 代入數值
       body: 把 <assignment> 代入導函數。
-      why: 導函數給出任意一點處切線的斜率。必須先微分再代入，因為常數的導數是 $0$。
+      why: 導函數的值就是各點的切線斜率。必須先微分再代入，因為常數的導數是 $0$。
       simple: 把變數換成題目給的數。
       hint: 要求的是哪一點的導數？
 phrases:

@@ -58,7 +58,7 @@ rules:
       body: '<remark>'
       why: 開方是乘方的逆運算。偶數次方看不出正負，如 $3^2 = (-3)^2$，所以開偶數次方有兩種可能。
       simple: 想一想哪些數乘方後等於這個值。開平方時別忘了負的那個。
-      hint: 怎樣去掉次方？會不會還有負的答案？
+      hint: 如何去掉次方？會不會還有負的答案？
   simplify_root:
     example: Solve x^2 = 20
     en:
@@ -117,8 +117,8 @@ rules:
       title: '<action>'
       body: 這樣可以去掉根號：<powers>。
       why: 相等的數乘方後仍然相等。但 $2$ 和 $-2$ 的平方也相等，所以要把結果代入原方程式檢驗。
-      simple: 乘方能抵消對應的根號，注意是整邊一起乘方。
-      hint: 怎樣去掉這個根號？
+      simple: 乘方能抵銷對應的根號，注意是整邊一起乘方。
+      hint: 如何去掉這個根號？
   split_absolute_value:
     example: Solve |x - 3| = 5
     en:
@@ -404,11 +404,11 @@ phrases:
   power_nth:
     en: Raise both sides to the power of <index>
     zh-Hans: 两边同时 <index> 次方
-    zh-Hant: 兩邊同時 <index> 次方
+    zh-Hant: 兩邊同取 <index> 次方
   both_signs:
-    en: Both the positive and the negative root give <value>, so keep both signs.
-    zh-Hans: 正、负两个方根乘方后都等于 <value>，所以正负都要取。
-    zh-Hant: 正、負兩個方根乘方後都等於 <value>，所以正負都要取。
+    en: There are two roots of <value>, one positive and one negative, so keep both signs.
+    zh-Hans: 对 <value> 开偶次方，有正、负两个结果，都要保留。
+    zh-Hant: 把 <value> 開偶數次方，有正、負兩個結果，都要保留。
   one_sign:
     en: Only one real number gives <value> when raised to this power.
     zh-Hans: 只有一个实数这样乘方后等于 <value>。

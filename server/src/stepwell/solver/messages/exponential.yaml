@@ -138,7 +138,7 @@ rules:
       body: '<action>。'
       why: 兩邊同時加上或減去同一個式子，解不變。
       simple: 對數放一邊，常數放另一邊。
-      hint: 怎樣把所有對數移到同一邊？
+      hint: 如何把所有對數移到同一邊？
   combine_logarithms:
     example: Solve log(x) + log(x - 3) = 1
     en:

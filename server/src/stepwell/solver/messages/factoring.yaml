@@ -39,7 +39,7 @@ rules:
       body: 每一部分都含有因式 <factor>，把它提出來，再乘以剩下的部分。
       why: 這是反過來使用分配律，把整個括號當作公因式。
       simple: 把括號看成一樣東西：五個它加三個它，就是（五加三）個它。
-      hint: 哪個括號出現了不止一次？
+      hint: 哪個括號出現了不只一次？
 
   extract_sign:
     example: Factorise -x^2 + 5x - 6
@@ -119,9 +119,9 @@ rules:
       simple: 排好顺序，更容易看出规律。
       hint: 哪一项的次数最高？
     zh-Hant:
-      title: 按降冪排列
+      title: 依降冪排列
       body: 把次數最高的項寫在最前面，每一項都帶著自己的符號。
-      why: 相加的順序可以任意調換，而常用的公式都是按降冪排列的。
+      why: 相加的順序可以任意調換，而常用的公式都是依降冪排列的。
       simple: 排好順序，更容易看出規律。
       hint: 哪一項的次數最高？
 
@@ -290,7 +290,7 @@ rules:
       title: 找出完全平方式
       body: 首末兩項分別是 <a> 和 <b> 的平方，中間項是它們乘積的兩倍。
       why: 兩項的和或差的平方，展開後總是兩個平方項和乘積的兩倍。
-      simple: 先看兩頭，再看中間對不對得上。
+      simple: 先看頭尾，再看中間是否符合。
       hint: 首項和末項都是平方嗎？
 
   perfect_square:
@@ -338,7 +338,7 @@ rules:
   substitute:
     example: Factorise (x - 3)^2 - 5(x - 3) - 36
     en:
-      title: Replace the bracket with a letter
+      title: Substitute a new letter
       body: Let <working>, which makes the pattern easier to see.
       why: A letter can stand for a whole expression, and the usual factorising patterns still hold.
       simple: Give the bracket a short name for now.
@@ -359,7 +359,7 @@ rules:
   substitute_back:
     example: Factorise (x - 3)^2 - 5(x - 3) - 36
     en:
-      title: Put the bracket back
+      title: Substitute back
       body: Use <working> to return to the letters of the question.
       why: The new letter was only a name for the bracket, so the two can be swapped.
       simple: Swap the short name for the real thing.
@@ -393,7 +393,7 @@ rules:
       hint: 有没有重复出现的因式？
     zh-Hant:
       title: 整理因式
-      body: 單項式寫在最前面，相同的括號寫成乘方。
+      body: 單項式寫在最前面，相同的括號寫成次方。
       why: 因式相乘的順序可以任意調換。
       simple: 還是同一個乘積，只是寫得更整齊。
       hint: 有沒有重複出現的因式？
@@ -460,6 +460,46 @@ rules:
       why: 不是每個多項式都能寫成更簡單的式子的乘積，例如 $a^{2} + b^{2}$ 就不能。
       simple: 這個式子就像質數一樣，不能再拆開。
       hint: 數一數有幾項，再看看符號。
+  factor_end_terms:
+    example: 'Factorise by trial and error: 2x^2 + 7x + 3'
+    en:
+      title: Factorise the first and last terms
+      body: The first terms of the two brackets must multiply to <first>, and their last terms to <last>.
+      why: When two brackets are multiplied out, only their first terms make the first term, and only their last terms make the last.
+      simple: The two ends leave only a few pairs of brackets to try.
+      hint: List the factor pairs, including negative ones.
+    zh-Hans:
+      title: 分解首项和末项
+      body: 两个括号的首项之积必须是 <first>，末项之积必须是 <last>。
+      why: 两个括号相乘时，首项只来自两个首项的积，末项只来自两个末项的积。
+      simple: 看一看两头，就只剩几种组合需要试了。
+      hint: 列出所有的因数组合，别忘了负数。
+    zh-Hant:
+      title: 分解首項和末項
+      body: 兩個括號的首項相乘必須是 <first>，末項相乘必須是 <last>。
+      why: 兩個括號相乘時，首項只來自兩個首項的乘積，末項只來自兩個末項的乘積。
+      simple: 先看頭尾兩項，就只剩幾種組合需要試。
+      hint: 列出所有的因數組合，別忘了負數。
+  test_brackets:
+    example: 'Factorise by trial and error: 2x^2 + 7x + 3'
+    en:
+      title: Test the middle term
+      body: 'Try each pair of brackets until the outer and inner products add up to the middle term: <working>.'
+      why: Every trial gives the right first and last terms, so only the middle term needs testing.
+      simple: Guess, test the middle, and try again if it does not match.
+      hint: If only the sign is wrong, change both signs in the brackets.
+    zh-Hans:
+      title: 十字相乘，检验中间项
+      body: 逐一尝试各种组合，直到交叉相乘的和等于中间项：<working>。
+      why: 每种组合的首项和末项都是对的，所以只需检验中间项。
+      simple: 先猜一组，再看中间项，不对就换一组。
+      hint: 如果只是符号不对，就把两个括号里的符号都改变。
+    zh-Hant:
+      title: 十字交乘，檢查中間項
+      body: 逐一嘗試各種組合，直到交叉相乘的和等於中間項：<working>。
+      why: 每種組合的首項和末項都是對的，所以只需要檢查中間項。
+      simple: 先猜一組，再看中間項，不對就換一組。
+      hint: 如果只有正負號不對，就把兩個括號裡的正負號都改變。
 
 phrases:
   pairs_alt:
@@ -474,3 +514,15 @@ phrases:
     en: Sum
     zh-Hans: 和
     zh-Hant: 和
+  trials_alt:
+    en: A table of pairs of brackets and their middle terms. The last pair is correct.
+    zh-Hans: 列出各种组合及其中间项的表格，最后一组符合。
+    zh-Hant: 列出各種組合及其中間項的表格，最後一組符合。
+  trial_header:
+    en: Brackets
+    zh-Hans: 组合
+    zh-Hant: 組合
+  middle_header:
+    en: Middle term
+    zh-Hans: 中间项
+    zh-Hant: 中間項

@@ -3,7 +3,7 @@ rules:
     example: Solve -3x < 12
     en:
       title: Reverse the inequality sign
-      body: '<action><working>. The number is negative, so the inequality turns round.'
+      body: '<action><working>. The number is negative, so reverse the inequality sign.'
       why: 'Multiplying or dividing by a negative number reverses the order of numbers: $2 < 3$, but $-2 > -3$.'
       simple: A negative number flips the number line like a mirror, so "less than" becomes "greater than".
       hint: Is the number that you multiply or divide by positive or negative?
@@ -183,19 +183,19 @@ rules:
     example: Solve (x + 4)/(x - 1) < 2
     en:
       title: Write it as one fraction
-      body: Use the common denominator <denominator>. Do not multiply both sides by an expression whose sign you do not know.
+      body: Expand and combine the numerators over <denominator>. Do not multiply both sides by an expression whose sign you do not know.
       why: The sign of a single fraction depends only on the signs of its numerator and denominator.
       simple: Put everything over one denominator, so you only need to ask whether the fraction is positive or negative.
       hint: What is the common denominator of these terms?
     zh-Hans:
-      title: 通分
-      body: 用公分母 <denominator> 通分。不要在两边同乘一个正负未知的式子。
+      title: 合并成一个分式
+      body: 分母取 <denominator>，把分子展开后合并。不要在两边同乘一个正负未知的式子。
       why: 一个分式的正负只取决于分子和分母的正负。
       simple: 合成一个分式后，只需要判断它是正还是负。
       hint: 这几项的公分母是什么？
     zh-Hant:
-      title: 通分
-      body: 用公分母 <denominator> 通分。不要在兩邊同乘一個正負未知的式子。
+      title: 合併成一個分式
+      body: 分母取 <denominator>，把分子展開後合併。不要在兩邊同乘一個正負未知的式子。
       why: 一個分式的正負只取決於分子和分母的正負。
       simple: 合成一個分式後，只需要判斷它是正還是負。
       hint: 這幾項的公分母是什麼？

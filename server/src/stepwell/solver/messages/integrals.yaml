@@ -14,8 +14,8 @@ rules:
       simple: 把其他字母当作普通的数。
       hint: $d$ 后面是哪个字母？
     zh-Hant:
-      title: 認清常數
-      body: 積分變數是 <variable>，把 <constants> 看作正的常數。
+      title: 分辨常數
+      body: 積分變數是 <variable>，把 <constants> 看成正的常數。
       why: 只有 $d$ 後面的字母是變數。如果常數是零或負數，結果的形式可能不同。
       simple: 把其他字母當作普通的數。
       hint: $d$ 後面是哪個字母？
@@ -57,7 +57,7 @@ rules:
       title: 對常數積分
       body: 把常數 <constant> 與積分變數相乘。
       why: $kx$ 的導數是 $k$，所以 $kx$ 是 $k$ 的一個反導函數。
-      simple: 在常數後面添上變數。
+      simple: 在常數後面補上變數。
       hint: 哪個函數的導數是這個常數？
   power_rule:
     example: ∫ (3x^2 + 4) dx
@@ -176,7 +176,7 @@ rules:
     zh-Hant:
       title: 反過來用連鎖律
       body: 內層 <inner> 的導數是常數 <slope>。先對外層積分，再除以 <slope>。
-      why: 對結果微分時會多出內層的導數，先除以它，正好抵消。
+      why: 對結果微分時會多出內層的導數，先除以它，正好抵銷。
       simple: 照常積分，再除以變數前面的係數。
       hint: 用連鎖律微分時，會多出哪個數？
   shifted_rule:
@@ -194,7 +194,7 @@ rules:
       simple: 照常使用公式，把字母换成整个括号。
       hint: 它像哪一个基本积分公式？
     zh-Hant:
-      title: 把括號看作一個整體
+      title: 把括號看成一個整體
       body: <inner> 的導數是 $1$，所以可以把 <inner> 當作變數直接積分。
       why: 變數加上一個常數，只是把圖形左右平移，微分時不會多出係數。
       simple: 照常使用公式，把字母換成整個括號。
@@ -215,7 +215,7 @@ rules:
       hint: 函数的哪一部分在内层？
     zh-Hant:
       title: 變數變換
-      body: 令 <substitution>，則 <derivative>。用它們換掉積分中所有的 <variable>，包括 $d$ 後面的部分。
+      body: 令 <substitution>，則 <derivative>。用它們換掉積分中所有的 <variable>，連同微分符號裡的變數。
       why: 變數變換是把連鎖律反過來用：內層的導數併入了新的微分。
       simple: 給複雜的內層取一個新名字，讓積分變簡單。
       hint: 函數的哪一部分在內層？
@@ -318,7 +318,7 @@ rules:
       body: 分母是 <denominator>。每個因式對應一個較簡單的分式，選取分子，使它們的和等於 <function>。
       why: 這些簡單的分式相加就是原來的分式，而且每一個都更容易積分。
       simple: 把通分的過程倒過來做。
-      hint: 分母可以怎樣因式分解？
+      hint: 分母可以如何因式分解？
   use_identity:
     example: ∫ sin^2 x dx
     en:
@@ -436,7 +436,7 @@ rules:
     zh-Hant:
       title: 解出積分
       body: 把兩個相同的積分都移到左邊，再除以 <divisor>。
-      why: 把積分看作一次方程式中的未知數，就能像解方程式一樣求出它。
+      why: 把積分看成一次方程式中的未知數，就能像解方程式一樣求出它。
       simple: 把整個積分當作一個字母。
       hint: 移到同一邊後，積分的係數是多少？
   add_constant:
@@ -476,7 +476,7 @@ rules:
     zh-Hant:
       title: 寫出上下限
       body: 寫出完整的反導函數，下限是 <lower>，上限是 <upper>。
-      why: 根據微積分基本定理，定積分等於反導函數的變化量，常數 $C$ 會抵消。
+      why: 根據微積分基本定理，定積分等於反導函數的變化量，常數 $C$ 會抵銷。
       simple: 方括號表示「上限處的值減去下限處的值」。
       hint: 積分從哪裡開始，到哪裡結束？
   substitute_limits:

@@ -158,7 +158,7 @@ rules:
       body: '<action><working>。'
       why: 兩邊同時加上或減去同一個數或式子，解不變。
       simple: 就像天平：兩邊加上或拿走一樣多，天平不會改變。
-      hint: 含未知數的項被加上或減去了什麼？怎樣抵消它？
+      hint: 含未知數的項被加上或減去了什麼？如何抵銷它？
   remove_coefficient:
     example: Solve 6x = 42
     en:
@@ -178,7 +178,7 @@ rules:
       body: '<action><working>。'
       why: 乘法和除法互為逆運算。兩邊同時乘以或除以同一個不為 $0$ 的數，解不變。
       simple: 未知數被乘以或除以了一個數，兩邊做相反的運算就可以了。
-      hint: 未知數的係數是多少？怎樣把它變成 1？
+      hint: 未知數的係數是多少？如何把它變成 1？
   divide_by_parameter:
     example: Solve d = rt for t
     en:

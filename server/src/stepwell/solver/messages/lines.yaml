@@ -134,7 +134,7 @@ rules:
       simple: 平行：斜率不变。垂直：取倒数再变号。
       hint: 两条直线的斜率有什么关系？
     zh-Hant:
-      title: 求所求直線的斜率
+      title: 求新直線的斜率
       body: '<reason>'
       why: 平行線的傾斜程度相同。直線旋轉 $90^{\circ}$ 後，橫、縱變化量互換且一個變號，所以兩個斜率的乘積是 $-1$。
       simple: 平行：斜率不變。垂直：取倒數再變號。
@@ -239,6 +239,46 @@ rules:
       why: 直線就是坐標滿足它的方程式的所有點。
       simple: 看圖可以檢查直線的方向和通過的位置對不對。
       hint: 這條直線從左到右應該上升還是下降？
+  apply_midpoint_formula:
+    example: Find the midpoint of (1, 2) and (5, -8)
+    en:
+      title: Use the midpoint formula
+      body: Take the mean of the $x$-coordinates of <first> and <second>, and the mean of their $y$-coordinates.
+      why: The midpoint is halfway across and halfway up, and the number halfway between two numbers is their mean.
+      simple: Add the two values and halve, once for $x$ and once for $y$.
+      hint: Which number is halfway between the two $x$-coordinates?
+    zh-Hans:
+      title: 用中点坐标公式
+      body: 分别求 <first> 和 <second> 横坐标的平均数、纵坐标的平均数。
+      why: 中点在横向和纵向上都位于正中间，而两个数正中间的数就是它们的平均数。
+      simple: 两个数相加再除以 $2$，横、纵坐标各算一次。
+      hint: 哪个数在两个横坐标的正中间？
+    zh-Hant:
+      title: 用中點公式
+      body: 分別求 <first> 和 <second> 的 $x$ 坐標平均、$y$ 坐標平均。
+      why: 中點在水平和鉛直方向都位於正中間，而兩數正中間的數就是它們的平均數。
+      simple: 兩數相加再除以 $2$，$x$、$y$ 坐標各算一次。
+      hint: 哪個數在兩個 $x$ 坐標的正中間？
+  apply_distance_formula:
+    example: Find the distance between (1, 2) and (4, 6)
+    en:
+      title: Use the distance formula
+      body: Put <first> and <second> into $d = \sqrt{(x_2 - x_1)^2 + (y_2 - y_1)^2}$.
+      why: The changes in $x$ and $y$ are the shorter sides of a right-angled triangle, so Pythagoras’ theorem gives the distance.
+      simple: Go across, then up. The straight route is the hypotenuse.
+      hint: How far apart are the points across, and how far up?
+    zh-Hans:
+      title: 用两点间的距离公式
+      body: 把 <first> 和 <second> 代入 $d = \sqrt{(x_2 - x_1)^2 + (y_2 - y_1)^2}$。
+      why: 横、纵坐标的差对应直角三角形的两条直角边，由勾股定理就得到距离。
+      simple: 先横着走，再竖着走，直接连起来的就是斜边。
+      hint: 两点横向相差多少？纵向呢？
+    zh-Hant:
+      title: 用兩點距離公式
+      body: 把 <first> 和 <second> 代入 $d = \sqrt{(x_2 - x_1)^2 + (y_2 - y_1)^2}$。
+      why: '$x$、$y$ 坐標的差對應直角三角形的兩股，由畢氏定理就能得到距離。'
+      simple: 先水平走，再鉛直走，直接連起來的就是斜邊。
+      hint: 兩點的 $x$ 坐標相差多少？$y$ 坐標呢？
 
 phrases:
   coefficient_is_slope:
@@ -297,3 +337,11 @@ phrases:
     en: '<first> and <second> have the same $x$-coordinate.'
     zh-Hans: '<first> 和 <second> 的横坐标相同。'
     zh-Hant: '<first> 和 <second> 的 $x$ 坐標相同。'
+  check_midpoint:
+    en: 'The midpoint is the same distance from both ends, across and up:'
+    zh-Hans: 中点到两个端点的横向距离相等，纵向距离也相等：
+    zh-Hant: 中點到兩個端點的水平距離相等，鉛直距離也相等：
+  segment_alt:
+    en: A line segment with the points <points> marked.
+    zh-Hans: 一条线段，标出了 <points>。
+    zh-Hant: 一條線段，標出了 <points>。

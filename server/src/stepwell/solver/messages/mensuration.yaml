@@ -78,7 +78,7 @@ rules:
       body: 平行四邊形的面積等於底乘以高。
       why: 把一端的三角形移到另一端，就拼成了等底等高的長方形。
       simple: 要用垂直的高，而不是斜著的邊。
-      hint: 怎樣把它剪拼成一個長方形？
+      hint: 如何把它剪開再拼成一個長方形？
   trapezium_area:
     example: Find the area of a trapezium with parallel sides 6 cm and 10 cm and height 4 cm
     en:
@@ -231,7 +231,7 @@ phrases:
   figure_alt:
     en: A <shape> drawn to scale, marked <lengths>.
     zh-Hans: 按比例画出的<shape>，标有 <lengths>。
-    zh-Hant: 按比例畫出的<shape>，標有 <lengths>。
+    zh-Hant: 依比例畫出的<shape>，標有 <lengths>。
   check_coordinates:
     en: We plotted the shape and measured it from its coordinates, without the formula, and got the same value.
     zh-Hans: 我们不用公式，改用坐标测量这个图形，得到了相同的结果。

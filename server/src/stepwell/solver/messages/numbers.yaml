@@ -15,7 +15,7 @@ rules:
       hint: 最后一个数字在哪一位上？
     zh-Hant:
       title: 把小數寫成分數
-      body: <decimal> 的最後一位表示 <denominator> 分之幾，所以用它作分母。
+      body: <decimal> 的最後一位表示 <denominator> 分之幾，所以用它當分母。
       why: 小數點後的各位依序表示十分之幾、百分之幾、千分之幾。
       simple: 數字寫在上面；有幾位小數，下面就在 1 後面寫幾個零。
       hint: 最後一個數字在哪一位上？
@@ -36,9 +36,9 @@ rules:
       hint: 分子里有几个分母？
     zh-Hant:
       title: 化成帶分數
-      body: <division> 的商是 <whole>，餘數是 <remainder>。餘數作分子，分母不變。
+      body: <division> 的商是 <whole>，餘數是 <remainder>。餘數當分子，分母不變。
       why: 分母表示幾份組成一個整體，所以相除就能得到整體的個數。
-      simple: 把小塊儘量拼成整個的披薩，剩下的還是小塊。
+      simple: 把小塊盡量拼成整個的披薩，剩下的還是小塊。
       hint: 分子裡有幾個分母？
 
   fraction_as_division:
@@ -119,10 +119,10 @@ rules:
       simple: 这是两道小题：一道算前面的数，一道算 10 的指数。
       hint: 指数应该相加还是相减？
     zh-Hant:
-      title: 把 $10$ 的乘方分開算
-      body: 前面的數放在一起算，$10$ 的乘方按指數律來算。
-      why: 因數可以任意分組。底數相同的乘方相乘時指數相加，相除時指數相減。
-      simple: 這是兩道小題：一道算前面的數，一道算 10 的指數。
+      title: 把 $10$ 的次方分開算
+      body: 前面的數放在一起算，$10$ 的次方用指數律來算。
+      why: 因數可以任意分組。同底數的次方相乘時指數相加，相除時指數相減。
+      simple: 這是兩個小題：一題算前面的數，一題算 10 的指數。
       hint: 指數應該相加還是相減？
 
   write_scientific:
@@ -142,7 +142,7 @@ rules:
     zh-Hant:
       title: 用科學記號表示
       body: 移動小數點，使它前面只有一個不為零的數字：<working>。
-      why: 小數點每移動一位，數就相差十倍，用 $10$ 的乘方補回來。
+      why: 小數點每移動一位，數就相差十倍，用 $10$ 的次方補回來。
       simple: 數一數小數點移了幾位。向左移，指數增加；向右移，指數減少。
       hint: 前面的數要大於或等於 1，並且小於 10。
 
@@ -205,7 +205,7 @@ rules:
     zh-Hant:
       title: 除以 <prime>
       body: <prime> 是能整除 <number> 的最小質數。
-      why: 按從小到大的順序用質數去除，就不會漏掉任何質因數。
+      why: 由小到大用質數去除，就不會漏掉任何質因數。
       simple: 不斷把數拆開，直到每一部分都不能再拆。
       hint: 依序試一試 2、3、5、7 等。
 
@@ -227,7 +227,7 @@ rules:
       title: 寫成質數的乘積
       body: <prime> 是質數，不能再分。把所有質因數寫在一起，重複的用指數表示。
       why: 不計順序，每個大於 $1$ 的整數寫成質數乘積的方式只有一種。
-      simple: 質數就是搭出這個數的積木。
+      simple: 質數就是拼出這個數的積木。
       hint: 把它們乘起來驗算。
 
   prime_number:
@@ -290,7 +290,7 @@ rules:
       title: 每個因數取最高次方
       body: 出現過的因數都要取，各取最高的次數，再相乘。
       why: 公倍數必須包含每一個數的全部因數，最小的那個沒有多餘的因數。
-      simple: 準備剛好夠用的積木，能搭出其中任何一個。
+      simple: 準備剛好夠用的積木，能拼出其中任何一個。
       hint: 每個因數最多出現幾次？
 
   take_shared_factors:
@@ -355,3 +355,23 @@ rules:
       why: 各組中都有的數是公倍數，第一個就是最小公倍數。
       simple: 找出幾張乘法表第一次相遇的地方。
       hint: 從頭開始比較。
+  attach_whole_part:
+    example: Write 2.75 as a mixed number
+    en:
+      title: Write as a mixed number
+      body: Put the whole number <whole> in front of <fraction>.
+      why: A mixed number is a whole number plus a fraction, written without the plus sign.
+      simple: The part before the decimal point stays as it is. Only the part after it becomes a fraction.
+      hint: Which part of the decimal is already a whole number?
+    zh-Hans:
+      title: 写成带分数
+      body: 把整数部分 <whole> 写在 <fraction> 前面。
+      why: 带分数是整数与真分数的和，只是省略了加号。
+      simple: 小数点前面的部分不变，只把后面的部分化成分数。
+      hint: 这个小数的整数部分是多少？
+    zh-Hant:
+      title: 寫成帶分數
+      body: 把整數部分 <whole> 寫在 <fraction> 前面。
+      why: 帶分數是整數與真分數的和，只是省略了加號。
+      simple: 小數點前面的部分不變，只把後面的部分化成分數。
+      hint: 這個小數的整數部分是多少？

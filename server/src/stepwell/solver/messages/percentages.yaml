@@ -97,7 +97,7 @@ rules:
       title: 用部分除以總量
       body: 拿 <part> 與 <whole> 比較，<whole> 是總量，寫在分母上。
       why: 百分率表示部分占總量的多少，可以先用分數表示。
-      simple: 先寫成分數，總量作分母。
+      simple: 先寫成分數，總量當分母。
       hint: 哪一個數相當於 $100\%$？
   write_as_percentage:
     example: Write 0.17 as a percentage
@@ -135,7 +135,7 @@ rules:
       hint: 百分号表示什么意思？
     zh-Hant:
       title: 寫成分母是 $100$ 的分數
-      body: 百分號表示「除以 $100$」，用 <number> 作分子，$100$ 作分母。
+      body: 百分號表示「除以 $100$」，用 <number> 當分子，$100$ 當分母。
       why: 百分率就是分母為 $100$ 的分數。
       simple: 去掉百分號，在下面寫上分母 $100$。
       hint: 百分號表示什麼意思？
@@ -196,9 +196,9 @@ rules:
     zh-Hant:
       title: 交叉相乘
       body: 用每個分子乘以另一邊的分母，兩個乘積都等於 <product>。
-      why: 這相當於兩邊同時乘以兩個分母，從而去掉分母。
+      why: 這相當於兩邊同時乘以兩個分母，就能去掉分母。
       simple: 沿兩條對角線分別相乘，兩個結果相等。
-      hint: 怎樣同時去掉兩個分母？
+      hint: 如何同時去掉兩個分母？
   add_increase:
     example: Increase 80 by 15%
     en:

@@ -79,8 +79,8 @@ rules:
     zh-Hant:
       title: 逐項化簡
       body: 一項一項地算：<working>。
-      why: 分子和分母的公因式可以約去，底數相同時就是指數相減。
-      simple: 先把數字相除，再約去上下都有的字母。
+      why: 分子和分母的公因式可以約掉，底數相同時就是指數相減。
+      simple: 先把數字相除，再約掉上下都有的字母。
       hint: 注意每一項的符號。
 
   cancel_in_terms:
@@ -101,7 +101,7 @@ rules:
       title: 約分
       body: 分母和分子的每一項同時除以 <factor>。
       why: 整個分子和整個分母同時除以一個不為零的數，分數的值不變。
-      simple: 只有每一項都含有的因數才能約去。
+      simple: 只有每一項都含有的因數才能約掉。
       hint: 什麼能整除上下的每一項？
 
   subtract_bracket:
@@ -122,7 +122,7 @@ rules:
       title: 去括號
       body: 括號前是負號，括號裡每一項都要變號：<working>。
       why: 減去一個括號，等於括號裡的每一項都乘以 $-1$。
-      simple: 負號管的是整個括號，不只是第一項。
+      simple: 負號作用在整個括號上，不只是第一項。
       hint: 括號裡最後一項的符號會怎樣？
 
   remove_brackets:
@@ -183,7 +183,7 @@ rules:
       hint: 先确定每个乘积的符号。
     zh-Hant:
       title: 算出每個乘積
-      body: 逐個計算：<working>。
+      body: 逐一計算：<working>。
       why: 每個乘積都是單獨的一項。同號得正，異號得負。
       simple: 每個乘積都先定符號，再算數字，最後寫字母。
       hint: 先確定每個乘積的符號。
@@ -245,7 +245,7 @@ rules:
       simple: 括号的平方就是括号乘以它自己。
       hint: 一共有几个这样的括号？
     zh-Hant:
-      title: 把乘方寫成連乘
+      title: 把次方寫成連乘
       body: 指數是幾，就把括號寫幾次。
       why: 乘方是相同因式的連乘，不能把指數分別給和裡的每一項。
       simple: 括號的平方就是括號乘以它自己。
@@ -288,7 +288,7 @@ rules:
       hint: 每一项中，两个指数的和都等于括号的次数。
     zh-Hant:
       title: 利用巴斯卡三角形
-      body: <exponent> 次方的係數是 <row>。第一項的指數逐個減小，第二項的指數逐個增大。
+      body: <exponent> 次方的係數是 <row>。第一項的指數依序減少，第二項的指數依序增加。
       why: 每個係數表示從這些括號中選出第二項的方法數，這就是二項式定理。
       simple: 有了巴斯卡三角形，就不用一個一個括號去乘。其中每個數都是上方兩個數的和。
       hint: 每一項中，兩個指數的和都等於括號的次數。
@@ -414,8 +414,8 @@ rules:
       hint: 找一找有没有同类项或公因数。
     zh-Hant:
       title: 已經是最簡形式
-      body: 沒有可以合併的同類項，也沒有可以約去的公因數。
-      why: 只有同類項才能合併，只有公因數才能約去。
+      body: 沒有可以合併的同類項，也沒有可以約掉的公因數。
+      why: 只有同類項才能合併，只有公因數才能約掉。
       simple: 有時候式子已經不能再化簡了。
       hint: 找一找有沒有同類項或公因數。
 
@@ -439,3 +439,23 @@ rules:
       why: 分子和分母同時乘以一個不為零的數，分數的值不變。
       simple: 分母帶負號不整齊，把上下所有的符號都反過來。
       hint: 分母是什麼符號？
+  use_foil:
+    example: 'Multiply using FOIL: (x + 3)(2x - 5)'
+    en:
+      title: Use FOIL
+      body: Multiply the First terms, <first>; the Outer terms, <outer>; the Inner terms, <inner>; and the Last terms, <last>.
+      why: Each term of one bracket multiplies each term of the other. FOIL names the four products so that none is missed.
+      simple: Two terms times two terms makes four products. Write all four, then add them.
+      hint: Keep each sign with the term that follows it.
+    zh-Hans:
+      title: 用 FOIL 法展开
+      body: 依次把首项相乘（<first>）、外项相乘（<outer>）、内项相乘（<inner>）、末项相乘（<last>）。
+      why: 一个括号的每一项都要乘另一个括号的每一项。按“首、外、内、末”的顺序，就不会漏乘。
+      simple: 两项乘两项，一共有四个积。全部写出来再相加。
+      hint: 每一项都要带上它前面的符号。
+    zh-Hant:
+      title: 用 FOIL 法展開
+      body: 依序把首項相乘（<first>）、外項相乘（<outer>）、內項相乘（<inner>）、末項相乘（<last>）。
+      why: 一個括號的每一項都要乘另一個括號的每一項。依「首、外、內、末」的順序，就不會漏乘。
+      simple: 兩項乘兩項，共有四個乘積。全部寫出來再相加。
+      hint: 每一項都要連同前面的正負號。

@@ -57,7 +57,7 @@ rules:
       hint: 哪些部分的底数相同？
     zh-Hant:
       title: 指數相加
-      body: 底數相同的乘方相乘，底數不變，指數相加。
+      body: 同底數的次方相乘，底數不變，指數相加。
       why: 指數表示相同因數的個數，相乘就是把這些因數合在一起，所以 $a^{m} \times a^{n} = a^{m+n}$。
       simple: 兩個 $x$ 相乘，再乘三個 $x$，一共是五個 $x$ 相乘。
       hint: 哪些部分的底數相同？
@@ -78,7 +78,7 @@ rules:
       hint: 哪些底数同时出现在分子和分母中？
     zh-Hant:
       title: 指數相減
-      body: 底數相同的乘方相除，底數不變，指數相減。
+      body: 同底數的次方相除，底數不變，指數相減。
       why: 分母的每個因數都和分子的一個因數約掉，所以當 $a \ne 0$ 時，$a^{m} \div a^{n} = a^{m-n}$。
       simple: 上面五個 $x$，下面兩個 $x$，約掉兩對，還剩三個。
       hint: 哪些底數同時出現在分子和分母中？
@@ -120,7 +120,7 @@ rules:
       hint: 括号里的部分重复相乘了几次？
     zh-Hant:
       title: 指數相乘
-      body: 乘方的乘方，底數不變，指數相乘：<working>。
+      body: 次方的次方，底數不變，指數相乘：<working>。
       why: $(a^{m})^{n}$ 是 $n$ 組因數，每組 $m$ 個，也就是 $a^{mn}$。
       simple: 五個袋子，每袋兩個 $x$，一共是十個 $x$。
       hint: 括號裡的部分重複相乘了幾次？
@@ -182,11 +182,11 @@ rules:
       simple: $2^{3}$ 表示 $2 \times 2 \times 2$，不是 $2 \times 3$。
       hint: 把乘方写成连乘的形式。
     zh-Hant:
-      title: 計算乘方
+      title: 計算次方
       body: 指數是幾，就把幾個底數相乘：<working>。
       why: 乘方是相同因數連乘的簡寫，要先於乘除計算。
       simple: $2^{3}$ 表示 $2 \times 2 \times 2$，不是 $2 \times 3$。
-      hint: 把乘方寫成連乘的形式。
+      hint: 把次方寫成連乘的形式。
 
   write_as_root:
     example: 8^(2/3)
@@ -245,10 +245,10 @@ rules:
       simple: 括号外的指数管的是括号里的全部，上面和下面都算。
       hint: 别忘了分母。
     zh-Hant:
-      title: 分子和分母分別乘方
-      body: 分子和分母的每個因式都要乘方：<working>。
+      title: 分子和分母分別取次方
+      body: 分子和分母的每個因式都要取次方：<working>。
       why: 分數自己連乘時，分子和分子相乘，分母和分母相乘。
-      simple: 括號外的指數管的是括號裡的全部，上面和下面都算。
+      simple: 括號外的指數要用在括號裡的全部，上面和下面都算。
       hint: 別忘了分母。
 
   raise_product:
@@ -266,10 +266,10 @@ rules:
       simple: 括号外的指数管的是括号里相乘的每一部分。
       hint: 别忘了括号里的系数。
     zh-Hant:
-      title: 每個因式分別乘方
-      body: 括號裡的每個因式（包括係數）都要乘方：<working>。
+      title: 每個因式分別取次方
+      body: 括號裡的每個因式（包括係數）都要取次方：<working>。
       why: 因數相乘的順序可以任意調換，所以 $(ab)^{n} = a^{n}b^{n}$。
-      simple: 括號外的指數管的是括號裡相乘的每一部分。
+      simple: 括號外的指數要用在括號裡相乘的每一部分。
       hint: 別忘了括號裡的係數。
 
   make_exponents_positive:

@@ -116,7 +116,7 @@ rules:
     zh-Hant:
       title: 分別求解
       body: 分別把常數項移到右邊，再除以 <variable> 的係數。
-      why: 每個因式給出一個一元一次方程式：$ax + b = 0$ 的解是 $x = -\frac{b}{a}$。
+      why: 每個因式都對應一個一元一次方程式：$ax + b = 0$ 的解是 $x = -\frac{b}{a}$。
       simple: 現在是幾個簡單的方程式，一個一個解就可以了。
       hint: 單獨看每個方程式，你會怎麼解？
   separate_constant:
@@ -310,13 +310,13 @@ phrases:
     zh-Hans: 它小于 0，所以没有实数根。
     zh-Hant: 它小於 0，所以沒有實根。
   root_stays:
-    en: '<radical> does not simplify. Take the plus sign, then the minus sign.'
-    zh-Hans: '<radical> 已是最简，分别取加号和减号。'
-    zh-Hant: '<radical> 已是最簡根式，分別取加號和減號。'
+    en: '<radical> does not simplify, so <tidied>. Take the plus sign, then the minus sign.'
+    zh-Hans: '<radical> 已是最简，所以 <tidied>。分别取加号和减号。'
+    zh-Hant: '<radical> 已是最簡根式，所以 <tidied>。分別取加號和減號。'
   root_simplifies:
-    en: '<calculation>. Take the plus sign, then the minus sign, and cancel any common factor.'
-    zh-Hans: '<calculation>。分别取加号和减号，能约分就约分。'
-    zh-Hant: '<calculation>。分別取加號和減號，能約分就約分。'
+    en: '<calculation>, so <tidied>. Take the plus sign, then the minus sign, and cancel any common factor.'
+    zh-Hans: '<calculation>，所以 <tidied>。分别取加号和减号，能约分就约分。'
+    zh-Hant: '<calculation>，所以 <tidied>。分別取加號和減號，能約分就約分。'
   crosses_axis:
     en: crosses the <variable>-axis at both answers
     zh-Hans: 与 <variable> 轴的两个交点对应两个解

@@ -16,7 +16,7 @@ rules:
     zh-Hant:
       title: 分子和分母因式分解
       body: 把每一部分寫成乘積：<working>。
-      why: 只有因式才能約去，和裡面的某一項不能約。
+      why: 只有因式才能約掉，和裡面的某一項不能約。
       simple: 把每一部分拆成相乘的幾塊，相同的部分就看得出來了。
       hint: 先找公因式，再看能不能用公式。
 
@@ -37,7 +37,7 @@ rules:
     zh-Hant:
       title: 約分
       body: 分子和分母同時除以 <factor>。
-      why: 不為零的因式除以它自己等於 $1$，所以上下同時約去，值不變。
+      why: 不為零的因式除以它自己等於 $1$，所以上下同時約掉，值不變。
       simple: 把上面和下面都乘著的相同部分劃掉。
       hint: 哪些因式同時出現在分子和分母中？
 
@@ -60,7 +60,7 @@ rules:
       body: 分子乘分子，分母乘分母，保留因式的形式。
       why: 分式的乘法和分數一樣，保留因式更容易約分。
       simple: 上面乘上面，下面乘下面，括號先不要展開。
-      hint: 保留括號，有些可能可以約去。
+      hint: 保留括號，有些可能可以約掉。
 
   factor_denominators:
     example: 1/(x^2 - 1) + 1/(x + 1)
@@ -122,7 +122,7 @@ rules:
       title: 相除、相乘、相減
       body: 最高次項相除：<working>。再用 <term> 乘 <divisor>，然後相減。
       why: 每一輪都消去剩下的最高次項，就像整數的長除法逐位消去一樣。
-      simple: 想一想除式乘以什麼才能對上第一項，減掉以後看看還剩什麼。
+      simple: 想一想除式乘以什麼才能得到第一項，減掉以後看看還剩什麼。
       hint: 只看兩個式子的第一項。
 
   write_quotient:
@@ -162,7 +162,27 @@ rules:
       hint: 剩下的哪一部分不能再除了？
     zh-Hant:
       title: 寫出商式和餘式
-      body: 餘式 <remainder> 的次數低於除式，把它作為分子、除式作為分母，寫在商式後面。
+      body: 餘式 <remainder> 的次數低於除式，把它當分子、除式當分母，寫在商式後面。
       why: 被除式 = 除式 × 商式 + 餘式。兩邊除以除式，餘式就成了一個分式。
       simple: 就像 7 ÷ 2 等於三又二分之一，剩下的部分寫成分數。
       hint: 剩下的哪一部分不能再除了？
+  multiply_by_lcd:
+    example: 'Simplify using the LCD: (1/x + 1/2)/(3/x - 1)'
+    en:
+      title: Multiply by the lowest common denominator
+      body: The small fractions have the lowest common denominator <multiplier>. Multiply the top and the bottom of the big fraction by it.
+      why: Multiplying the top and the bottom by the same non-zero amount keeps the value, and every small denominator cancels.
+      simple: One multiplication clears all the small fractions at once.
+      hint: List the denominators of all the small fractions.
+    zh-Hans:
+      title: 同乘最简公分母
+      body: 分子、分母中各分式的最简公分母是 <multiplier>，把整个分子和整个分母同时乘以它。
+      why: 分子和分母同乘一个不为零的式子，值不变，而里面的分母都能约去。
+      simple: 只乘一次，就能去掉里面所有的分母。
+      hint: 先列出里面所有的分母。
+    zh-Hant:
+      title: 同乘最低公分母
+      body: 分子、分母中各分式的最低公分母是 <multiplier>，把整個分子和整個分母同時乘以它。
+      why: 分子和分母同乘一個不為零的式子，值不變，而裡面的分母都能約掉。
+      simple: 只要乘一次，就能去掉裡面所有的分母。
+      hint: 先列出裡面所有的分母。

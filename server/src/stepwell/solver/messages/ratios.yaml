@@ -35,7 +35,7 @@ rules:
       hint: 题目先提到哪一个量？
     zh-Hant:
       title: 寫成分數
-      body: 前一個量 <first> 作分子，後一個量 <second> 作分母。
+      body: 前一個量 <first> 當分子，後一個量 <second> 當分母。
       why: 比表示兩個量相除，而分數也表示除法。
       simple: 前面的數寫在上面，後面的數寫在下面。
       hint: 題目先提到哪一個量？
@@ -96,7 +96,7 @@ rules:
     zh-Hant:
       title: 檢查公因數
       body: 這些數除了 $1$ 以外沒有公因數，所以已經是最簡形式。
-      why: 只有共同的因數才能約去。
+      why: 只有共同的因數才能約掉。
       simple: 沒有能同時整除它們的數，保持原樣就可以。
       hint: 除了 $1$，還有能同時整除它們的數嗎？
   count_parts:
@@ -115,7 +115,7 @@ rules:
       hint: 一共要分成多少份？
     zh-Hant:
       title: 求總份數
-      body: 按 <ratio> 分配，就是把總量平均分成 <count> 份。
+      body: 依 <ratio> 分配，就是把總量平均分成 <count> 份。
       why: 比中的每個數，表示這一部分占多少份。
       simple: 把比中的各個數加起來。
       hint: 一共要分成多少份？

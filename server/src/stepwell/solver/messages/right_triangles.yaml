@@ -3,19 +3,19 @@ rules:
     example: A right-angled triangle has legs of 3 cm and 4 cm. Find the hypotenuse.
     en:
       title: Use Pythagoras’ theorem
-      body: The squares on the two shorter sides, $a$ and $b$, add up to the square on the hypotenuse, $c$.
+      body: The squares on the two shorter sides, <a> and <b>, add up to the square on the hypotenuse, <c>.
       why: Pythagoras’ theorem holds in every right-angled triangle. The hypotenuse is the longest side, opposite the right angle.
       simple: Draw a square on each side. The two small squares together are exactly as big as the large one.
       hint: Which side is opposite the right angle?
     zh-Hans:
       title: 运用勾股定理
-      body: 两条直角边 $a$、$b$ 的平方和，等于斜边 $c$ 的平方。
+      body: 两条直角边 <a>、<b> 的平方和，等于斜边 <c> 的平方。
       why: 勾股定理对任何直角三角形都成立。斜边是直角所对的边，也是最长的边。
       simple: 在每条边上各画一个正方形，两个小正方形合起来，正好和大正方形一样大。
       hint: 直角所对的是哪一条边？
     zh-Hant:
       title: 運用畢氏定理
-      body: 兩股 $a$、$b$ 的平方和，等於斜邊 $c$ 的平方。
+      body: 兩股 <a>、<b> 的平方和，等於斜邊 <c> 的平方。
       why: 畢氏定理對任何直角三角形都成立。斜邊是直角所對的邊，也是最長的邊。
       simple: 在每條邊上各畫一個正方形，兩個小正方形合起來，正好和大正方形一樣大。
       hint: 直角所對的是哪一條邊？
@@ -114,8 +114,8 @@ rules:
       simple: 站在这个角上看：哪条边在对面？哪条边在旁边？
       hint: 哪一条边是斜边？
     zh-Hant:
-      title: 認清各邊
-      body: 對於角 <angle> 來說，題目涉及的兩條邊是<first>和<second>。
+      title: 分辨各邊
+      body: 對於角 <angle> 來說，題目用到的兩條邊是<first>和<second>。
       why: 斜邊是直角所對的邊，對邊是這個銳角所對的邊，鄰邊是緊鄰這個銳角的另一條邊。
       simple: 站在這個角上看：哪條邊在對面？哪條邊在旁邊？
       hint: 哪一條邊是斜邊？
@@ -142,19 +142,19 @@ rules:
   multiply_by_side:
     example: A right-angled triangle has hypotenuse 10 cm and an angle of 35°. Find the opposite side.
     en:
-      title: Get $x$ on its own
+      title: Get <unknown> on its own
       body: Multiply both sides by <side>.
       why: Multiplying undoes the division, and doing it to both sides keeps them equal.
       simple: When the unknown is on top, multiply.
       hint: What has $x$ been divided by?
     zh-Hans:
-      title: 求出 $x$
+      title: 求出 <unknown>
       body: 等号两边同时乘 <side>。
       why: 乘法是除法的逆运算，两边同时乘同一个数，等式仍然成立。
       simple: 未知数在分子上，就用乘法。
       hint: $x$ 下面的分母是多少？
     zh-Hant:
-      title: 求出 $x$
+      title: 求出 <unknown>
       body: 等號兩邊同時乘以 <side>。
       why: 乘法是除法的逆運算，兩邊同時乘以同一個數，等式仍然成立。
       simple: 未知數在分子上，就用乘法。
@@ -162,23 +162,23 @@ rules:
   divide_by_ratio:
     example: A right-angled triangle has an angle of 35° and opposite side 6 cm. Find the hypotenuse.
     en:
-      title: Get $x$ on its own
-      body: Multiply both sides by $x$, then divide both sides by <ratio>.
+      title: Get <unknown> on its own
+      body: Multiply both sides by <unknown>, then divide both sides by <ratio>.
       why: Multiplying takes $x$ out of the denominator, and dividing leaves it on its own.
       simple: When the unknown is underneath, it swaps places with the ratio.
       hint: How can you get $x$ out of the denominator?
     zh-Hans:
-      title: 求出 $x$
-      body: 等号两边先同时乘 $x$，再同时除以 <ratio>。
+      title: 求出 <unknown>
+      body: 等号两边先同时乘 <unknown>，再同时除以 <ratio>。
       why: 先用乘法把 $x$ 移出分母，再用除法让它单独留在一边。
       simple: 未知数在分母上，就让它和三角函数值交换位置。
       hint: 怎样把 $x$ 从分母中移出来？
     zh-Hant:
-      title: 求出 $x$
-      body: 等號兩邊先同時乘以 $x$，再同時除以 <ratio>。
+      title: 求出 <unknown>
+      body: 等號兩邊先同時乘以 <unknown>，再同時除以 <ratio>。
       why: 先用乘法把 $x$ 移出分母，再用除法讓它單獨留在一邊。
       simple: 未知數在分母上，就讓它和三角比交換位置。
-      hint: 怎樣把 $x$ 從分母中移出來？
+      hint: 如何把 $x$ 從分母中移出來？
   use_exact_value:
     example: A right-angled triangle has hypotenuse 10 cm and an angle of 60°. Find the opposite side.
     en:
@@ -219,6 +219,26 @@ rules:
       why: 每個比值只對應一個銳角，用反三角函數可以求出它。
       simple: 已經知道比值，反過來求角。
       hint: 計算機上哪個鍵能由比值求出角？
+  find_hypotenuse:
+    example: In triangle ABC, angle C = 90°, AC = 3 and BC = 4. Find AB.
+    en:
+      title: Identify the hypotenuse
+      body: The right angle is at <vertex>, so the side opposite it, <hypotenuse>, is the hypotenuse.
+      why: The largest angle of a triangle faces its longest side, and no other angle can reach $90^{\circ}$.
+      simple: The hypotenuse is the only side that does not touch the right angle.
+      hint: Sketch the triangle and mark the right angle.
+    zh-Hans:
+      title: 确定斜边
+      body: 直角顶点是 <vertex>，所以它的对边 <hypotenuse> 是斜边。
+      why: 三角形中大角对大边，而直角是直角三角形中最大的角。
+      simple: 只有斜边不经过直角顶点。
+      hint: 画出三角形，标出直角。
+    zh-Hant:
+      title: 找出斜邊
+      body: 直角的頂點是 <vertex>，所以它的對邊 <hypotenuse> 是斜邊。
+      why: 三角形中大角對大邊，而直角是直角三角形中最大的角。
+      simple: 只有斜邊不會碰到直角的頂點。
+      hint: 畫出三角形，標出直角。
 phrases:
   sin:
     en: sine
@@ -255,7 +275,7 @@ phrases:
   triangle_alt:
     en: A right-angled triangle drawn to scale, with <parts>.
     zh-Hans: 按比例画出的直角三角形，标有<parts>。
-    zh-Hant: 按比例畫出的直角三角形，標有<parts>。
+    zh-Hant: 依比例畫出的直角三角形，標有<parts>。
   sides_alt:
     en: A right-angled triangle with shorter sides <first> and <second> and hypotenuse <hypotenuse>.
     zh-Hans: 直角三角形的两条直角边是 <first> 和 <second>，斜边是 <hypotenuse>。

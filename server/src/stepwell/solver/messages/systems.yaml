@@ -97,7 +97,7 @@ rules:
       title: 相加消去 <unknown>
       body: '<unknown> 的係數互為相反數，把 <first> 和 <second> 相加。'
       why: 等量加等量，和仍相等。
-      simple: 左邊加左邊，右邊加右邊，一個未知數就抵消了。
+      simple: 左邊加左邊，右邊加右邊，一個未知數就抵銷了。
       hint: 把兩個方程式相加會怎樣？
   subtract_equations:
     example: Solve 3x + 2y = 16, x + 2y = 8
@@ -117,7 +117,7 @@ rules:
       title: 相減消去 <unknown>
       body: '<unknown> 的係數相同，用 <first> 減去 <second>。'
       why: 等量減等量，差仍相等。
-      simple: 左邊減左邊，右邊減右邊，一個未知數就抵消了。
+      simple: 左邊減左邊，右邊減右邊，一個未知數就抵銷了。
       hint: 把兩個方程式相減會怎樣？
   substitute_back:
     example: Solve 2x + y = 7, x - y = 2
@@ -203,19 +203,19 @@ rules:
     example: Solve x - y = 1, 3x - 3y = 3
     en:
       title: Describe all the solutions
-      body: Choose any value for <free>. Rearranging the equations then gives the rest.
+      body: Choose any value for <free>. Each choice gives one solution.
       why: With fewer independent equations than unknowns, one unknown is free, so there are infinitely many solutions.
       simple: Pick any number for the free letter and you get a solution.
       hint: If you pick a value for one unknown, can you always find the rest?
     zh-Hans:
       title: 表示所有的解
-      body: '<free> 可以取任意值，其余的未知数由方程变形得到。'
+      body: '<free> 可以取任意值，每取一次就得到一组解。'
       why: 独立的方程比未知数少时，有未知数可以自由取值，所以有无数组解。
       simple: 给可以自由取值的字母任选一个数，就得到一组解。
       hint: 给一个未知数任取一个值，总能求出其余的吗？
     zh-Hant:
       title: 表示所有的解
-      body: '<free> 可以是任意值，其餘的未知數由方程式整理得到。'
+      body: '<free> 可以是任意實數，每取一次就得到一組解。'
       why: 獨立的方程式比未知數少時，有未知數可以自由取值，所以有無限多組解。
       simple: 給可以自由取值的未知數任選一個數，就得到一組解。
       hint: 給一個未知數任取一個值，都能求出其餘的嗎？
@@ -278,7 +278,7 @@ rules:
       body: 第 <row> 列除以 <divisor>。
       why: 一列除以一個數，就是方程式兩邊同除以這個數，解不變。
       simple: 整列都除以這一列第一個不為 $0$ 的數。
-      hint: 怎樣把這一列第一個非零的數變成 $1$？
+      hint: 如何把這一列第一個非零的數變成 $1$？
   clear_column:
     example: 'Solve using a matrix: x + 2y = 4, 3x + y = 7'
     en:
@@ -298,7 +298,7 @@ rules:
       body: 用 <operations> 把這一行其餘的數化為 $0$。
       why: 把一列的倍數加到另一列，就是在方程式兩邊加上相等的量。
       simple: 用含 $1$ 的那一列，消掉同一行的其他數。
-      hint: 含 $1$ 的那一列乘以多少，才能抵消這個數？
+      hint: 含 $1$ 的那一列乘以多少，才能抵銷這個數？
   read_matrix:
     example: 'Solve using a matrix: x - y = 2, 2x + y = 10'
     en:
@@ -315,7 +315,7 @@ rules:
       hint: 现在每一行表示什么方程？
     zh-Hant:
       title: 讀出解
-      body: 現在每一列都給出一個未知數的值。
+      body: 現在每一列都代表一個未知數的值。
       why: 列運算不改變解，所以這組簡單的方程式與原來的解相同。
       simple: 最後一行依序就是答案。
       hint: 現在每一列表示什麼方程式？
@@ -398,7 +398,7 @@ rules:
       body: $D$ 等於 <determinant>，用各未知數對應的行列式除以它。
       why: 每個未知數對應的行列式等於 $D$ 乘以這個未知數，如 $D_x = Dx$。
       simple: 每個答案都是一個行列式除以第一個行列式。
-      hint: 怎樣由這些行列式得到未知數？
+      hint: 如何由這些行列式得到未知數？
   rearrange_for_graph:
     example: 'Solve by graphing: x + y = 5, 2x - y = 1'
     en:

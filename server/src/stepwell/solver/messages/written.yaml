@@ -99,7 +99,7 @@ rules:
       hint: 估算一下，看看结果是否合理。
     zh-Hant:
       title: 寫出結果
-      body: 把各位上的數字按位置寫在一起。
+      body: 把各位上的數字依位值寫在一起。
       why: 每個數字的位值和它所在的那一位相同。
       simple: 從左到右讀出最下面的數。
       hint: 估算一下，看看結果是否合理。
@@ -183,7 +183,7 @@ rules:
       hint: 去掉小数点以后，算式是什么？
     zh-Hant:
       title: 先不看小數點
-      body: 先按整數相乘，最後再點上小數點。
+      body: 先當成整數相乘，最後再點上小數點。
       why: 去掉小數點相當於把數放大十倍、百倍等，最後再縮小回來就可以了。
       simple: 整數比較好算，小數點稍後再處理。
       hint: 去掉小數點以後，算式是什麼？
@@ -224,11 +224,11 @@ rules:
       simple: 把一道难算的乘法拆成几道容易的。
       hint: 把其中一个数按个位、十位、百位拆开。
     zh-Hant:
-      title: 按位拆分
+      title: 依位值拆開
       body: 寫成 <partition>，每一部分分別乘以 <factor>。
       why: 這是乘法分配律：$a(b + c) = ab + ac$。
-      simple: 把一道難算的乘法拆成幾道容易的。
-      hint: 把其中一個數按個位、十位、百位拆開。
+      simple: 把一個難算的乘法拆成幾個容易的。
+      hint: 把其中一個數依個位、十位、百位拆開。
 
   divide_part:
     example: 936 ÷ 4
@@ -289,9 +289,49 @@ rules:
     zh-Hant:
       title: 對齊小數點
       body: 把小數點上下對齊，位數不夠的用零補齊。
-      why: 只有位值相同的數字才能直接加減，而小數末尾添上零，大小不變。
+      why: 只有位值相同的數字才能直接加減，而小數末尾補上零，大小不變。
       simple: 十分位對十分位，個位對個位。
       hint: 整數的小數點在最後一個數字的後面。
+  multiply_row:
+    example: 'Multiply using the vertical method: (x + 3)(2x - 5)'
+    en:
+      title: Multiply by <multiplier>
+      body: Multiply each term of the top row, <top>, by <multiplier>. This gives one row of the working.
+      why: As in long multiplication, the distributive law splits the product into one row for each term underneath.
+      simple: Treat it like long multiplication, with terms instead of digits.
+      hint: Start with the term on the right.
+    zh-Hans:
+      title: 乘以 <multiplier>
+      body: 把上面的 <top> 的每一项都乘以 <multiplier>，得到一个部分积。
+      why: 和整数的竖式乘法一样，根据分配律，下面的每一项都对应一个部分积。
+      simple: 就像竖式乘法，只是把数字换成了项。
+      hint: 从最右边的一项开始。
+    zh-Hant:
+      title: 乘以 <multiplier>
+      body: 把上方 <top> 的每一項都乘以 <multiplier>，得到直式中的一列。
+      why: 和整數的直式乘法一樣，根據分配律，下方的每一項都會乘出一列。
+      simple: 就像直式乘法，只是把數字換成了項。
+      hint: 從最右邊的一項開始。
+  add_rows:
+    example: 'Multiply using the vertical method: (x + 3)(2x - 5)'
+    en:
+      title: Add the columns
+      body: Line up the like terms in columns and add them to get <total>.
+      why: Only like terms can be combined, and each column holds one kind of term.
+      simple: Put terms of the same kind underneath each other, then add downwards.
+      hint: Which terms belong in the same column?
+    zh-Hans:
+      title: 同类项对齐相加
+      body: 把同类项上下对齐再相加，得到 <total>。
+      why: 只有同类项才能合并，所以要把它们上下对齐。
+      simple: 同类的项上下对齐，再竖着加。
+      hint: 哪些项应该上下对齐？
+    zh-Hant:
+      title: 同類項對齊相加
+      body: 把同類項上下對齊再相加，得到 <total>。
+      why: 只有同類項才能合併，所以要把它們上下對齊。
+      simple: 同類的項上下對齊，再由上往下加。
+      hint: 哪些項應該上下對齊？
 
 phrases:
   ten_thousandths:
@@ -361,4 +401,4 @@ phrases:
   columns_alt:
     en: The numbers and the answer, lined up by place value.
     zh-Hans: 各数和结果按位对齐的表格。
-    zh-Hant: 各數和結果按位對齊的表格。
+    zh-Hant: 各數和結果依位值對齊的表格。

@@ -9,6 +9,7 @@ from stepwell.solver.rewriting import Derivation, Move, apply_moves
 from stepwell.solver.rules.shapes import attach_sign, build_decimal, split_sign
 from stepwell.solver.simplification import simplify_expression
 from stepwell.solver.solution import SolverStep
+from stepwell.solver.terms import is_decimal_number
 from stepwell.solver.tree import Node
 
 MAX_DECIMAL_PLACES = 24
@@ -33,6 +34,8 @@ def convert_to_mixed_number(node: Node) -> Derivation:
         return convert_to_fraction(node)
     whole, remainder = divmod(abs(value.numerator), value.denominator)
     result = attach_sign(value < 0, tree.MixedNumber(whole, remainder, value.denominator))
+    if is_decimal_number(node):
+        return convert_decimal_part(value, result)
     division = tree.Division(*map(tree.build_number, abs(value).as_integer_ratio()))
     move = Move(
         "numbers.write_mixed_number",
@@ -40,6 +43,16 @@ def convert_to_mixed_number(node: Node) -> Derivation:
         {"division": division, "whole": whole, "remainder": remainder},
     )
     return convert_to_fraction(node).extend(lambda fraction: apply_moves(fraction, [move]))
+
+
+def convert_decimal_part(value: Fraction, mixed_number: Node) -> Derivation:
+    """2.75  ->  2 + 75/100  ->  2 + 3/4  ->  2 3/4"""
+    whole, part = map(build_decimal, divmod(abs(value), 1))
+    conversion = convert_to_fraction(part)
+    steps = conversion.embed(lambda fraction: attach_sign(value < 0, tree.Sum((whole, fraction))))
+    arguments = {"whole": whole, "fraction": conversion.result}
+    step = SolverStep("numbers.attach_whole_part", arguments, tree.Highlight(mixed_number))
+    return Derivation([*steps, step], mixed_number)
 
 
 def convert_to_decimal(node: Node) -> Derivation:

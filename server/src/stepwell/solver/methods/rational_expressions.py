@@ -1,5 +1,7 @@
 """Simplification of a rational expression, starting with its excluded values."""
 
+from functools import partial
+
 from stepwell.solver import tree
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.polynomials import (
@@ -9,7 +11,7 @@ from stepwell.solver.polynomials import (
     list_divisors,
     multiply_forms,
 )
-from stepwell.solver.rewriting import Derivation, Rule, apply_rules
+from stepwell.solver.rewriting import Derivation, Moves, Rule, apply_moves, apply_rules
 from stepwell.solver.rules import arithmetic, fractions, monomials, powers, rational
 from stepwell.solver.solution import SolverStep
 from stepwell.solver.terms import build_term_sum
@@ -34,14 +36,14 @@ RATIONAL_RULES: list[Rule] = [
 ]
 
 
-def simplify_rational_expression(node: Node) -> Derivation | None:
+def simplify_rational_expression(node: Node, opening_moves: Moves = None) -> Derivation | None:
     """Return None unless `node` has a variable in a denominator and a variable in a sum."""
     divisors = [divisor for divisor in list_divisors(node) if tree.get_variables(divisor)]
     sums = (item for item in tree.walk_tree(node) if isinstance(item, tree.Sum))
     if not divisors or not tree.get_variables(*sums) or not is_rational_function(node):
         return None
     restrictions = tree.Compound(tuple(list_restrictions(divisors)), "list")
-    derivation = apply_rules(node, RATIONAL_RULES)
+    derivation = apply_moves(node, opening_moves).extend(partial(apply_rules, rules=RATIONAL_RULES))
     if not derivation.steps or not restrictions.items:
         return derivation
     step = SolverStep("rational.exclude_values", {}, restrictions)

@@ -15,7 +15,8 @@ AMBIGUOUS_TEXTS = {
         "recurring digits, as in 0.1(6)": r"^(?=.*(?:fraction|分[数數])).*\.\d+\(\d+\)",
         "decimal commas, as in 1,5, 2,5": r"\d,\d{1,2}, \d+,\d{1,2}(?!\d)",
         "label of a further part, as in 3 + 5 (b) 2x": (
-            rf"{STATEMENT_START}{BRACKETED_LABEL} ?[A-Za-z√]|(?<![_^]){BRACKETED_LABEL} ?\d"
+            rf"{STATEMENT_START}{BRACKETED_LABEL} ?[A-Za-z√]"
+            rf"|(?<![_^]){BRACKETED_LABEL} ?\d(?![\d.$]*$)"
         ),
         "label or operand, as in (2)(x + 1) and (1)-3": (
             rf"{STATEMENT_START}\([\da-h]\) ?(?:-\S|(?!(?:\(-?[\d.]+\))+\.?$)\((?![\d.]+\)))"
@@ -27,6 +28,14 @@ AMBIGUOUS_TEXTS = {
             r"^(?=.*(?<![\w^])\d+/\d+[a-z]).*/\(?(?!d[a-z])[a-z]"
         ),
         "fractional exponent without brackets, as in 27^2/3": r"\d\^-?\d/\d(?![\d^])",
+        "named letter or factor, as in find x x^2 = 9": (
+            r"(?i:for|find|wrt|to|求) ?([r-z]) (?:-\S|\(|\1(?![a-z]))|\d([xyz]).*=.*\d \2$"
+        ),
+        "differential without an integral sign": r"^(?!.*(?:∫|\\int)).*(?:[\w)}]|\\,) ?dx\b(?! ?/)",
+        "dash or minus sign, as in Solve - 2x = 4": r"(?:^|:|(?<![\\\w])[A-Za-z]{5,}) ?- ",
+        "operand or start of the expression, as in multiply by 2 x + 3": (
+            r"(?i:multiply by|divide by|subtract from|add to) (?![A-Za-z]{2})"
+        ),
         "base or factor, as in log3x": r"log\d+[a-z]",
         "letter or multiplication sign, as in 2x(3 + 4)": r"\d[xX]\([-+\d. ]+\)",
     }.items()

@@ -6,7 +6,8 @@ BRACKETED_LABEL = r"\((?:\d{1,2}|[a-h]|[ivx]{2,4}|i)\)"
 # "(2) (3)" and "(a) - 1" are maths, so a label must precede a word or the start of an expression.
 PART_LABEL = (
     rf"{BRACKETED_LABEL}"
-    r"(?:\s+(?=[\w$\\√|]|-\S|\((?!-?[\d.]+\)))|(?=\d|[a-z]{5}|[\u4e00-\u9fff]))"
+    r"(?:\s+(?=[\w$\\√|]|-\S|\((?!-?[\d.]+\)|[^()]*\)\W*$))"
+    r"|(?=\d(?![\d.]*$)|[a-z]{5}|[\u4e00-\u9fff]))"
 )
 QUESTION_NUMBER = re.compile(
     rf"^(?:{PART_LABEL}|"
@@ -14,7 +15,7 @@ QUESTION_NUMBER = re.compile(
         (?:question|problem|exercise|ex\.?|no\.|\#)\s*\d+[a-z]?\s*[.):]?\s
         | q\.?\s?\d+[a-z]?(?:\s*[.):]|\s(?!\s*[-+=*/]))
         | 第\s*\w{1,3}\s*[题題][.:、]?
-        | \d{1,3}[a-z]?\)
+        | \d{1,3}(?:\s?[a-z])?\) | \d{1,3}\s?\([a-h]\)\s(?=\w)
         | \d{1,3}\.(?:\s|(?=[a-z]{3}|[\u4e00-\u9fff]))
         | [\d一二三四五六七八九十]{1,3}、(?![^\u4e00-\u9fff]*、)
         | [a-h][.)]\s
@@ -22,7 +23,7 @@ QUESTION_NUMBER = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 LABEL_AFTER_INSTRUCTION = re.compile(
-    rf"^([^\d=(]*(?:[A-Za-z]{{5}}\.?\s|[:\u4e00-\u9fff。]\s?)){PART_LABEL}"
+    rf"^([^\d=(]*(?:[A-Za-z]{{5}}\.?\s|[:\u4e00-\u9fff。]\s?)){PART_LABEL}(?![a-z]{{2,}}\s[^-+=])"
 )
 TRAILING_MARK_COUNT = re.compile(r"(?<=[\w)}$.])\s\[\d{1,2}\]$")
 MARK_ALLOCATION = re.compile(
@@ -35,10 +36,9 @@ SYSTEM_BRACES = re.compile(
     r"(?<![^\s:$\u4e00-\u9fff])\\?\{((?:[^{}=]|\{[^{}]*\})+=(?:[^{}]|\{[^{}]*\})*?)(?:\\?\}|$)"
 )
 EQUATION_LABEL = re.compile(
-    r"(=[^=\n]*?[\w)}$])(?: |[ .]{2,}| ?-{2,} ?)[(\[]([1-4])[)\]](?=[ .]*(?:$|[,;]|and\b))",
+    r"(=[^=\n]*?[\w)}$])(?: ?|[ .]{2,}| ?-{2,} ?)[(\[]([1-4])[)\]](?=[ .]*(?:$|[,;]|and\b))",
     re.MULTILINE,
 )
-UNSEPARATED_VALUE = re.compile(r"(\bevaluate\b[^=]*[\d)]) (?=[a-z] ?=)", re.IGNORECASE)
 
 
 def remove_labels(text: str) -> str:
@@ -48,7 +48,7 @@ def remove_labels(text: str) -> str:
         text = pattern.sub(" ", text).strip()
     # A part label can follow the question number, as in "3. (a)".
     text = QUESTION_NUMBER.sub("", QUESTION_NUMBER.sub("", text))
-    text = UNSEPARATED_VALUE.sub(r"\1, ", remove_part_label(text))
+    text = remove_part_label(text)
     return TRAILING_MARK_COUNT.sub("", remove_equation_labels(SYSTEM_BRACES.sub(r"\1", text)))
 
 

@@ -21,6 +21,7 @@ LATEX_COMMANDS = (
     | {"pi": "π", "theta": "θ", "alpha": "α", "beta": "β", "phi": "φ", "omega": "ω", "lambda": "λ"}
 )
 FUNCTION_PATTERN = r"(?:arc)?(?:sin|cos|tan)h?|cosec|sec|csc|cot|log|ln|lg|exp|abs"
+SQUARE_NUMBER_PATTERN = "|".join(str(root**2) for root in range(1, 21))
 SPELLINGS = [
     (re.compile(pattern), replacement)
     for pattern, replacement in (
@@ -39,6 +40,7 @@ SPELLINGS = [
         ("lg", "log"),
         (r"log([0-9]+)(?= ?\(| [0-9a-z])", r"log_\1"),
         ("pi", "π"),
+        (r"(sin|cos|tan) ?(\d*π/\d+)(?![\w.^])", r"\1(\2)"),
         (r"(?<![A-Za-z]{3})(?<=[A-Za-z])_\{(\d)\}", r"_\1 "),
         (r"\^ ?(?:°|\{ ?° ?\})", "°"),
         (r"\^\{('+)\}", r"\1"),
@@ -49,7 +51,15 @@ SPELLINGS = [
 ]
 AMBIGUOUS_NOTATIONS = {
     "marker character in the input": re.compile("[⟦⟧⌊⌋@ⅆⅅ;]"),
-    "exponent without brackets, as in e^2x": re.compile(r"(?:e|(?<![\^\d])\d+)\^-?\d+[a-z]"),
+    "exponent without brackets, as in e^2x": re.compile(
+        rf"(?:e|(?<![\^\d])\d+)\^-?(?:\d+|[a-z](?!{FUNCTION_PATTERN}|d[a-z]))[a-z]"
+    ),
+    "argument without brackets, as in sin x/2": re.compile(
+        rf"(?:{FUNCTION_PATTERN})(?:_\w+ | ?)([\w.]+)/(?!\1|{FUNCTION_PATTERN})[\w.]"
+    ),
+    "root of a fraction without brackets, as in √16/25": re.compile(
+        rf"√(?: \d+|{SQUARE_NUMBER_PATTERN})/\d"
+    ),
     "radicand without brackets, as in √4x": re.compile(r"√ ?[\d.a-z]*\d[a-hj-z]|√ ?[a-z]{2}"),
     "label or factor, as in x = 5 (2)": re.compile(
         r"(?:(?<![_\d])\d+|(?<![a-z_])[a-z]|[-+]\w+\)) \(\d\) ?$"

@@ -15,7 +15,6 @@ OPERATION_CONCEPTS = frozenset(
 )
 STRUCTURAL_WORDS = OPERATION_CONCEPTS | CONNECTIVES | {"#", "number", "integers"}
 INTERROGATIVE = re.compile(r"^what (is |(?=#))| (is|is what|what)$")
-MISSING_OPERAND = re.compile("((multiply|divide) by|subtract from|add to) #")
 # Words that may surround a complete expression without changing it, as in "Add or subtract: …".
 BARE_EXPRESSION = re.compile(
     r"((add|subtract|difference|multiply|divide|number|integers|and|or|of|to|as|from|by|for) )*"
@@ -69,11 +68,11 @@ def read_expression(question: Question) -> Node | None:
     words = INTERROGATIVE.sub("", question.outline).split()
     outline = " ".join(word for word in words if word in STRUCTURAL_WORDS)
     if BARE_EXPRESSION.fullmatch(outline):
-        return None if MISSING_OPERAND.fullmatch(question.outline) else statements[0]
+        return statements[0]
     if has_ambiguous_operand(outline, statements):
         return None
     for pattern, build_expression in WORDED_OPERATIONS.items():
-        if re.fullmatch(f"(and )?({pattern})( and| as)?", outline):
+        if re.fullmatch(f"(to )?(and )?({pattern})( and| as)?", outline):
             return build_expression(*statements)
     return None
 

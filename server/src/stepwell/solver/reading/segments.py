@@ -28,6 +28,8 @@ LATEX_LAYOUT = [
         (r"\\(?:mathrm|mathit|mathbf|operatorname) ?\{([^{}]*)\}", r" \1"),
         (rf"\\text ?\{{([-+\d.% ]+|{FUNCTION_PATTERN})\}}", r" \1"),
         (r"\{,\}", ","),
+        (r"\\triangle|[Δ∆](?= ?[A-Z]{3})", "△"),
+        (r"\\angle", "∠"),
         (r"\\\$", "$"),
         (r"(?<=\b[xy]) -(?=intercept|axis)", "-"),
     )
@@ -54,6 +56,7 @@ HYPHENATED_WORD = re.compile(r"(?<![\w^])[A-Za-z]+(?:-[A-Za-z]+)+(?![\w^(])")
 WORDS_AFTER_VARIABLE = frozenset(
     {"and", "or", "when", "where", "if", "is", "for", "in", "the", "using", "by", "from", "to"}
 )
+TRIANGLE_NAME = re.compile(r"(?:[Tt]riangle|△|三角形) ?([A-Z]{3})|([A-Z]{3}) is a\b")
 OPERATOR = "[-+±*×·÷/^_=<>≤≥≠√∫]"
 
 
@@ -127,6 +130,8 @@ def is_maths_word(token: re.Match[str]) -> bool:
     if word in ("a", "A", "I") and not follows_operator:
         next_word = re.match(r" ([A-Za-z]{2,}|\$?\d)", after)
         return next_word is None or next_word[1] in WORDS_AFTER_VARIABLE
+    if re.fullmatch("[A-Z]{2,3}", word) and is_vertex_name(word, token.string):
+        return True
     is_differential = re.fullmatch("d[r-z]", word) and re.search(r"∫|\\int", token.string)
     if len(word) == 1 or is_differential or MATHS_NAME.fullmatch(word):
         return True
@@ -136,6 +141,12 @@ def is_maths_word(token: re.Match[str]) -> bool:
     if set(word) <= {*"xyz", *re.findall(r"\b([A-Za-z]) ?=", token.string)}:
         return True
     return follows_operator or bool(re.match(rf"[)|]? ?(?!-){OPERATOR}|[-(\d]| - ", after))
+
+
+def is_vertex_name(word: str, text: str) -> bool:
+    """Return whether `word` names a side or an angle of a triangle that `text` names."""
+    triangle = TRIANGLE_NAME.search(text)
+    return triangle is not None and set(word) <= set(triangle[1] or triangle[2])
 
 
 def flag_brackets(text: str, flags: list[bool]) -> None:

@@ -1,4 +1,4 @@
-"""Tells a thousands separator from a comma between list items."""
+"""Removes thousands separators, and adds the separators that students leave out."""
 
 import re
 
@@ -11,6 +11,27 @@ LIST_WORD = re.compile(
     re.IGNORECASE,
 )
 POINT_WORD = re.compile(r"\b(?:points?|line|slope|gradient|midpoint)\b|[点點]|斜率", re.IGNORECASE)
+
+MISSING_SEPARATORS = [
+    (re.compile(pattern, re.IGNORECASE), replacement)
+    for pattern, replacement in (
+        # Evaluate 2x + 1 x = 3
+        (r"(\bevaluate\b[^=]*[\d)]) (?=[a-z] ?=)", r"\1, "),
+        # Solve for x (x + 1)(x + 2) = 0
+        (r"(\b(?:solve for|wrt|respect to) [b-z]) (?=[\w(√|\\])", r"\1, "),
+        # 2x + 3 = 7 x = ?
+        (r"(=[^=]*[\w)]) (?=\d*[a-z]{1,2}(?:[-+^]\w)? ?= ?[?_.]*$)", r"\1, "),
+        # Integrate x^2 dx
+        (r"^([^∫$\\]*integra[^∫$\\]*[\w)}]) ?d([r-zθ])\b(?! ?/)", r"\1 with respect to \2"),
+    )
+]
+
+
+def insert_missing_separators(text: str) -> str:
+    """Separate statements that would otherwise be read as one product."""
+    for pattern, replacement in MISSING_SEPARATORS:
+        text = pattern.sub(replacement, text)
+    return text
 
 
 def remove_thousands_separators(text: str) -> str:

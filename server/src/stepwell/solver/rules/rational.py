@@ -13,7 +13,7 @@ from stepwell.solver.polynomials import (
     multiply_forms,
     read_factored_form,
 )
-from stepwell.solver.rewriting import Move, Moves
+from stepwell.solver.rewriting import Move, Moves, has_zero_divisor
 from stepwell.solver.rules.fractions import place_over
 from stepwell.solver.rules.like_terms import collect_like_terms
 from stepwell.solver.rules.shapes import (
@@ -57,8 +57,13 @@ def build_factored_fraction(numerator: FactoredForm, denominator: FactoredForm) 
 def show_factors(
     message_key: str, result: Node, parts: Iterable[Node], forms: Iterable[FactoredForm]
 ) -> list[Move]:
-    """Return no move if every one of `parts` is already written as its factored form."""
-    working = list_changes(parts, (form.build_node() for form in forms))
+    """Return no move if every one of `parts` is its factored form, in any order of terms."""
+    pairs = dict.fromkeys(zip(parts, (form.build_node() for form in forms), strict=True))
+    working = tuple(
+        tree.build_equation(part, factored)
+        for part, factored in pairs
+        if set(tree.get_terms(part)) != set(tree.get_terms(factored))
+    )
     return [Move(message_key, result, {"working": working})] if working else []
 
 
@@ -128,3 +133,30 @@ def use_common_denominator(node: tree.Sum) -> Moves:
         "rational.factor_denominators", tree.build_sum(factored), denominators, forms
     )
     return [*moves, scaling]
+
+
+def clear_inner_fractions(node: Node) -> Moves:
+    """(1/a + 1/b)/(c/a)  ->  (b + a)/(cb), by multiplying both parts by the common denominator"""
+    if not isinstance(node, tree.Quotient):
+        return None
+    parts = tree.get_children(node)
+    terms = [term for part in parts for term in tree.get_terms(part)]
+    if not are_polynomial_fractions(terms) or has_zero_divisor(node):
+        return None
+    forms = {term: find_irreducible_factors(get_fraction_parts(term)[1]) for term in terms}
+    common = reduce(FactoredForm.find_common_multiple, forms.values())
+    multiplier = common.build_node()
+    products = {
+        term: (read_factored_form(get_fraction_parts(term)[0]) * (common / form)).build_node()
+        for term, form in forms.items()
+    }
+    scaled = (build_multiplication(part, tree.Highlight(multiplier)) for part in parts)
+    cleared = (tree.build_sum(products[term] for term in tree.get_terms(part)) for part in parts)
+    working = tuple(
+        tree.build_equation(build_multiplication(term, multiplier), product)
+        for term, product in products.items()
+    )
+    return [
+        Move("rational.multiply_by_lcd", tree.Quotient(*scaled), {"multiplier": multiplier}),
+        Move("polynomials.multiply_each", tree.Quotient(*cleared), {"working": working}),
+    ]

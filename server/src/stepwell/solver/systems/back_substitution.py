@@ -1,6 +1,7 @@
 """Removes unknowns until one is left, then substitutes its values back."""
 
 from collections.abc import Callable
+from dataclasses import replace
 from typing import TypeAlias
 
 from stepwell.solver import tree
@@ -35,7 +36,8 @@ def solve_remaining(system: System, reduce_system: Reducer, is_detailed: bool) -
         )
     steps = [SolverStep("systems.dependent", {"statement": item}, None) for item in statements[:1]]
     if statements:
-        return Outcome(steps, None)
+        others = (item for item in system.equations if item not in statements)
+        return Outcome(steps, None, [(item, tree.get_variables(item)[0]) for item in others])
     if len(system.variables) == 1:
         return solve_last_equation(system)
     reduction = reduce_system(system)
@@ -44,8 +46,8 @@ def solve_remaining(system: System, reduce_system: Reducer, is_detailed: bool) -
     variables = [variable for variable in system.variables if variable != reduction.variable]
     smaller = System(reduction.remaining_equations, variables, system.as_decimal)
     outcome = solve_remaining(smaller, reduce_system, is_detailed).prepend_steps(reduction.steps)
-    if not outcome.solutions:
-        return outcome
+    if outcome.solutions is None:
+        return replace(outcome, pivots=[*outcome.pivots, (reduction.pivot, reduction.variable)])
     steps, solutions = list(outcome.steps), []
     for known in outcome.solutions:
         back_steps, values = substitute_back(known, reduction, system, is_detailed)

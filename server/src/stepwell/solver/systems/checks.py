@@ -4,21 +4,16 @@ from collections.abc import Sequence
 
 import sympy
 
-from stepwell.solver.equations import checks
+from stepwell.solver.equations import checks, terms
+from stepwell.solver.equations.engine import substitute_sides
 from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
 from stepwell.solver.solution import (
     PassedCheck,
     Phrase,
 )
-from stepwell.solver.systems.model import Assignment, System
+from stepwell.solver.systems.model import Assignment, System, build_augmented_matrix
 
 SHEAR = sympy.Rational(37, 97)
-
-
-def find_general_solution(system: System) -> list[tuple[sympy.Expr, ...]]:
-    """Solve with SymPy alone. A value that contains a symbol stands for infinitely many."""
-    expressions = [polynomial.as_expr() for polynomial in system.list_polynomials()]
-    return list(sympy.linsolve(expressions, system.symbols))
 
 
 def check_solutions(system: System, solutions: Sequence[Assignment] | None) -> PassedCheck:
@@ -40,11 +35,21 @@ def check_solutions(system: System, solutions: Sequence[Assignment] | None) -> P
     return PassedCheck(Phrase("systems.check_values"), formulas)
 
 
+def check_general_solution(system: System, solution: Assignment) -> None:
+    """Require `solution` to fit for every value of its free unknowns, and to leave enough free."""
+    substituted = (substitute_sides(equation, solution) for equation in system.equations)
+    residuals = (sympy.expand(terms.compute_difference(equation)) for equation in substituted)
+    checks.require(all(residual == 0 for residual in residuals), "false general solution")
+    checks.require(len(solution) == build_augmented_matrix(system).rank(), "free unknown count")
+
+
 def count_solutions(system: System) -> int | None:
     """Return the number of real solutions, or None if there are infinitely many."""
     if system.is_linear():
-        general = find_general_solution(system)
-        return None if general and sympy.Tuple(*general[0]).free_symbols else len(general)
+        matrix = build_augmented_matrix(system)
+        if (rank := matrix[:, :-1].rank()) < matrix.rank():
+            return 0
+        return 1 if rank == len(system.variables) else None
     # After this shear, distinct solutions have distinct x, so each is one root of the resultant.
     x, y = system.symbols
     first, second = (p.as_expr().subs(x, x + SHEAR * y) for p in system.list_polynomials())

@@ -1,6 +1,7 @@
 """Reads a question about simultaneous equations and assembles its solution and check."""
 
 from collections.abc import Callable, Sequence
+from dataclasses import replace
 from functools import partial, reduce
 
 from stepwell.curriculum import TopicId
@@ -26,8 +27,9 @@ from stepwell.solver.solution import (
     SolverStep,
 )
 from stepwell.solver.systems.back_substitution import solve_by_reduction
-from stepwell.solver.systems.checks import check_solutions, find_general_solution
+from stepwell.solver.systems.checks import check_solutions
 from stepwell.solver.systems.elimination import reduce_by_elimination
+from stepwell.solver.systems.general_solution import derive_general_solution
 from stepwell.solver.systems.matrices import solve_with_determinants, solve_with_matrix
 from stepwell.solver.systems.model import Assignment, Outcome, Reduction, System, list_assignments
 from stepwell.solver.systems.plotting import draw_system
@@ -56,7 +58,7 @@ def solve_by_graphing(system: System) -> Outcome:
     values = (value for solution in outcome.solutions or () for value in solution.values())
     is_readable = all(tree.get_number_value(value) in READABLE_COORDINATES for value in values)
     steps = [*list_rearranging_steps(system), *graph_steps, *([] if is_readable else outcome.steps)]
-    return Outcome(steps, outcome.solutions)
+    return replace(outcome, steps=steps)
 
 
 def list_rearranging_steps(system: System) -> list[SolverStep]:
@@ -96,7 +98,7 @@ def solve_system_question(question: Question) -> Solution | None:
     check = check_solutions(system, outcome.solutions)
     steps = list(outcome.steps)
     if outcome.solutions is None:
-        steps.append(describe_family(system))
+        steps += derive_general_solution(system, outcome.pivots)
     if not any(step.message_key == "systems.draw_graphs" for step in steps):
         steps += show_graph("systems.show_graph", system, outcome.solutions)
     return Solution(steps, state_answer(outcome.solutions), check, TopicId.SIMULTANEOUS_EQUATIONS)
@@ -150,14 +152,6 @@ def show_graph(
         )
     arguments = {"relationship": Phrase(f"systems.{relationship}", {"points": points})}
     return [SolverStep(message_key, arguments, None, graph)]
-
-
-def describe_family(system: System) -> SolverStep:
-    values = map(terms.build_polynomial, find_general_solution(system)[0])
-    pairs = list(zip(system.variables, values, strict=True))
-    formula = join_statements((tree.build_equation(*p) for p in pairs if p[0] != p[1]), "list")
-    free_variables = tuple(variable for variable, value in pairs if variable == value)
-    return SolverStep("systems.describe_family", {"free": free_variables}, formula)
 
 
 def state_answer(solutions: Sequence[Assignment] | None) -> MessageArgument:

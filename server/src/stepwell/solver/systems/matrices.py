@@ -15,18 +15,11 @@ from stepwell.solver.systems.model import (
     Assignment,
     Outcome,
     System,
+    build_augmented_matrix,
+    build_standard_equation,
     list_assignments,
     write_in_standard_form,
 )
-
-
-def build_augmented_matrix(system: System) -> sympy.Matrix:
-    return sympy.Matrix(
-        [
-            [*map(polynomial.coeff_monomial, system.symbols), -polynomial.coeff_monomial(1)]
-            for polynomial in system.list_polynomials()
-        ]
-    )
 
 
 def format_value(value: sympy.Expr, *, is_highlighted: bool = False) -> str:
@@ -61,16 +54,24 @@ def solve_with_matrix(system: System) -> Outcome:
             steps += make_pivot(matrix, rank, column) + clear_column(matrix, rank, column)
             rank += 1
     if rank < matrix.rows:
-        constant = next((value for value in matrix[rank:, -1] if value), sympy.S.Zero)
-        statement = tree.build_equation(tree.ZERO, terms.build_value(constant))
-        message_key = "systems.inconsistent" if constant else "systems.dependent"
-        step = SolverStep(message_key, {"statement": statement}, None)
-        return Outcome([*steps, step], [] if constant else None)
+        return interpret_zero_rows(matrix, rank, system).prepend_steps(steps)
     solution: Assignment = dict(
         zip(system.variables, map(terms.build_value, matrix[:, -1]), strict=True)
     )
     formula = join_statements(list_assignments(solution), "list")
     return Outcome([*steps, SolverStep("systems.read_matrix", {}, formula)], [solution])
+
+
+def interpret_zero_rows(matrix: sympy.Matrix, rank: int, system: System) -> Outcome:
+    """The rows of the reduced `matrix` from index `rank` have no unknowns."""
+    constant = next((value for value in matrix[rank:, -1] if value), sympy.S.Zero)
+    arguments = {"statement": tree.build_equation(tree.ZERO, terms.build_value(constant))}
+    if constant:
+        return Outcome([SolverStep("systems.inconsistent", arguments, None)], [])
+    rows = matrix[:rank, :] * sympy.Matrix([*system.symbols, -1])
+    equations = (build_standard_equation(sympy.Poly(row, *system.symbols)) for row in rows)
+    pivots = [(equation, tree.get_variables(equation)[0]) for equation in equations]
+    return Outcome([SolverStep("systems.dependent", arguments, None)], None, pivots)
 
 
 def make_pivot(matrix: sympy.Matrix, row: int, column: int) -> list[SolverStep]:

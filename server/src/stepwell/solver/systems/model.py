@@ -53,6 +53,8 @@ class Outcome:
     steps: Sequence[SolverStep]
     solutions: Sequence[Assignment] | None
     """None when there are infinitely many."""
+    pivots: Sequence[tuple[Relation, Variable]] = ()
+    """For infinitely many solutions: each independent equation and the unknown that it gives."""
 
     def prepend_steps(self, steps: Sequence[SolverStep]) -> "Outcome":
         return replace(self, steps=[*steps, *self.steps])
@@ -83,4 +85,13 @@ def write_in_standard_form(system: System) -> tuple[list[SolverStep], System]:
 def list_assignments(solution: Assignment) -> tuple[Relation, ...]:
     return tuple(
         tree.build_equation(name, solution[name]) for name in tree.get_variables(*solution)
+    )
+
+
+def build_augmented_matrix(system: System) -> sympy.Matrix:
+    return sympy.Matrix(
+        [
+            [*map(polynomial.coeff_monomial, system.symbols), -polynomial.coeff_monomial(1)]
+            for polynomial in system.list_polynomials()
+        ]
     )

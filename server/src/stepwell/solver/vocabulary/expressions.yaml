@@ -17,13 +17,13 @@ filler: [
   # Laws and methods that the steps follow, or that do not affect the answer
   order of operations, bodmas, bidmas, pemdas, commutative, associative, distributive,
   identities, inverses and zero, properties of zero, index laws, exponent rules,
-  foil, vertical method, grid method, box method, area model, column method, long multiplication,
+  grid method, box method, area model, column method, long multiplication,
   special product, special products, binomial squares, product of conjugates,
   product of complex conjugates, pascal's triangle, binomial theorem,
   product property, quotient property, power property, product to a power, quotient to a power,
   quotient to a negative exponent, zero exponent, negative exponent, positive exponents,
   positive indices, only positive exponents, without negative exponents, by writing it as division,
-  by using the lcd, using the lcd, simplest radical form, simplified radical form,
+  simplest radical form, simplified radical form,
   surd form, check by adding, check by multiplying, so that absolute values are not needed,
   do not convert any improper fractions to mixed numbers, if the trinomial cannot be factored,
   if it cannot be factored, answer prime, write prime,
@@ -96,12 +96,16 @@ condense: [condense, single logarithm]
 
 factor: [
   factor, factorise, factorize, factored, factorised, factorized, factoring, factorising,
-  factorizing, factorisation, factorization, grouping, trial and error, ac method, undo foil,
+  factorizing, factorisation, factorization, grouping, ac method,
   difference of squares, differences of squares, difference of two squares, perfect square trinomial,
   perfect square trinomials, sums and differences of cubes, sum of cubes, difference of cubes,
   sum or difference of cubes, 因式分解, 因式分解法, 分解因式,
-  十字相乘法, 十字交乘法, 分组分解法, 分組分解,
+  分组分解法, 分組分解,
 ]
+trial_and_error: [trial and error, undo foil, 十字相乘, 十字相乘法, 十字交乘, 十字交乘法]
+foil: [foil]
+vertical_method: [vertical method]
+lcd_method: [by using the lcd, using the lcd, lcd method]
 general_form: [of the form]
 common_factor: [
   greatest common factor, highest common factor, greatest common divisor, gcf, hcf, gcd,

@@ -1,13 +1,15 @@
-has: [has, having, whose, measures, measuring, 一个, 一個, 这个, 這個, 它, 其, 此, 分别, 分別]
+has: [has, having, whose, measures, measuring, 有, 一个, 一個, 这个, 這個, 它, 其, 此, 分别, 分別]
 
 is: [取]
 
 right_triangle: [
   right triangle, right angled triangle, right angle triangle, pythagoras, pythagoras theorem,
   pythagoras's theorem, pythagorean theorem, pythagoras theorem to, pythagorean theorem to,
-  直角三角形, 一直角三角形, 直角三角形中, 在直角三角形中, 勾股定理, 畢氏定理,
+  直角三角形, 一直角三角形, 直角三角形中, 在直角三角形中, 勾股定理, 畢氏定理, rt△, 在rt△,
+  直角△, 在直角△,
 ]
-triangle: [triangle, 三角形, 一三角形]
+triangle: [triangle, 三角形, 一三角形, △, 在△, 在三角形]
+right_angle: [right angle, right angled, 直角]
 rectangle: [rectangle, 长方形, 長方形, 矩形, 一長方形]
 square: [square, 正方形, 一正方形]
 circle: [circle, 圆, 圓, 圆形, 圓形, 一圓]
@@ -16,7 +18,7 @@ trapezium: [trapezium, trapezoid, 梯形]
 
 area: [area, 面积, 面積]
 perimeter: [perimeter, circumference, 周长, 周長]
-length: [length, 长, 長]
+length: [length, 长, 長, 长度, 長度]
 width: [width, breadth, 宽, 寬]
 side: [
   side, sides, side length, side lengths, side of length, sides of length, length of the side,
@@ -50,4 +52,5 @@ adjacent_side: [
   adjacent, adjacent side, adjacent leg, side adjacent to, length of the adjacent side,
   length of the side adjacent to, 邻边, 鄰邊, 邻边长, 鄰邊長, 邻边的长, 鄰邊的長,
 ]
-angle: [angle, one angle, acute angle, size of the angle, 角, 锐角, 銳角, 一銳角, 角的度数, 角的度數]
+filler: [的度数, 的度數]
+angle: [angle, one angle, acute angle, size of the angle, size of angle, ∠, 角, 锐角, 銳角, 一銳角, 角的度数, 角的度數]

@@ -97,17 +97,29 @@ def apply_quadratic_formula(equation: Relation, context: Context) -> Rewrite | N
     substituted = tree.Quotient(numerator, tree.Product((tree.TWO, terms.build_value(a)), True))
     formula = tree.build_equation(context.variable, tree.Highlight(substituted))
     steps.append(SolverStep("quadratic.apply_formula", name_coefficients(context), formula))
-    root = sympy.sqrt(discriminant)
+    result = evaluate_formula(a, b, discriminant, context)
+    return Rewrite([*steps, *result.steps], result.cases)
+
+
+def evaluate_formula(
+    a: sympy.Expr, b: sympy.Expr, discriminant: sympy.Expr, context: Context
+) -> Rewrite:
+    radical, root = tree.Root(terms.build_value(discriminant)), sympy.sqrt(discriminant)
     values = dict.fromkeys(terms.build_value((-b + sign * root) / (2 * a)) for sign in (1, -1))
     simplified = terms.build_value(root)
     outcome = "is_zero" if root == 0 else "stays" if simplified == radical else "simplifies"
-    remark = Phrase(
-        f"quadratic.root_{outcome}",
-        {"radical": radical, "calculation": tree.build_equation(radical, simplified)},
+    leading = [terms.build_value(-b)] if b else []
+    tidied = tree.Quotient(
+        tree.build_sum([*leading, tree.PlusMinus(simplified)]), terms.build_value(2 * a)
     )
+    arguments = {
+        "radical": radical,
+        "calculation": tree.build_equation(radical, simplified),
+        "tidied": tree.build_equation(context.variable, tidied),
+    }
+    remark = Phrase(f"quadratic.root_{outcome}", arguments)
     cases = [tree.build_equation(context.variable, tree.Highlight(value)) for value in values]
-    result = rewrite_as_cases("quadratic.evaluate_formula", cases, remark=remark)
-    return Rewrite([*steps, *result.steps], result.cases)
+    return rewrite_as_cases("quadratic.evaluate_formula", cases, remark=remark)
 
 
 def list_discriminant_steps(
