@@ -1,39 +1,38 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import { useAccountScope } from '@/lib/account/accountScope';
 import { saveSubmission } from '@/modules/history/data/submissions';
 import type { HistoryItem } from '@/modules/history/logic/history';
 import { useSolveMutation } from '@/modules/solution/data/solve';
+import { markQuestionSolved } from '@/modules/working/data/draft';
+import type { QuestionSource } from '@/modules/working/logic/draft';
 
 import { buildPreviewOptions } from './preview';
-import { escapeRichText, type QuestionValues } from '../logic/questionForm';
+import { escapeRichText } from '../logic/questionForm';
 
-/** Stores a question on the phone and starts its solve. It resolves to the ID without waiting. */
-export function useSubmitQuestionMutation(scanId: string | null) {
+/** Stores a question on the phone and starts its solve. It does not wait for the result. */
+export function useSubmitQuestionMutation() {
   const scope = useAccountScope();
   const solve = useSolveMutation();
-  // One ID per form, so that a double tap repeats a request instead of using a second scan.
-  const [questionId] = useState(() => randomUUID());
 
   return useMutation({
-    mutationFn: async (values: QuestionValues) => {
-      const previewKey = buildPreviewOptions(scope.api, values.finalText).queryKey;
+    mutationFn: async ({ questionId, finalText, subject, scanId, stage }: QuestionSource) => {
+      const previewKey = buildPreviewOptions(scope.api, finalText).queryKey;
       const submission: HistoryItem = {
-        ...values,
         id: questionId,
+        finalText,
+        subject,
         scanId,
         source: scanId === null ? 'typed' : 'photo',
-        richText: scope.queryClient.getQueryData(previewKey) ?? escapeRichText(values.finalText),
+        richText: scope.queryClient.getQueryData(previewKey) ?? escapeRichText(finalText),
         topicId: null,
         createdAt: new Date().toISOString(),
         status: 'unconfirmed',
         uncertain: false,
       };
       await saveSubmission(scope, submission);
+      if (stage === 'checked') await markQuestionSolved(scope, questionId);
       solve.mutate(submission);
-      return questionId;
     },
   });
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
 import { Header } from '@/components/Header';
 import { MathKeyRow } from '@/components/MathKeyRow';
@@ -17,6 +16,7 @@ import { useHistoryQuery } from '@/modules/history/data/queries';
 import type { HistoryItem } from '@/modules/history/logic/history';
 import { QuotaBadge } from '@/modules/usage/ui/QuotaBadge';
 
+import { QuestionActions } from './QuestionActions';
 import { QuestionPreview } from './QuestionPreview';
 import { SubjectPicker } from './SubjectPicker';
 import { useQuestionForm } from './useQuestionForm';
@@ -52,7 +52,7 @@ function TypeForm({
       header={header}
       footer={
         <Footer accessory={<MathKeyRow onKeyPress={form.insertKey} />}>
-          <Button {...form.solveButtonProps} />
+          <QuestionActions form={form} />
         </Footer>
       }
     >

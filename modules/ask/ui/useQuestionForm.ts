@@ -3,14 +3,13 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { showToast } from '@/components/Toast';
 import { useMathInput } from '@/components/useMathInput';
 import { useIsOnline } from '@/lib/api/connectivity';
-import { getErrorMessage } from '@/lib/api/errors';
 import type { Subject } from '@/lib/api/generated';
-import { useQuotaGuard } from '@/modules/usage/ui/useQuotaGuard';
+import { useOpenWorking, useQuestionSource } from '@/modules/working/data/draft';
+import type { QuestionSource } from '@/modules/working/logic/draft';
 
-import { useSubmitQuestionMutation } from '../data/submit';
+import { useSolveAction } from './useSolveAction';
 import {
   MAX_QUESTION_LENGTH,
   MIN_QUESTION_LENGTH,
@@ -34,8 +33,9 @@ export function useQuestionForm({
 }: QuestionFormOptions) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { guardAction, quotaSheet } = useQuotaGuard('scans');
-  const submission = useSubmitQuestionMutation(scanId);
+  const { solveQuestion, isSubmitting, quotaSheet } = useSolveAction(onSubmitted);
+  const openWorking = useOpenWorking();
+  const getSource = useQuestionSource();
   const { control, getValues, handleSubmit } = useForm({
     defaultValues,
     resolver: zodResolver(questionFormSchema),
@@ -52,14 +52,12 @@ export function useQuestionForm({
     onChange?.(getValues());
   }
 
-  function submitQuestion(values: QuestionValues) {
-    Keyboard.dismiss();
-    guardAction(() =>
-      submission.mutate(values, {
-        onSuccess: (questionId) => onSubmitted(questionId),
-        onError: (error) => showToast({ message: getErrorMessage(error, t), isError: true }),
-      }),
-    );
+  function submitForm(action: (question: QuestionSource) => void) {
+    function submitValues(values: QuestionValues) {
+      Keyboard.dismiss();
+      action(getSource({ ...values, scanId }));
+    }
+    void handleSubmit(submitValues, () => inputProps.ref.current?.focus())();
   }
 
   const lengthMessage =
@@ -78,9 +76,11 @@ export function useQuestionForm({
     solveButtonProps: {
       label: t('ask.solve'),
       isDisabled: !isOnline,
-      isLoading: submission.isPending || submission.isSuccess,
-      onPress: () => void handleSubmit(submitQuestion, () => inputProps.ref.current?.focus())(),
+      isLoading: isSubmitting,
+      onPress: () => submitForm(solveQuestion),
     },
+    /** Undefined for subjects other than maths. */
+    onCheckWorking: subjectField.value === 'math' ? () => submitForm(openWorking) : undefined,
     insertKey,
     quotaSheet,
   };

@@ -72,3 +72,13 @@ test('any sequence of maths keys gets the same verdict twice, without throwing',
     { numRuns: 2_000, seed: 1 },
   );
 });
+
+test.each([
+  ['$(-\\infty, \\infty)$', 'all real numbers'],
+  ['Prime (it does not factorise)', 'prime'],
+  ['The slope is undefined', 'undefined'],
+  ["$r'(t) = 2t$", '2t'],
+  ['$\\sqrt[4]{x}$', 'sqrt[4](x)'],
+])('the solver’s answer %s accepts %s', (answerKey, answer) => {
+  expect(markAnswer({ answerType: 'expression', answerKey, prompt: '' }, answer)).toBe('correct');
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ReportButton } from '@/modules/reports/ui/ReportButton';
+import { ItemWorkingButton } from '@/modules/working/ui/ItemWorkingButton';
 
 import { FeedbackPanel } from './FeedbackPanel';
 import { ItemCardButton } from './ItemCardButton';
@@ -15,6 +16,7 @@ export function ItemFeedback(answeredItem: AnsweredItem) {
   return (
     <>
       <FeedbackPanel item={item} isCorrect={correct}>
+        {!correct && <ItemWorkingButton item={item} />}
         {!correct && <ItemCardButton item={item} size="small" />}
         <Button
           variant="outline"

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { SaveFormat } from 'expo-image-manipulator';
 
-import type { BodyCreateScan, ScanRead } from '@/lib/api/generated';
+import type { Api, BodyCreateScan, ScanRead } from '@/lib/api/generated';
 import { useServices, type Services } from '@/lib/services/services';
 
 import { saveCroppedImage, type LocalImage, type Photo } from './photos';
@@ -19,6 +19,11 @@ export interface ScanResult {
   image: LocalImage;
 }
 
+export type UploadSender = (
+  api: Api,
+  request: { body: BodyCreateScan; bodySerializer: () => FormData },
+) => Promise<ScanRead>;
+
 /** The generated serializer would JSON-encode expo-file-system's File, which is not a Blob. */
 function buildFormData(body: BodyCreateScan): FormData {
   const formData = new FormData();
@@ -29,22 +34,23 @@ function buildFormData(body: BodyCreateScan): FormData {
 export async function uploadCrop(
   services: Services,
   { photo, crop }: CroppedPhoto,
+  sendUpload: UploadSender = (api, request) => api.createScan(request),
   // JPEG turns transparent pixels black, which would hide black text.
   format = photo.mayBeTransparent ? SaveFormat.PNG : SaveFormat.JPEG,
 ): Promise<ScanResult> {
   const image = await saveCroppedImage(photo, crop, format);
   const file = await services.localFiles.openFile(image.uri);
   if (file.size > MAX_UPLOAD_BYTES && format === SaveFormat.PNG) {
-    return uploadCrop(services, { photo, crop }, SaveFormat.JPEG);
+    return uploadCrop(services, { photo, crop }, sendUpload, SaveFormat.JPEG);
   }
   const body = { image: file, cropRect: JSON.stringify(getOriginalRect(crop)) };
-  const scan = await services.api.createScan({ body, bodySerializer: () => buildFormData(body) });
+  const scan = await sendUpload(services.api, { body, bodySerializer: () => buildFormData(body) });
   return { scan, image };
 }
 
-export function useScanMutation() {
+export function useScanMutation(sendUpload?: UploadSender) {
   const services = useServices();
   return useMutation({
-    mutationFn: (croppedPhoto: CroppedPhoto) => uploadCrop(services, croppedPhoto),
+    mutationFn: (croppedPhoto: CroppedPhoto) => uploadCrop(services, croppedPhoto, sendUpload),
   });
 }

@@ -3,7 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { CaptureStep, type CaptureStepProps } from './CaptureStep';
 import { CropScreen } from './CropScreen';
 import { NoTextScreen } from './NoTextScreen';
-import { useScanMutation, type CroppedPhoto, type ScanResult } from '../data/upload';
+import { useBackOverride } from './useBackOverride';
+import {
+  useScanMutation,
+  type CroppedPhoto,
+  type ScanResult,
+  type UploadSender,
+} from '../data/upload';
 
 export interface ReadingProps extends ScanResult {
   onRecrop: () => void;
@@ -13,29 +19,52 @@ interface PhotoReaderProps extends Omit<CaptureStepProps, 'onCapture'> {
   cropHint: string;
   /** Runs `upload`, or blocks it and says why. */
   guardUpload?: (upload: () => void) => void;
+  /** Replaces the request that reads a question. */
+  sendUpload?: UploadSender;
+  /** True inside another screen, where Back on the camera calls `onClose`. */
+  isNested?: boolean;
   onUploadError?: (error: Error) => void;
+  /** Called for a crop in which text was found. */
+  onRead?: (result: ScanResult) => void;
   /** Renders the screen for a crop in which text was found. */
-  renderReading: (props: ReadingProps) => ReactNode;
+  renderReading?: (props: ReadingProps) => ReactNode;
+}
+
+function NestedCaptureStep(props: CaptureStepProps) {
+  useBackOverride(props.onClose);
+  return <CaptureStep {...props} />;
 }
 
 /** The full-screen flow from the camera or gallery, through the crop, to recognised text. */
 export function PhotoReader({
   cropHint,
   guardUpload = (upload) => upload(),
+  sendUpload,
+  isNested = false,
   onUploadError,
+  onRead,
   renderReading,
   ...captureProps
 }: PhotoReaderProps) {
   const [croppedPhoto, setCroppedPhoto] = useState<CroppedPhoto>();
-  const upload = useScanMutation();
+  const upload = useScanMutation(sendUpload);
 
   function discardPhoto() {
     upload.reset();
     setCroppedPhoto(undefined);
   }
 
-  if (croppedPhoto === undefined)
-    return <CaptureStep {...captureProps} onCapture={setCroppedPhoto} />;
+  function uploadPhoto(photo: CroppedPhoto) {
+    upload.mutate(photo, {
+      onSuccess: (result) => result.scan.questions.length > 0 && onRead?.(result),
+      onError: onUploadError,
+    });
+  }
+
+  if (croppedPhoto === undefined) {
+    const Step = isNested ? NestedCaptureStep : CaptureStep;
+    return <Step {...captureProps} onCapture={setCroppedPhoto} />;
+  }
   if (!upload.isSuccess) {
     return (
       <CropScreen
@@ -45,7 +74,7 @@ export function PhotoReader({
         error={upload.error}
         onChange={(crop) => setCroppedPhoto((current) => current && { ...current, crop })}
         onRetake={discardPhoto}
-        onConfirm={() => guardUpload(() => upload.mutate(croppedPhoto, { onError: onUploadError }))}
+        onConfirm={() => guardUpload(() => uploadPhoto(croppedPhoto))}
       />
     );
   }
@@ -59,5 +88,5 @@ export function PhotoReader({
       />
     );
   }
-  return renderReading({ ...upload.data, onRecrop: upload.reset });
+  return renderReading?.({ ...upload.data, onRecrop: upload.reset });
 }

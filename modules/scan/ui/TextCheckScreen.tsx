@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Footer } from '@/components/Footer';
 import { Header } from '@/components/Header';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import type { RecognizedText } from '@/lib/api/generated';
 import { EMPTY_QUESTION } from '@/modules/ask/logic/questionForm';
+import { QuestionActions } from '@/modules/ask/ui/QuestionActions';
 import { QuestionPreview } from '@/modules/ask/ui/QuestionPreview';
 import { SubjectPicker } from '@/modules/ask/ui/SubjectPicker';
 import { useQuestionForm } from '@/modules/ask/ui/useQuestionForm';
@@ -82,10 +82,7 @@ export function TextCheckScreen({
           caption={t(mustViewField ? 'scan.check.viewFirst' : 'scan.check.cost')}
           accessory={hasBeenFocused && <MathKeyRow onKeyPress={form.insertKey} />}
         >
-          <Button
-            {...form.solveButtonProps}
-            isDisabled={mustViewField || form.solveButtonProps.isDisabled}
-          />
+          <QuestionActions form={form} isDisabled={mustViewField} />
         </Footer>
       }
     >

@@ -11,6 +11,8 @@ import { Skeleton } from '@/components/Skeleton';
 import { ApiError } from '@/lib/api/errors';
 import { useHistoryQuery } from '@/modules/history/data/queries';
 import { StepListSkeleton } from '@/modules/steps/ui/StepListSkeleton';
+import { FollowUpActions } from '@/modules/working/ui/FollowUpActions';
+import { useTryFirst } from '@/modules/working/ui/useTryFirst';
 
 import { QuestionCard } from './QuestionCard';
 import { SolutionFooter } from './SolutionFooter';
@@ -71,12 +73,13 @@ export function SolutionScreen({ questionId }: { questionId: string }) {
     hasRequestError: requestError !== null,
   });
   useSolutionPolling(questionId, view.kind === 'solving' && !isSolving);
+  const solvedQuestion = view.kind === 'ready' ? view.question : undefined;
+  const tryFirst = useTryFirst(solvedQuestion);
 
   const isUnknown =
     query.error instanceof ApiError && MISSING_ERROR_CODES.includes(query.error.code);
   if (isUnknown && historyItem === undefined) return <MissingQuestionScreen />;
 
-  const solvedQuestion = view.kind === 'ready' ? view.question : undefined;
   const header = (
     <Header
       title={t('solution.title')}
@@ -102,10 +105,19 @@ export function SolutionScreen({ questionId }: { questionId: string }) {
       </UnsolvedScreen>
     );
   }
+  const footer =
+    solvedQuestion &&
+    (tryFirst.isSolutionHidden ? tryFirst.footer : <SolutionFooter question={solvedQuestion} />);
   return (
-    <Screen header={header} footer={solvedQuestion && <SolutionFooter question={solvedQuestion} />}>
+    <Screen header={header} footer={footer}>
       {question && <QuestionCard question={question} />}
-      {solvedQuestion && <SolutionSteps solution={solvedQuestion.solution} />}
+      {view.kind !== 'unloaded' && tryFirst.content}
+      {solvedQuestion && !tryFirst.isSolutionHidden && (
+        <>
+          <SolutionSteps solution={solvedQuestion.solution} />
+          <FollowUpActions question={solvedQuestion} />
+        </>
+      )}
       {view.kind === 'solving' && <SolvingProgress />}
       {view.kind === 'unloaded' && (
         <QueryFallback query={query}>

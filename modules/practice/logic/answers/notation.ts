@@ -54,6 +54,7 @@ const SYMBOL_REPLACEMENTS: Replacement[] = [
   [/√|根[号號]/g, 'sqrt'],
   [/sqrt\s*(\d+(?:\.\d+)?|pi|[a-z])/g, 'sqrt($1)'],
   [/(?:∛|cbrt)\s*(\d+|[a-z]|\([^()]*\))/g, 'sqrt[3]{$1}'],
+  [/(sqrt\[\d+\])(\([^()]*\))/g, '$1{$2}'],
   [/\^\s*[({](-?\d+)[)}](?![\d.])/g, '^$1'],
   // KAS reads bars only at the start of a product.
   [/\|([^|]+)\|/g, ' abs($1)'],

@@ -40,7 +40,7 @@ const NAME_PATTERN = /^([a-z])(?:_?\{?\d\}?)? ?=([^=<>]*)$/;
 const TRAILING_NAME_PATTERN = /^([^=<>]*)= ?([a-z])$/;
 /** Labels that name no unknown: "dy/dx =", "f'(x) =", "area =", "(x, y) =" and a bare "=". */
 const LABEL_PATTERN =
-  /^(?:d[a-z]\/d[a-z]|\\frac\{d[a-z]\}\{d[a-z]\}|[fgh](?:'*|\^-1)\([-\w]+\)|[a-z]'+|[a-z ]{4,}|[\u4e00-\u9fff]+|[?□]|∠ ?[a-z]+|\([a-z](?:, ?[a-z])+\))? ?=/;
+  /^(?:d[a-z]\/d[a-z]|\\frac\{d[a-z]\}\{d[a-z]\}|[fgh](?:'*|\^-1)\([-\w]+\)|[a-z]'+(?:\([a-z]\))?|[a-z ]{4,}|[\u4e00-\u9fff]+|[?□]|∠ ?[a-z]+|\([a-z](?:, ?[a-z])+\))? ?=/;
 
 /** Parses normalised `text`, or returns undefined when any part of it is unreadable. */
 export function parseStatement(text: string, variables: string): Statement | undefined {

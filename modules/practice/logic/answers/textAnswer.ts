@@ -5,8 +5,9 @@ import type { MarkableItem, Verdict } from './types';
 const CONCLUSION_PATTERNS = [
   /^(?:no(?:real)?(?:solution|root)s?|none|∅|(?:方程式?)?(?:[无無]|[没沒]有)(?:[实實][数數]?)?[解根])$/,
   /^(?:infinite(?:lymany)?(?:solutions)?|有?[无無](?:[数數]|[穷窮限]多?)[个個组組]?解)$/,
-  /^(?:allreal(?:number)?s|(?:全[体體]|所有|任意|一切)[实實][数數])$/,
-  /^(?:undefined|notdefined|[无無]意[义義]|未定[义義])$/,
+  /^(?:allreal(?:number)?s|(?:全[体體]|所有|任意|一切)[实實][数數]|-(?:∞|\\infty)\+?(?:∞|\\infty))$/,
+  /^(?:(?:slopeis)?undefined|notdefined|[无無]意[义義]|未定[义義]|(?:斜率)?不存在)$/,
+  /^(?:prime|(?:prime)?(?:it)?(?:doesno?t|cannot|cant)(?:be)?factor\w*|(?:不能|[无無]法)(?:因式)?分解(?:因式)?)$/,
 ];
 const SYNONYM_PATTERNS = [
   ...CONCLUSION_PATTERNS,

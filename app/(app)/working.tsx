@@ -1,0 +1,5 @@
+import { WorkingScreen } from '@/modules/working/ui/WorkingScreen';
+
+export default function WorkingRoute() {
+  return <WorkingScreen />;
+}
