@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 import { addHours, addMinutes, differenceInSeconds } from 'date-fns';
+import type { TFunction } from 'i18next';
 
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
@@ -13,6 +14,20 @@ async function setVisibility(page: Page, state: DocumentVisibilityState) {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
+}
+
+/** Timers are paused while the time changes, as in a suspended app. */
+async function suspendApp(page: Page, minutes: number) {
+  await setVisibility(page, 'hidden');
+  await page.clock.pauseAt(addMinutes(new Date(), 1));
+  await page.clock.setSystemTime(addMinutes(new Date(), minutes));
+  await setVisibility(page, 'visible');
+  await page.clock.resume();
+}
+
+async function openRunner(page: Page, t: TFunction) {
+  await page.goto(SETUP_PATH);
+  return startPaper(page, t);
 }
 
 async function submitPaper(page: Page) {
@@ -34,13 +49,10 @@ test('a 15-minute paper is submitted on return after 16 minutes in the backgroun
 }) => {
   const student = await signIn();
   await page.clock.install();
-  await page.goto(SETUP_PATH);
-  const paper = await startPaper(page, t);
+  const paper = await openRunner(page, t);
   await answerItems(page, t, paper.items.slice(0, 2));
 
-  await setVisibility(page, 'hidden');
-  await page.clock.setSystemTime(addMinutes(new Date(), 16));
-  await setVisibility(page, 'visible');
+  await suspendApp(page, 16);
 
   await expect(page.getByText('0 wrong, 8 blank')).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Fractions' })).toBeVisible();
@@ -68,8 +80,7 @@ test('a paper finished offline shows its results and syncs on reconnection', asy
   t,
 }) => {
   const student = await signIn();
-  await page.goto(SETUP_PATH);
-  const { items } = await startPaper(page, t);
+  const { items } = await openRunner(page, t);
   await setOffline(true);
   await page.reload();
 
@@ -89,8 +100,7 @@ test('answers, including an unconfirmed one, and flags survive a restart', async
   t,
 }) => {
   await signIn();
-  await page.goto(SETUP_PATH);
-  const { items } = await startPaper(page, t);
+  const { items } = await openRunner(page, t);
   await page.getByRole('checkbox', { name: 'Flag' }).click();
   await answerItems(page, t, items.slice(0, 1));
   await enterAnswer(page, t, items[1]!);
@@ -110,8 +120,7 @@ test('an overdue paper shows its results when the app reopens on Home', async ({
   t,
 }) => {
   await signIn();
-  await page.goto(SETUP_PATH);
-  const { items } = await startPaper(page, t);
+  const { items } = await openRunner(page, t);
   await enterAnswer(page, t, items[0]!);
   await page.goto('about:blank');
 
@@ -129,8 +138,7 @@ test('a paper that was left is resumed from Home with its clock still running', 
 }) => {
   await signIn();
   await page.clock.install();
-  await page.goto(SETUP_PATH);
-  await startPaper(page, t);
+  await openRunner(page, t);
   await leavePaper(page);
 
   await page.clock.fastForward('05:01');
@@ -175,8 +183,7 @@ test('a paper started on another phone can be answered on this one', async ({ pa
 
 test('results start a practice set on a weak topic', async ({ page, signIn, t }) => {
   await signIn();
-  await page.goto(SETUP_PATH);
-  await startPaper(page, t);
+  await openRunner(page, t);
   await submitPaper(page);
 
   await page.getByRole('button', { name: 'Practise Fractions' }).click();

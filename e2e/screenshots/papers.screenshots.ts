@@ -97,3 +97,24 @@ test('paper from setup to answers', async ({ page, signIn, setOffline, captureSc
   await pressButton(page, t('practice.summary.seeSteps'));
   await captureScreen('paper-answer-steps');
 });
+
+test('running paper states', async ({ page, signIn, setOffline, captureScreen, t }) => {
+  await signIn();
+  await page.clock.install();
+  await page.goto(SETUP_PATH);
+  await startPaper(page, t);
+  await setOffline(true);
+  await page.goto('/papers');
+  await expect(page.getByText(t('papers.offline'))).toBeVisible();
+  await captureScreen('papers-running-offline');
+
+  await pressButton(page, t('papers.resume'));
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await page.clock.fastForward('13:55');
+  await expect(page.getByText(t('papers.runner.saveFailed.title'))).toBeVisible();
+  await captureScreen('paper-runner-save-failed');
+});

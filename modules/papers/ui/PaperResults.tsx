@@ -15,7 +15,7 @@ import { WeakTopics } from './WeakTopics';
 export function PaperResults({ paper }: { paper: PaperRead }) {
   const { t } = useTranslation();
   const footer = (
-    <Footer>
+    <Footer variant="bar">
       <Button
         label={t('papers.results.openAnswers')}
         onPress={() => router.navigate(`/papers/${paper.id}/answers`)}

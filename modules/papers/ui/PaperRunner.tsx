@@ -50,9 +50,9 @@ export function PaperRunner({ run }: { run: PaperRun }) {
     run.selectItem(itemIndex);
   }
 
-  function openSubmitDialog() {
+  function showModal(modal: typeof openModal) {
     Keyboard.dismiss();
-    setOpenModal('submit');
+    setOpenModal(modal);
   }
 
   if (hasDeadlinePassed) return <DeadlineNotice run={run} />;
@@ -63,8 +63,8 @@ export function PaperRunner({ run }: { run: PaperRun }) {
         run={run}
         item={item}
         itemIndex={progress.itemIndex}
-        onOpenGrid={() => setOpenModal('grid')}
-        onSubmit={openSubmitDialog}
+        onOpenGrid={() => showModal('grid')}
+        onSubmit={() => showModal('submit')}
       />
       <BottomSheet
         isVisible={openModal === 'grid'}

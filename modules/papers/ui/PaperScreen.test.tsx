@@ -132,6 +132,16 @@ test('an unconfirmed answer is submitted at the deadline', async () => {
   ]);
 });
 
+test('a deadline that passes on another screen offers the results without navigating', async () => {
+  await storeRun();
+  const { getPathname } = await renderScreen(<PaperDeadlineWatcher />);
+
+  await advanceSeconds(900);
+
+  expect(await screen.findByText('Time’s up. Your paper was submitted.')).toBeOnTheScreen();
+  expect(getPathname()).toBe('/');
+});
+
 test('an answer typed after the deadline is ignored', async () => {
   const { listActions } = await renderRunner();
   jest.setSystemTime(Date.now() + 901_000);

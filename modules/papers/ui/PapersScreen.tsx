@@ -34,10 +34,10 @@ export function PapersScreen() {
   );
   const emptyView = query.data ? (
     <EmptyState
-      illustration="paper"
+      illustration="steps"
       title={t('papers.list.empty.title')}
       message={t('papers.list.empty.message')}
-      className="px-4 pt-8"
+      className="px-4"
     />
   ) : (
     <QueryFallback query={query} className="px-4">

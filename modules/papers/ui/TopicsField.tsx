@@ -29,7 +29,9 @@ export function TopicsField({ control, topics }: TopicsFieldProps) {
     const candidateIds = new Set([...value, ...sortWeakestFirst(topics).map(({ id }) => id)]);
     return [...candidateIds].slice(0, Math.max(value.length, SUGGESTED_TOPIC_COUNT));
   });
-  const visibleTopics = topics.filter(({ id }) => suggestedIds.includes(id) || value.includes(id));
+  const visibleTopics = [...new Set([...suggestedIds, ...value])].flatMap((topicId) =>
+    topics.filter(({ id }) => id === topicId),
+  );
   const closeSheet = () => setIsSheetVisible(false);
   const summary = (
     <Text variant="footnote" weight="medium" color="textMuted">
