@@ -6,6 +6,8 @@ from stepwell.periodic import PeriodicTask, TaskContext
 from stepwell.questions.attempts import fail_expired_attempts
 from stepwell.questions.models import Question, Solution
 
+UNSOLVED_QUESTION_RETENTION = timedelta(days=30)
+
 
 async def fail_crashed_solves(context: TaskContext) -> None:
     user_ids = await context.db_session.exec(
@@ -28,7 +30,17 @@ async def purge_deleted_questions(context: TaskContext) -> None:
     )
 
 
+async def purge_unsolved_questions(context: TaskContext) -> None:
+    """Delete old questions that were only checked: History does not list them for deletion."""
+    solution = select(Solution.id).where(
+        Solution.user_id == Question.user_id, Solution.question_id == Question.id
+    )
+    is_old = col(Question.created_at) <= context.now - UNSOLVED_QUESTION_RETENTION
+    await context.db_session.exec(delete(Question).where(is_old, ~solution.exists()))
+
+
 PERIODIC_TASKS = [
     PeriodicTask(fail_crashed_solves, timedelta(minutes=1)),
     PeriodicTask(purge_deleted_questions, timedelta(hours=1)),
+    PeriodicTask(purge_unsolved_questions, timedelta(days=1)),
 ]

@@ -4,10 +4,8 @@ from uuid import UUID, uuid4, uuid5
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stepwell.accounts.models import User
-from stepwell.bank.models import BankItem
-from stepwell.bank.schemas import ItemContent
-from stepwell.bank.service import build_practice_item
-from stepwell.practice.service import get_ai_item
+from stepwell.bank.schemas import AnswerForm
+from stepwell.practice.items import get_practice_item
 from stepwell.providers.solver_pool import SolverPool
 from stepwell.questions.attempts import fail_expired_attempts
 from stepwell.questions.charges import finalize_charge, reserve_charge
@@ -67,14 +65,10 @@ async def check_item_working(
     lines: list[str],
     now: datetime,
 ) -> WorkingCheck:
-    item = await get_item_content(db_session, user, item_id)
-    return await run_check(db_session, pool, user, item.math_text or item.prompt, lines, now)
-
-
-async def get_item_content(db_session: AsyncSession, user: User, item_id: UUID) -> ItemContent:
-    if bank_item := await db_session.get(BankItem, item_id):
-        return build_practice_item(bank_item, user.locale)
-    return ItemContent.model_validate((await get_ai_item(db_session, user.id, item_id)).content)
+    item = await get_practice_item(db_session, user, item_id)
+    instruction = "Factorise " if item.required_form is AnswerForm.FACTORED else ""
+    text = instruction + item.math_text if item.math_text else item.prompt
+    return await run_check(db_session, pool, user, text, lines, now)
 
 
 async def require_checkable_source(
@@ -86,7 +80,7 @@ async def require_checkable_source(
 ) -> None:
     """Raise QuotaExceededError if a check would need a scan and none is left."""
     if item_id is not None:
-        await get_item_content(db_session, user, item_id)
+        await get_practice_item(db_session, user, item_id)
         return
     question = await db_session.get(Question, (user.id, question_id)) if question_id else None
     if question is None or question.charge_date is None:

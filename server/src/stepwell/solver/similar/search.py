@@ -24,7 +24,7 @@ from stepwell.solver.similar.variation import NUMBER_VARIATIONS, SHAPE_VARIATION
 from stepwell.solver.solution import Solution
 from stepwell.solver.tree import Node
 
-VARIATION_SCHEDULE = NUMBER_VARIATIONS * 8 + (NUMBER_VARIATIONS + SHAPE_VARIATIONS) * 80
+VARIATION_SCHEDULE = NUMBER_VARIATIONS * 6 + (SHAPE_VARIATIONS + NUMBER_VARIATIONS) * 80
 # Below the pool's limit, so that a fruitless search does not cost a worker.
 SEARCH_TIMEOUT_SECONDS = 1.5
 UNTIDY_NOTATION = re.compile(r"\\frac|\\sqrt|\\overline|\\approx|\.(?=\d)")

@@ -18,6 +18,7 @@ ValueMap = Callable[[Fraction], Fraction]
 SMALL_PRIMES = (2, 3, 5, 7)
 SCALE_FACTORS = (Fraction(2), Fraction(3), Fraction(1, 2), Fraction(1, 3))
 CHANGE_PROBABILITIES = (1, 0.7, 0.4)
+SHIFT_OFFSETS = (-3, -2, -1, 1, 2, 3)
 MAX_ROOT = 9
 
 
@@ -127,11 +128,26 @@ def vary_solution(statements: Sequence[Node], random: Random) -> list[Node]:
         for number, blanked in list_blanked(statement):
             if isinstance(blanked, tree.Relation):
                 value = solve_for_blank(blanked.sides[0], blanked.sides[1], values)
-                if value and value > 1 and number.value.denominator % value.denominator == 0:
+                if value is None or not 1 < value <= 2 * (number.value + MAX_ROOT):
+                    continue
+                if number.value.denominator % value.denominator == 0:
                     return tree.substitute_nodes(blanked, {BLANK: tree.Number(value)})
         return statement
 
-    return list(map(fit_relation, vary_numbers(statements, random)))
+    return list(map(fit_relation, random.choice([statements, vary_numbers(statements, random)])))
+
+
+def shift_variables(statements: Sequence[Node], random: Random) -> list[Node]:
+    """Replace x by x + k, which keeps shared denominators and false roots."""
+    offset = tree.build_number(random.choice(SHIFT_OFFSETS))
+    shifts: dict[Node, Node] = {x: tree.Sum((x, offset)) for x in tree.get_variables(*statements)}
+
+    def shift_node(node: Node) -> Node:
+        if not tree.get_variables(node) or not is_expanded_polynomial(node):
+            return tree.map_children(node, shift_node)
+        return build_term_sum(expand_polynomial(tree.substitute_nodes(node, shifts)))
+
+    return [item if item in shifts else shift_node(item) for item in statements]
 
 
 def add_coefficient(statements: Sequence[Node], random: Random) -> list[Node]:
@@ -158,4 +174,4 @@ def add_coefficient(statements: Sequence[Node], random: Random) -> list[Node]:
 
 
 NUMBER_VARIATIONS = (vary_numbers, vary_factors, vary_solution, swap_primes, scale_numbers)
-SHAPE_VARIATIONS = (vary_exponents, add_coefficient)
+SHAPE_VARIATIONS = (shift_variables, vary_exponents, add_coefficient)

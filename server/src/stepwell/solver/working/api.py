@@ -20,6 +20,7 @@ from stepwell.solver.working.verdicts import ErrorKind, Mistake, Progress, Unsup
 
 MAX_LINE_COUNT = 30
 MAX_LINE_LENGTH = 300
+LONE_NUMBER = re.compile(r"^[0-9.]+$")
 LEADING_EQUALS = re.compile(r"^\s*[=＝](?!>)")
 
 
@@ -77,4 +78,5 @@ def render_verdict(verdict: Verdict, locale: Locale) -> WorkingCheck:
 def format_line(line: str) -> str:
     """Return `line` as rich text with inline maths only."""
     remainder, equals_count = LEADING_EQUALS.subn("", line)
-    return "$=$ " * equals_count + format_preview(remainder).replace("$$", "$")
+    rich_text = LONE_NUMBER.sub(r"$\g<0>$", format_preview(remainder).replace("$$", "$"))
+    return "$=$ " * equals_count + rich_text

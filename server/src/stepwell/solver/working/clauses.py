@@ -33,7 +33,9 @@ class Clause:
 
 def read_clauses(line: str, line_index: int, unknown_name: str) -> list[Clause]:
     """Return no clauses for a remark, or raise UnsupportedQuestionError."""
-    texts = (text.strip(" ,:") for text in wording.mark_wording(line).split(wording.THEN))
+    texts = (
+        text.strip(" ,:") for text in wording.mark_wording(line, unknown_name).split(wording.THEN)
+    )
     clauses = (read_clause(text, line_index, unknown_name) for text in texts)
     return [clause for clause in clauses if clause.statement or clause.rejected]
 

@@ -208,7 +208,7 @@ class EquationChecker(RelationChecker):
             for root in missing
         )
         is_divided &= missing == {0} or tree.ZERO not in get_sides(self.whole_line)
-        if is_split and not is_solved(self.accepted_lines[-1], self.unknown):
+        if is_split and not is_divided and not is_solved(self.accepted_lines[-1], self.unknown):
             return Progress.UNSOLVED
         if not missing <= set(self.sets.landmarks):
             return self.explain_line(case, line_index, self.whole_line)

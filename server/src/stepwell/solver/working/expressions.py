@@ -4,12 +4,13 @@ from collections.abc import Iterator, Sequence
 from itertools import combinations
 
 from stepwell.solver import tree
+from stepwell.solver.equations.structure import has_decimals
 from stepwell.solver.limits import check_magnitude
 from stepwell.solver.tree import Node, Relation
 from stepwell.solver.working.clauses import Clause, get_sides, list_comparisons, list_items
 from stepwell.solver.working.corrections import WrongStep, explain_mistake
 from stepwell.solver.working.diagnosis import find_faulty_rule, is_same_claim
-from stepwell.solver.working.forms import is_final_expression
+from stepwell.solver.working.forms import count_leaves, is_final_expression
 from stepwell.solver.working.problem import Problem
 from stepwell.solver.working.solution_sets import is_equation
 from stepwell.solver.working.values import Precision, list_shared_samples
@@ -33,9 +34,12 @@ class ExpressionChecker:
         self.main_line = self.target
         self.side_result: Node | None = None
         # The first true calculation, since the last main line, that is no part of that line.
-        self.unrelated_index: int | None = None
-        results = [get_sides(x)[-1] for clause in clauses for x in list_items(clause.statement)]
-        self.ends_on_target = any(is_same_claim(self.target, last) for last in results[-1:])
+        self.unrelated_step: tuple[Node, Clause] | None = None
+        self.calculations: list[Node] = []
+        self.results = [
+            get_sides(x)[-1] for clause in clauses for x in list_items(clause.statement)
+        ]
+        self.ends_on_target = any(is_same_claim(self.target, last) for last in self.results[-1:])
 
     def check_clause(self, clause: Clause) -> Failure | None:
         # Inequalities are notes on the domain, such as x ≠ 1.
@@ -52,9 +56,10 @@ class ExpressionChecker:
             if not self.precision.is_equality_true(equality):
                 return self.explain_equality(equality, item, clause, is_main=is_main)
         if is_main:
-            self.main_line, self.side_result, self.unrelated_index = last, None, None
+            self.main_line, self.side_result, self.unrelated_step = last, None, None
         else:
             self.side_result = last
+            self.calculations.append(first)
         return None
 
     def continues(self, previous: Node, written: Node, clause: Clause) -> bool:
@@ -72,15 +77,20 @@ class ExpressionChecker:
             is_open = self.side_result and tree.get_number_value(self.side_result) is None
             previous = self.side_result if is_open and self.side_result else self.main_line
             return self.explain_step(previous, first, clause)
-        is_calculation = isinstance(item, Relation)
+        is_calculation = isinstance(item, Relation) or self.is_worked_out(first)
         if self.is_part(first) and (is_calculation or self.ends_on_target):
             return None
         is_faulty = not self.ends_on_target and find_faulty_rule(self.main_line, first)
         if is_faulty or not (is_calculation or is_listed):
             return self.explain_step(self.main_line, first, clause)
-        if self.unrelated_index is None:
-            self.unrelated_index = clause.line_index
+        self.unrelated_step = self.unrelated_step or (first, clause)
         return None
+
+    def is_worked_out(self, expression: Node) -> bool:
+        """True for a "12 × 3" that a later line evaluates on the way to 1.2 × 0.3."""
+        if not self.ends_on_target or tree.get_variables(expression):
+            return False
+        return sum(is_same_claim(expression, result) for result in self.results) > 1
 
     def is_part(self, expression: Node) -> bool:
         parts = {*list_parts(self.main_line), *list_parts(self.target)}
@@ -105,9 +115,21 @@ class ExpressionChecker:
         step = WrongStep(previous, written, lambda line: is_same_claim(previous, line), samples)
         return explain_mistake(self.problem, clause.line_index, step)
 
+    def has_used_every_number(self) -> bool:
+        """True if separate calculations have done all of a question such as 2 + 3 × 4."""
+        if has_decimals(self.target) or tree.contains_type(
+            self.target, tree.Quotient, tree.Variable
+        ):
+            return False
+        numbers = count_leaves(self.target)
+        is_complete = 1 < len(self.calculations) == numbers.total() - 1
+        return is_complete and numbers <= count_leaves(tree.build_sum(self.calculations))
+
     def conclude_working(self) -> Verdict:
         if is_final_expression(self.problem, self.main_line):
             return Progress.FINISHED
-        if self.unrelated_index is not None:
-            return UnsupportedLine(self.unrelated_index)
+        if self.unrelated_step and self.has_used_every_number():
+            return self.explain_step(self.main_line, *self.unrelated_step)
+        if self.unrelated_step:
+            return UnsupportedLine(self.unrelated_step[1].line_index)
         return Progress.UNFACTORIZED if self.problem.asks_for_factors else Progress.UNSIMPLIFIED

@@ -28,7 +28,15 @@ def is_simplest(expression: Node) -> bool:
         is_fraction = isinstance(split_sign(expression)[1], tree.Quotient)
         return not is_fraction or expression == tree.build_number(value)
     solution = find_solution(Question(("simplify", "assume_positive", expression)))
-    return solution is None or has_same_form(expression, solution.final_answer)
+    if solution is None:
+        return True
+    answer = solution.final_answer
+    # 5/2 + √61/2 is as final as (5 + √61)/2.
+    if isinstance(answer, tree.Quotient) and isinstance(answer.numerator, tree.Sum):
+        terms = tree.get_terms(expression)
+        if len(terms) == len(answer.numerator.terms) and not tree.get_variables(answer.denominator):
+            return all(map(is_simplest, terms))
+    return has_same_form(expression, answer)
 
 
 def is_final_expression(problem: Problem, expression: Node) -> bool:

@@ -103,7 +103,9 @@ class InequalityChecker(RelationChecker):
         return None
 
     def explain_failure(self, statement: Node, line_index: int) -> Failure:
-        if self.has_conditions:
+        # A bare "x ≥ 1" that is followed by more working is also a condition.
+        has_bare_condition = self.first_case and is_isolated(self.first_case[0], self.unknown)
+        if self.has_conditions or (has_bare_condition and not is_isolated(statement, self.unknown)):
             return UnsupportedLine(line_index)
         previous = next(line for line in reversed(self.accepted_lines) if not is_equation(line))
         return self.explain_line(statement, line_index, previous)

@@ -62,6 +62,7 @@ class LetterResolver:
         if unknown in names & COEFFICIENTS and len(names & COEFFICIENTS) > 1:
             raise UnsupportedQuestionError("A coefficient has the name of the unknown")
         if not names and not clause.leading_operator:
+            self.subject = items[-1]
             return clause
 
         def add_subject(item: Node) -> Node:

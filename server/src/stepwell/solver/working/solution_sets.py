@@ -11,9 +11,10 @@ from itertools import pairwise
 
 from stepwell.solver import tree
 from stepwell.solver.equations.checks import list_sample_points, measure_gap
+from stepwell.solver.equations.structure import list_variable_exponents
 from stepwell.solver.equations.truth import evaluate_real, is_satisfied
 from stepwell.solver.errors import UnsupportedQuestionError
-from stepwell.solver.numeric import CONTEXT, RELATIVE_TOLERANCE, Numeric, are_values_equal
+from stepwell.solver.numeric import CONTEXT, RELATIVE_TOLERANCE, Numeric
 from stepwell.solver.polynomials import get_ring, is_rational_function, read_rational_function
 from stepwell.solver.tree import Node, Relation, Variable
 from stepwell.solver.working.clauses import expand_signs, list_comparisons
@@ -22,6 +23,10 @@ from stepwell.solver.working.values import Precision, evaluate_fraction, subtrac
 PointSet = frozenset[Numeric]
 MAX_ROOT_DEGREE = 8
 ROOT_ITERATION_COUNT = 200
+SECANT_STEP = CONTEXT.mpf(10) ** -40
+SAME_POINT_TOLERANCE = CONTEXT.mpf(10) ** -20
+# Further out, an exponential dwarfs the other terms, and unequal sides would compare as equal.
+MAX_EXPONENTIAL_SAMPLE_DISTANCE = 10
 
 
 def is_equation(statement: Node) -> bool:
@@ -59,6 +64,10 @@ def find_crossings(
         if gaps[low] * gaps[high] < 0 and not any(low < point < high for point in landmarks):
             with suppress(ZeroDivisionError):
                 root = CONTEXT.findroot(compute_gap, (low, high), solver="ridder", verify=False)
+                # The gap is rounded to 0 near the root, so a secant supplies the last digits.
+                step = SECANT_STEP * max(abs(root), 1)
+                before, after = compute_gap(root - step), compute_gap(root + step)
+                root -= step * (after + before) / (after - before)
                 if CONTEXT.isfinite(root):
                     yield CONTEXT.chop(root.real, RELATIVE_TOLERANCE)
 
@@ -75,7 +84,11 @@ class SolutionSets:
         for statement in statements:
             with suppress(UnsupportedQuestionError):
                 self.add_landmarks(statement)
-        self.all_points = frozenset([*self.landmarks, *list_sample_points(self.landmarks)])
+        samples = list_sample_points(self.landmarks)
+        if list_variable_exponents(question):
+            limit = max(map(abs, self.landmarks), default=0) + MAX_EXPONENTIAL_SAMPLE_DISTANCE
+            samples = [point for point in samples if abs(point) < limit]
+        self.all_points = frozenset([*self.landmarks, *samples])
         self.cached_sets: dict[Relation, PointSet] = {}
 
     def add_landmarks(self, statement: Node) -> None:
@@ -91,7 +104,9 @@ class SolutionSets:
 
     def add_points(self, points: Iterable[Numeric | None]) -> None:
         for point in points:
-            if point is not None and not any(are_values_equal(point, x) for x in self.landmarks):
+            if point is not None and all(
+                abs(point - other) > SAME_POINT_TOLERANCE * abs(other) for other in self.landmarks
+            ):
                 self.landmarks.append(point)
 
     def compute_set(self, statement: Node) -> PointSet:

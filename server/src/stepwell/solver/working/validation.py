@@ -29,7 +29,11 @@ SECOND_READINGS = [
         (r"(\w+/\d+)(?=[a-z(√])", r"(\1)"),
         # A typed plus-or-minus sign.
         (r"\+ ?-", "±"),
-        # A decimal comma.
+        # Two equations with only a space or "=" between them.
+        (r"(= ?-?[\d./]+) (?=[\w(][^=]*=)", r"\1, "),
+        (r"^(?!.*(?:[,;或]|or|and))([^=]+=[^=]+)=([^=]*[a-z][^=]*=[^=]+)$", r"\1⇒\2"),
+        # A list that looks like a thousands separator, and a decimal comma.
+        (r"(?<=\d),(?=\d{3})", ", "),
         (r"(?<=\d),(?=\d)", "."),
     )
 ]

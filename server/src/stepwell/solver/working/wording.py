@@ -7,13 +7,13 @@ from stepwell.solver.reading.normalization import CIRCLED_LABELS, normalize_text
 from stepwell.solver.reading.segments import LATEX_LAYOUT, LATEX_TEXT
 from stepwell.solver.reading.separators import remove_thousands_separators
 
-THEN, OR, AND, ASIDE, REJECTED, NO_SOLUTION, ALL_REALS = "⇒∨∧§✗∅ℝ"
+THEN, OR, AND, ASIDE, REJECTED, NO_SOLUTION, ALL_REALS, UNKNOWN = "⇒∨∧§✗∅ℝ□"
 RELATION = "[=<>≤≥≠≈]"
 NO_RELATION = "[^=<>≤≥≠≈:,;⇒]"
 
 
 def match_words(english: str, other: str) -> str:
-    return rf"(?i:(?<![a-z\\])(?:{english})(?![a-z]))|{other}"
+    return rf"(?i:(?<![a-z\\+])(?:{english})(?![a-z+^]))|{other}"
 
 
 PRECISION_WORDS = match_words(
@@ -32,7 +32,8 @@ ALL_REALS_WORDS = match_words(
 )
 REJECTION_WORDS = match_words(
     r"rej(?:ect(?:ed)?|\.)?|discard(?:ed)?|extraneous|invalid|impossible|false|fails|n/a|no"
-    r"|(?:not|isn't|doesn't) (?:an? )?(?:valid|possible|allowed|solution|root|work|satisfy|fit)",
+    r"|(?:(?:does )?not|isn't|doesn't) "
+    r"(?:an? )?(?:valid|possible|allowed|solution|root|work|satisfy|fit)",
     "[舍捨][去弃棄]?|不符?合|不符|不成立|增根|不是|[✗✘❌]",
 )
 OPERATION_WORDS = match_words(
@@ -57,9 +58,18 @@ FILLER_WORDS = match_words(
     "|[开開]?平方|十字[相交]乘法?|(?:求根)?公式法?|符?合|[题題]意|成立|[则則即故由的根是为為有时時但均都]"
     "|[∴→⟹⟶⇔⟺✓✔✅]|√$",
 )
+NEGATIVE_WORDS = match_words("(?:the )?(?:negative|-ve)(?: root| value| one)?", "[负負][值根数數]?")
+ROOT_COUNT_WORDS = match_words(
+    "(?:two|one|repeated|double)(?: distinct| equal| real| repeated)* (?:root|solution)s?|twice",
+    "[两兩][个個]?(?:不?相[等异異同])?的?[实實][数數]?[根解]|重根",
+)
 SIDE_NAMES = match_words(r"[lr]\.?h\.?s\.?", "[左右][边邊式]")
 NAMED_NUMBERS = match_words("lc[dm]|hcf|gc[fd]|sum|product", "最[小简簡]公(?:分母|倍[数數])")
 
+# x₁ = 2 and x2 = 3 name roots of the same unknown.
+ROOT_NAME = re.compile(
+    r"(?<![-+*/×·^\da-z}])(?<![-+*×·] )([a-zA-Z])_?\{?[1-4]\}?(?:,_?\{?2\}?)?(?= ?[=≈])"
+)
 LATEX_REWRITES = (
     (r"\$|\\[()\[\]]|\\(?:left|right)(?![a-z])|&(?= ?\\)|^&", ""),
     (r"\\boxed ?\{(.*)\}", r"\1"),
@@ -83,18 +93,23 @@ WORD_REWRITES = (
     (rf"^([^=<>≤≥]*[a-z\d)] ?)=>(?!.*{RELATION})(?<![\d)] =>)(?<![\d)]=>)", r"\1≥"),
     ("<?=+>|-+>", THEN),
     (r"(?<==) ?\+ ?-|(?:\+|plus) or (?:-|minus)", "±"),
-    # x₁ = 2 and x2 = 3 name roots of the same unknown.
-    (
-        r"(?<![-+*/×·^\da-z}])(?<![-+*×·] )([a-zA-Z])_?\{?[1-4]\}?(?:,_?\{?2\}?)?(?= ?[=≈])",
-        r"\1",
-    ),
     (rf"=([^=]*?\d)(?:\.{{3}}|(?=.*(?:{PRECISION_WORDS})))", r"≈\1"),
     (rf"\(?(?:{PRECISION_WORDS})\)?|\.{{3}}", ""),
     (match_words("discriminant|delta", r"\\Delta|[Δ△∆]|判[别別]式"), "D"),
     (r"D[ :]*D", "D"),
     (NO_SOLUTION_WORDS, f"{THEN}{NO_SOLUTION}{THEN}"),
     (ALL_REALS_WORDS, f"{THEN}{ALL_REALS}{THEN}"),
+    (match_words("not extraneous", "不是增根"), THEN),
     (REJECTION_WORDS, REJECTED),
+    (
+        rf"\(?(?:{REJECTED} ?(?:{NEGATIVE_WORDS})|(?:{NEGATIVE_WORDS}) ?{REJECTED})"
+        rf"[ ,{REJECTED}]*\)?",
+        f"{THEN}{UNKNOWN}≥0",
+    ),
+    (
+        rf"\({REJECTED} ?(-?[\d./]+)\)|\((-?[\d./]+) ?{REJECTED}[^()]*\)",
+        rf",{UNKNOWN}=\1\2{REJECTED}",
+    ),
     (rf"\(([a-z] ?=[^()]*{REJECTED})[^()]*\)|\(({REJECTED} ?[a-z] ?=[^()]*)\)", r",\1\2"),
     (rf"\([^()]*[{REJECTED}{NO_SOLUTION}][^()]*\)", REJECTED),
     (rf"[(\[][^()]*(?:{OPERATION_WORDS}|both sides)(?:[^()]|\([^()]*\))*[)\]]", THEN),
@@ -106,7 +121,8 @@ WORD_REWRITES = (
     (rf"(?:{SIDE_NAMES}) ?=?|{ASIDE_WORDS}", THEN + ASIDE),
     (match_words("or", "或者?"), OR),
     (match_words("and", "[并並]?且|[和与與及]"), AND),
-    (FILLER_WORDS, THEN),
+    (r"(?<![a-z])([a-z]) ?(?:is|equals|(?:的值)?(?:[为為是]|等[于於])) ?(?=-?\d)", r"\1="),
+    (f"{ROOT_COUNT_WORDS}|{FILLER_WORDS}", THEN),
     (rf"\([ {THEN}{ASIDE}{AND}]*\)|。|\.(?!\d)", THEN),
     (rf"\(([^()]*{RELATION}[^()]*)\)$", rf"{THEN}{ASIDE}\1"),
     # In "x = 2: 4 + 1 = 5", the text before the colon is a condition and not a ratio.
@@ -122,9 +138,9 @@ REWRITES = [
 ]
 
 
-def mark_wording(line: str) -> str:
+def mark_wording(line: str, unknown_name: str) -> str:
     """Unknown words stay, so the line then fails to parse or has letters that nothing defines."""
     text = remove_thousands_separators(QUESTION_NUMBER.sub("", normalize_text(line)))
     for pattern, replacement in REWRITES:
         text = " ".join(pattern.sub(replacement, text).split())
-    return text
+    return ROOT_NAME.sub(r"\1", text).replace(UNKNOWN, unknown_name) if unknown_name else text
