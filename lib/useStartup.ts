@@ -13,12 +13,17 @@ void preventAutoHideAsync();
 
 /** Holds the splash screen until the fonts, preferences and session are loaded, then returns true. */
 export function useStartup(): boolean {
-  const { apiUrl, tokenStorage } = useServices();
+  const { apiUrl, localFiles, reportError, tokenStorage } = useServices();
   const locale = useLocale();
   const [isRestored, setIsRestored] = useState(false);
   const isReady = useAppFonts() && isRestored;
 
   useEffect(() => monitorConnectivity(apiUrl), [apiUrl]);
+
+  // No screen refers to a photo from an earlier launch, and each one takes several megabytes.
+  useEffect(() => {
+    localFiles.deleteCachedPhotos().catch(reportError);
+  }, [localFiles, reportError]);
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(locale);

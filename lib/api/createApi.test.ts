@@ -67,3 +67,14 @@ test('a stalled request times out after 15 seconds', async () => {
 
   expect(timeoutSpy).toHaveBeenCalledWith(15_000);
 });
+
+test('a model request with a query string times out after 45 seconds', async () => {
+  const timeoutSpy = jest.spyOn(AbortSignal, 'timeout');
+  const body = { image: new Blob(), cropRect: '{}' };
+
+  await Promise.allSettled([
+    buildApi().api.createWorkingScan({ body, query: { itemId: 'item-1' } }),
+  ]);
+
+  expect(timeoutSpy).toHaveBeenCalledWith(45_000);
+});

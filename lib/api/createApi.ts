@@ -2,9 +2,16 @@ import { ApiError, parseErrorResponse } from './errors';
 import { Api } from './generated';
 import { createClient } from './generated/client';
 
-const DEFAULT_TIMEOUT_MS = 15_000;
+export const DEFAULT_TIMEOUT_MS = 15_000;
 const MODEL_TIMEOUT_MS = 45_000;
-const MODEL_PATHS = ['/scans', '/solutions', '/tutor', '/essays', '/practice/ai-sets'];
+const MODEL_PATHS = [
+  '/scans',
+  '/working-scans',
+  '/solutions',
+  '/tutor',
+  '/essays',
+  '/practice/ai-sets',
+];
 
 interface ApiOptions {
   baseUrl: string;
@@ -51,6 +58,7 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
 }
 
 function getTimeoutMs({ method, url }: Request): number {
-  const callsModel = method === 'POST' && MODEL_PATHS.some((path) => url.endsWith(path));
+  const { pathname } = new URL(url);
+  const callsModel = method === 'POST' && MODEL_PATHS.some((path) => pathname.endsWith(path));
   return callsModel ? MODEL_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
 }

@@ -29,8 +29,8 @@ export function parseErrorResponse(body: unknown, status: number): ApiError {
   return new ApiError(errorBodySchema.catch(proxyErrorBody).parse(body), status);
 }
 
-export function hasErrorCode(error: unknown, code: string): boolean {
-  return error instanceof ApiError && error.code === code;
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
 }
 
 /** Returns the sentence to show for an error that a screen has no specific text for. */

@@ -1,11 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { failNextWrite } from '@/tests/storageFaults';
+
 import { AccountStorage } from './AccountStorage';
 import { StorageWriteError } from './errors';
-
-function failNextWrite() {
-  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
-}
 
 test('a full disk evicts only the oldest evictable values', async () => {
   const storage = new AccountStorage('account-1');
@@ -49,4 +47,11 @@ test('a write after destruction stores nothing', async () => {
   await storage.writeValue('card', 1);
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('more entries than one read batch are all returned', async () => {
+  const storage = new AccountStorage('account-1');
+  await storage.writeEntries(Array.from({ length: 601 }, (_, index) => [`card/${index}`, index]));
+
+  expect(await storage.readEntries('card/')).toHaveLength(601);
 });

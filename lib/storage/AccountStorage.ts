@@ -5,6 +5,8 @@ import { StorageWriteError } from './errors';
 const FORMAT_VERSION = 1;
 const EVICTION_PREFIX = 'evictable/';
 const EVICTION_BATCH_SIZE = 20;
+/** `multiGet` deduplicates its keys in quadratic time. */
+const READ_BATCH_SIZE = 250;
 
 export type StorageEntry<T> = readonly [key: string, value: T];
 
@@ -23,8 +25,11 @@ export class AccountStorage {
   }
 
   async readEntries<T>(prefix: string): Promise<StorageEntry<T>[]> {
-    const keys = await this.listKeys(prefix);
-    const pairs = await AsyncStorage.multiGet(keys.map((key) => this.namespace + key));
+    const keys = (await this.listKeys(prefix)).map((key) => this.namespace + key);
+    const pairs: StorageEntry<string | null>[] = [];
+    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+      pairs.push(...(await AsyncStorage.multiGet(keys.slice(index, index + READ_BATCH_SIZE))));
+    }
     return pairs.flatMap(([key, json]) =>
       json === null ? [] : [[key.slice(this.namespace.length), JSON.parse(json) as T] as const],
     );

@@ -4,3 +4,14 @@ export class StorageWriteError extends Error {
     this.name = 'StorageWriteError';
   }
 }
+
+/** Resolves to false, instead of rejecting, when `write` fails for lack of space. */
+export async function attemptWrite(write: Promise<void>): Promise<boolean> {
+  try {
+    await write;
+    return true;
+  } catch (error) {
+    if (error instanceof StorageWriteError) return false;
+    throw error;
+  }
+}

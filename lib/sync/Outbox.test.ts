@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
+import { ApiError } from '@/lib/api/errors';
 import type { SyncAction } from '@/lib/api/generated';
 import { AccountStorage } from '@/lib/storage/AccountStorage';
+import { failNextWrite } from '@/tests/storageFaults';
 
 import { getUnsentEntries, Outbox, type SendEntries } from './Outbox';
 
@@ -54,6 +56,34 @@ test('a rejected entry is dropped and the next one is kept', async () => {
   await outbox.flushEntries();
 
   expect(outbox.store.getState()).toEqual({ entries: [acceptedEntry], sentSequence: 2 });
+});
+
+test('an entry that makes the server refuse its whole batch does not block the others', async () => {
+  const storedIds: string[] = [];
+  const outbox = await loadOutbox(async (entries) => {
+    if (entries.some(({ localDate }) => localDate === '1970-01-01')) {
+      throw new ApiError({ code: 'invalid_request', message: 'localDate is out of range' }, 422);
+    }
+    storedIds.push(...entries.map(({ id }) => id));
+    return acceptEntries(entries);
+  });
+  const firstEntry = await outbox.enqueueAction(ACTION);
+  await outbox.enqueueAction(ACTION, new Date(0));
+  const lastEntry = await outbox.enqueueAction(ACTION);
+
+  await outbox.flushEntries();
+
+  expect(storedIds).toEqual([firstEntry.id, lastEntry.id]);
+});
+
+test('full storage does not stop stored entries from being sent', async () => {
+  const outbox = await loadOutbox();
+  await outbox.enqueueAction(ACTION);
+  failNextWrite();
+
+  await outbox.flushEntries();
+
+  expect(getUnsentEntries(outbox.store.getState())).toEqual([]);
 });
 
 test.each([1, 2, 3])(

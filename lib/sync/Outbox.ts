@@ -2,14 +2,18 @@ import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
+import { hasErrorCode } from '@/lib/api/errors';
 import type { SyncAction, SyncEntry, SyncResult } from '@/lib/api/generated';
 import { formatLocalDate } from '@/lib/i18n/dates';
 import type { AccountStorage } from '@/lib/storage/AccountStorage';
+import { attemptWrite } from '@/lib/storage/errors';
 
 const ENTRY_PREFIX = 'outbox/entries/';
 const SENT_SEQUENCE_KEY = 'outbox/sent-sequence';
 const BATCH_SIZE = 50;
 const RETAINED_SENT_COUNT = 500;
+/** The server refuses a whole request with these codes, and would refuse it on every retry. */
+const REFUSAL_CODES = ['invalid_request', 'request_entity_too_large'];
 
 export interface OutboxEntry extends SyncEntry {
   action: SyncAction;
@@ -74,7 +78,7 @@ export class Outbox {
     return this.flushMutex.runExclusive(async () => {
       let batch = this.getNextBatch();
       while (batch.length > 0) {
-        await this.acknowledgeBatch(batch, await this.sendEntries(batch));
+        await this.acknowledgeBatch(batch, await this.sendBatch(batch));
         batch = this.getNextBatch();
       }
     });
@@ -82,6 +86,21 @@ export class Outbox {
 
   private getNextBatch(): OutboxEntry[] {
     return getUnsentEntries(this.store.getState()).slice(0, BATCH_SIZE);
+  }
+
+  /** Bisects a refused batch, so that only the entry that causes the refusal is rejected. */
+  private async sendBatch(batch: OutboxEntry[]): Promise<SyncResult[]> {
+    try {
+      return await this.sendEntries(batch);
+    } catch (error) {
+      if (!hasErrorCode(error, ...REFUSAL_CODES)) throw error;
+      if (batch.length === 1)
+        return batch.map(({ id }) => ({ id, status: 'rejected', errorCode: null }));
+
+      const middleIndex = Math.ceil(batch.length / 2);
+      const firstResults = await this.sendBatch(batch.slice(0, middleIndex));
+      return [...firstResults, ...(await this.sendBatch(batch.slice(middleIndex)))];
+    }
   }
 
   private async acknowledgeBatch(batch: OutboxEntry[], results: SyncResult[]): Promise<void> {
@@ -93,7 +112,8 @@ export class Outbox {
     const removedIds = [...rejectedResults, ...expiredEntries].map(({ id }) => id);
 
     await this.storage.deleteValues(removedIds.map((id) => ENTRY_PREFIX + id));
-    await this.storage.writeValue(SENT_SEQUENCE_KEY, sentSequence);
+    // If this is not stored, the next start only repeats entries that the server ignores.
+    await attemptWrite(this.storage.writeValue(SENT_SEQUENCE_KEY, sentSequence));
     this.store.setState(({ entries }) => ({
       sentSequence,
       entries: entries.filter((entry) => !removedIds.includes(entry.id)),

@@ -1,7 +1,9 @@
 import { queryOptions, type QueryMeta } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
 
 import type { AccountScope } from '@/lib/account/accountScope';
 import type { Api } from '@/lib/api/generated';
+import { attemptWrite } from '@/lib/storage/errors';
 
 import type { OutboxEntry } from './Outbox';
 import { createDocumentCopy, type LocalCopy, type Snapshot } from './localCopy';
@@ -20,6 +22,14 @@ export interface StoredQuery<T> {
   meta?: QueryMeta;
 }
 
+interface CachedSnapshot<T> extends Snapshot<T> {
+  /** Present while storage is too full for this snapshot: the older data that it still holds. */
+  outdatedCopy?: { data: T | undefined };
+}
+
+// A write stores only its difference from the previous one, so two must not overlap.
+const snapshotMutex = new Mutex();
+
 function getStorageKey(query: Pick<StoredQuery<unknown>, 'queryKey'>): string {
   return query.queryKey.join('/');
 }
@@ -32,7 +42,7 @@ function getLocalCopy<T>(query: StoredQuery<T>): LocalCopy<T> {
 export function buildSnapshotOptions<T>({ storage }: AccountScope, query: StoredQuery<T>) {
   return queryOptions({
     queryKey: ['snapshot', ...query.queryKey],
-    queryFn: async () =>
+    queryFn: async (): Promise<CachedSnapshot<T> | null> =>
       (await getLocalCopy(query).readSnapshot(storage, getStorageKey(query))) ?? null,
     networkMode: 'always',
     staleTime: 'static',
@@ -48,7 +58,7 @@ export function buildRefreshOptions<T>(scope: AccountScope, query: StoredQuery<T
       // Read before the request: entries acknowledged during it may be missing from the response.
       const { sentSequence } = scope.outbox.store.getState();
       const data = await query.fetchData(scope.api, { signal, previousData });
-      await saveSnapshot(scope, query, { data, sentSequence }, previousData);
+      if (!signal.aborted) await saveSnapshot(scope, query, { data, sentSequence });
       return data;
     },
     meta: query.meta,
@@ -56,13 +66,38 @@ export function buildRefreshOptions<T>(scope: AccountScope, query: StoredQuery<T
   });
 }
 
+function readSnapshot<T>(scope: AccountScope, query: StoredQuery<T>) {
+  return scope.queryClient.ensureQueryData(buildSnapshotOptions(scope, query));
+}
+
 /** Returns the stored server data, without outbox entries applied. */
 export async function readStoredData<T>(
   scope: AccountScope,
   query: StoredQuery<T>,
 ): Promise<T | undefined> {
-  const snapshot = await scope.queryClient.ensureQueryData(buildSnapshotOptions(scope, query));
-  return snapshot?.data;
+  return (await readSnapshot(scope, query))?.data;
+}
+
+/** Returns `snapshot.data` with every outbox entry that it does not yet include applied. */
+export function applyNewerEntries<T>(
+  snapshot: Snapshot<T>,
+  entries: OutboxEntry[],
+  applyEntry: StoredQuery<T>['applyEntry'],
+): T {
+  if (!applyEntry) return snapshot.data;
+  return entries
+    .filter((entry) => entry.sequence > snapshot.sentSequence)
+    .reduce((data, entry) => applyEntry(data, entry), snapshot.data);
+}
+
+/** Returns what `useStoredQuery` shows, without a request. */
+export async function readCurrentData<T>(
+  scope: AccountScope,
+  query: StoredQuery<T>,
+): Promise<T | undefined> {
+  const snapshot = await readSnapshot(scope, query);
+  if (snapshot === null) return undefined;
+  return applyNewerEntries(snapshot, scope.outbox.store.getState().entries, query.applyEntry);
 }
 
 /** Stores server data that arrived another way, such as in a mutation's response. */
@@ -74,21 +109,25 @@ export async function saveStoredData<T>(
   // A refresh that started earlier would overwrite `data` with an older response.
   await scope.queryClient.cancelQueries({ queryKey: query.queryKey, exact: true });
   const { sentSequence } = scope.outbox.store.getState();
-  await saveSnapshot(scope, query, { data, sentSequence }, await readStoredData(scope, query));
+  await saveSnapshot(scope, query, { data, sentSequence });
   scope.queryClient.setQueryData(query.queryKey, data);
 }
 
-async function saveSnapshot<T>(
+function saveSnapshot<T>(
   scope: AccountScope,
   query: StoredQuery<T>,
   snapshot: Snapshot<T>,
-  previousData: T | undefined,
 ): Promise<void> {
-  await getLocalCopy(query).writeSnapshot(
-    scope.storage,
-    getStorageKey(query),
-    snapshot,
-    previousData,
-  );
-  scope.queryClient.setQueryData(buildSnapshotOptions(scope, query).queryKey, snapshot);
+  return snapshotMutex.runExclusive(async () => {
+    const previous = await readSnapshot(scope, query);
+    const storedData = (previous?.outdatedCopy ?? previous)?.data;
+    // The server keeps this data, so full storage must not stop it from being shown.
+    const isStored = await attemptWrite(
+      getLocalCopy(query).writeSnapshot(scope.storage, getStorageKey(query), snapshot, storedData),
+    );
+    scope.queryClient.setQueryData(
+      buildSnapshotOptions(scope, query).queryKey,
+      isStored ? snapshot : { ...snapshot, outdatedCopy: { data: storedData } },
+    );
+  });
 }

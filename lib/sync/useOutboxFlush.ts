@@ -1,10 +1,22 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccountScope } from '@/lib/account/accountScope';
 
 import { getUnsentEntries } from './Outbox';
+
+async function refetchSyncedQueries(queryClient: QueryClient): Promise<void> {
+  const filters: QueryFilters = { predicate: (query) => query.meta?.refetchAfterSync === true };
+  // Invalidation alone joins a query's first fetch, whose response may predate the sync.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
 
 /** Sends the outbox whenever it has unsent entries, then refetches the queries that they affect. */
 export function useOutboxFlush(): void {
@@ -24,10 +36,8 @@ export function useOutboxFlush(): void {
   useEffect(
     () =>
       outbox.store.subscribe((state, previousState) => {
-        if (state.sentSequence === previousState.sentSequence) return;
-        void queryClient.invalidateQueries({
-          predicate: (query) => query.meta?.refetchAfterSync === true,
-        });
+        if (state.sentSequence !== previousState.sentSequence)
+          void refetchSyncedQueries(queryClient);
       }),
     [outbox, queryClient],
   );

@@ -5,7 +5,12 @@ import { useStore } from 'zustand';
 import { useAccountScope } from '@/lib/account/accountScope';
 
 import type { OutboxEntry } from './Outbox';
-import { buildRefreshOptions, buildSnapshotOptions, type StoredQuery } from './storedQuery';
+import {
+  applyNewerEntries,
+  buildRefreshOptions,
+  buildSnapshotOptions,
+  type StoredQuery,
+} from './storedQuery';
 
 const NO_ENTRIES: OutboxEntry[] = [];
 
@@ -41,12 +46,10 @@ export function useStoredQuery<T>(
   const entries = useStore(scope.outbox.store, (state) =>
     applyEntry ? state.entries : NO_ENTRIES,
   );
-  const data = useMemo(() => {
-    if (!snapshot || !applyEntry) return snapshot?.data;
-    return entries
-      .filter((entry) => entry.sequence > snapshot.sentSequence)
-      .reduce((current, entry) => applyEntry(current, entry), snapshot.data);
-  }, [applyEntry, entries, snapshot]);
+  const data = useMemo(
+    () => (snapshot ? applyNewerEntries(snapshot, entries, applyEntry) : undefined),
+    [applyEntry, entries, snapshot],
+  );
 
   return {
     data,

@@ -1,8 +1,8 @@
 import type { AccountScope } from '@/lib/account/accountScope';
-import { buildSnapshotOptions } from '@/lib/sync/storedQuery';
+import { readCurrentData } from '@/lib/sync/storedQuery';
 import { homeQuery } from '@/modules/home/data/queries';
 
-import { applyTaskAction, findCompletedTasks, type Activity } from '../logic/tasks';
+import { findCompletedTasks, type Activity } from '../logic/tasks';
 import { getDayIndex, hasWeekEnded } from '../logic/week';
 
 const OPENED_TASK_KEY = 'study-plan/opened-task';
@@ -13,20 +13,14 @@ export function saveOpenedTask({ storage }: AccountScope, taskId: string): Promi
 
 /** Ticks the plan task, if there is one, of an activity that has just finished. Works offline. */
 export async function completePlanTask(scope: AccountScope, activity: Activity): Promise<void> {
-  const { outbox, queryClient, storage } = scope;
-  const snapshot = await queryClient.ensureQueryData(buildSnapshotOptions(scope, homeQuery));
-  const plan = snapshot?.data.plan;
+  const { outbox, storage } = scope;
+  const plan = (await readCurrentData(scope, homeQuery))?.plan;
   const now = new Date();
   if (!plan || hasWeekEnded(plan.weekStart, now)) return;
 
-  const tasks = outbox.store
-    .getState()
-    .entries.filter(({ sequence }) => sequence > snapshot.sentSequence)
-    .map(({ action }) => action)
-    .reduce(applyTaskAction, plan.tasks);
   const openedTaskId = await storage.readValue<string>(OPENED_TASK_KEY);
   const today = getDayIndex(plan.weekStart, now);
-  for (const task of findCompletedTasks(tasks, activity, today, openedTaskId)) {
+  for (const task of findCompletedTasks(plan.tasks, activity, today, openedTaskId)) {
     await outbox.enqueueAction({ kind: 'task.setDone', taskId: task.id, done: true });
   }
 }
