@@ -55,16 +55,25 @@ def test_word_that_changes_the_task_is_followed(text, expected):
         ("2x+3=7 x=?", "$x = 2$"),
         ("Differentiate with respect to x x^2", "$2x$"),
         ("Integrate 2x dx", "$x^{2} + C$"),
+        ("(-3)x(-4)", "$12$"),
+        ("Simplify -3 x -4", "$12$"),
         ("sin pi/6", r"$\frac{1}{2}$"),
     ],
 )
-def test_omitted_punctuation_is_supplied(text, expected):
+def test_informal_notation_is_read_as_meant(text, expected):
     assert solve_question(text, Locale.EN).final_answer == expected
 
 
 AMBIGUOUS_NOTATIONS = [
     "Solve for x -2x+3=7",
     "find x x^2=9",
+    "find y x+y=5 when x=2",
+    "x=3 x+1",
+    "Simplify y^2 x y^3",
+    "Multiply 3x-4",
+    "∫1^2 x dx",
+    "3.2 × 10-4",
+    "Write 3.2 × 104 as an ordinary number",
     "x+3=7 2x=?",
     "Solve:- 2x+3=7",
     "Differentiate x^2 dx",
@@ -105,6 +114,7 @@ OTHER_TASKS = [
     "Is x^2+5x+6 a perfect square trinomial?",
     "方程x^2-4=0的根的和",
     "求不等式2x-1<7的正整数解",
+    "Find the number of operations in 3+4×2",
     "Find 2x if x + 3 = 7",
     "Find the equation of the line through (1,2) and (3,8) in general form",
     "Work out 4.9 × 2.6, rounding each to 1 s.f.",

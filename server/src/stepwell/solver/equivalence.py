@@ -5,7 +5,7 @@ from fractions import Fraction
 from itertools import cycle
 
 from stepwell.solver import tree
-from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.errors import UnsupportedQuestionError, require_check
 from stepwell.solver.numeric import (
     CONTEXT,
     Numeric,
@@ -60,8 +60,7 @@ def compare_values(question: Node, answer: Node, values: VariableValues) -> Nume
     if expected is None or not is_in_real_domain(question, values):
         return None
     actual = evaluate_numerically(answer, values)
-    if actual is None or not are_values_equal(expected, actual):
-        raise UnsupportedQuestionError("The answer failed the equivalence check")
+    require_check(actual is not None and are_values_equal(expected, actual), "equivalence")
     return expected
 
 

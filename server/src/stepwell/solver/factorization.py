@@ -87,14 +87,12 @@ def factor_by_substitution(
     unused = (letter for letter in map(tree.Variable, SUBSTITUTION_LETTERS) if letter not in used)
     pairs = list(zip(unused, parts, strict=False))
     arguments = {"working": tuple(tree.build_equation(*pair) for pair in pairs)}
-    short = tree.substitute_nodes(node, {item: tree.Highlight(letter) for letter, item in pairs})
+    short = tree.highlight_substitution(node, {item: letter for letter, item in pairs})
     derivation = apply_moves(node, [Move("factoring.substitute", short, arguments)])
     derivation = derivation.extend(partial(apply_rules, rules=rules))
     if read_factored_form(derivation.result).brackets.total() < 2:
         return None
-    restored = tree.substitute_nodes(
-        derivation.result, {letter: tree.Highlight(item) for letter, item in pairs}
-    )
+    restored = tree.highlight_substitution(derivation.result, dict(pairs))
     moves = [Move("factoring.substitute_back", restored, arguments)]
     return derivation.extend(partial(apply_moves, moves=moves))
 

@@ -7,7 +7,7 @@ from typing import Any, TypeAlias
 
 from stepwell.solver import tree
 from stepwell.solver.errors import UnsupportedQuestionError
-from stepwell.solver.limits import check_node_count
+from stepwell.solver.limits import check_magnitude, check_node_count
 from stepwell.solver.solution import MessageArgument, SolverStep, VisualBuilder
 from stepwell.solver.tree import Node
 
@@ -187,3 +187,13 @@ def splice_child(parent: tree.Sum | tree.Product, child: Node, replacement: Node
             case tree.Product(factors):
                 return factors
     return [replacement]
+
+
+def substitute_values(node: Node, values: Mapping[Node, Node], message_key: str) -> Derivation:
+    """Replace letters with `values` in one step."""
+    substituted = tree.substitute_nodes(node, values)
+    check_magnitude(substituted)
+    assignments = tuple(tree.build_equation(*item) for item in values.items())
+    arguments: dict[str, MessageArgument] = {"assignments": assignments, "equation": node}
+    step = SolverStep(message_key, arguments, tree.highlight_substitution(node, values))
+    return Derivation([step], substituted)

@@ -1,10 +1,9 @@
 """Step-by-step evaluation, expansion and simplification of an expression."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import Collection
 from functools import partial
 
 from stepwell.solver import tree
-from stepwell.solver.limits import check_magnitude
 from stepwell.solver.rewriting import Derivation, Rule, apply_rules
 from stepwell.solver.rules import (
     arithmetic,
@@ -18,7 +17,6 @@ from stepwell.solver.rules import (
     radicals,
     special_angles,
 )
-from stepwell.solver.solution import SolverStep
 from stepwell.solver.tree import Division, Negation, Node, Power, Product, Quotient, Root, Sum
 
 
@@ -84,14 +82,3 @@ def build_rules(positive_variables: Collection[Node] = ()) -> list[Rule]:
 def simplify_expression(node: Node, positive_variables: Collection[Node] = ()) -> Derivation:
     """Calculate, expand and collect terms in an expression or in each side of a relation."""
     return apply_rules(node, build_rules(positive_variables))
-
-
-def evaluate_expression(node: Node, values: Mapping[tree.Variable, Node]) -> Derivation:
-    """Substitute `values` into `node`, then simplify."""
-    highlights: dict[Node, Node] = {name: tree.Highlight(value) for name, value in values.items()}
-    formula = tree.substitute_nodes(node, highlights)
-    substituted = tree.remove_highlights(formula)
-    check_magnitude(substituted)
-    assignments = tuple(tree.build_equation(*item) for item in values.items())
-    step = SolverStep("polynomials.substitute", {"assignments": assignments}, formula)
-    return Derivation([step], substituted).extend(simplify_expression)

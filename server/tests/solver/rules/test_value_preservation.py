@@ -51,9 +51,10 @@ def list_equalities(question, solution):
             is_equation = isinstance(item, tree.Relation) and set(item.operators) == {"="}
             if is_equation and not isinstance(item.sides[0], tree.Variable):
                 yield from ((item.sides[0], side) for side in item.sides[1:])
-        is_expression = not isinstance(step.formula, tree.Relation | tree.Compound)
-        new_variables = set(tree.get_variables(step.formula)) - set(tree.get_variables(question))
-        if is_rewrite and is_expression and not new_variables:
+        is_expression = is_rewrite and not isinstance(step.formula, tree.Relation | tree.Compound)
+        if is_expression and tree.get_variables(step.formula, question) == tree.get_variables(
+            question
+        ):
             yield question, step.formula
 
 

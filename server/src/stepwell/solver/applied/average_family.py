@@ -11,7 +11,7 @@ from stepwell.solver.applied.averages import MEASURES
 from stepwell.solver.applied.phrasing import Quantity, get_shared_unit, read_phrasing
 from stepwell.solver.applied.results import Working, conclude_working, format_quantity
 from stepwell.solver.applied.units import UNITS
-from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.errors import require_check
 from stepwell.solver.question import Question
 from stepwell.solver.rounding import ROUNDING_CONCEPTS, Rounding, extract_rounding
 from stepwell.solver.solution import Family, PassedCheck, Phrase, Solution
@@ -66,8 +66,7 @@ def find_measure(name: str, data: Sequence[Quantity], rounding: Rounding | None)
     unit = get_shared_unit(data)
     statistic = MEASURES[name](data)
     expected = REFERENCE_STATISTICS[name]([item.value for item in data])
-    if list(map(tree.get_number_value, statistic.values)) != expected:
-        raise UnsupportedQuestionError(f"The {name} failed its check")
+    require_check(list(map(tree.get_number_value, statistic.values)) == expected, name)
     answers = [Quantity(value, unit) for value in statistic.values]
     if len(answers) == 1:
         return conclude_working(

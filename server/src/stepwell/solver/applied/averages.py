@@ -7,12 +7,12 @@ from fractions import Fraction
 
 from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity
-from stepwell.solver.applied.results import build_chain
-from stepwell.solver.equations.drawing import draw_within_limits, prepare_visual
-from stepwell.solver.equations.graphs import build_range
+from stepwell.solver.drawing.builders import draw_within_limits, prepare_visual
+from stepwell.solver.drawing.graphs import build_range
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.printing import format_latex
+from stepwell.solver.rules.shapes import build_chain
 from stepwell.solver.solution import MessageArgument, Phrase, SolverStep, VisualBuilder
 from stepwell.solver.tree import Node
 from stepwell.visuals import NumberLineJump, NumberLinePoint, NumberLineSpec, TableRow, TableSpec

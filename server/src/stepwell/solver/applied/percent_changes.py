@@ -8,9 +8,14 @@ from stepwell.solver.applied.percent_parts import (
     list_part_steps,
 )
 from stepwell.solver.applied.phrasing import Quantity, get_shared_unit
-from stepwell.solver.applied.results import Working, build_chain, build_percentage, check_relations
+from stepwell.solver.applied.results import Working, build_percentage, check_relations
 from stepwell.solver.errors import UnsupportedQuestionError
-from stepwell.solver.rules.shapes import attach_sign, build_decimal, build_multiplication
+from stepwell.solver.rules.shapes import (
+    attach_sign,
+    build_chain,
+    build_decimal,
+    build_multiplication,
+)
 from stepwell.solver.solution import PassedCheck, SolverStep
 
 

@@ -8,11 +8,11 @@ from stepwell.solver.applied.percent_parts import (
 )
 from stepwell.solver.applied.phrasing import Quantity
 from stepwell.solver.applied.ratio_forms import reduce_to_fraction
-from stepwell.solver.applied.results import build_chain, build_percentage
+from stepwell.solver.applied.results import build_percentage
 from stepwell.solver.methods.number_forms import convert_to_decimal
 from stepwell.solver.rewriting import Derivation, apply_moves
 from stepwell.solver.rules.fractions import convert_mixed_number
-from stepwell.solver.rules.shapes import build_decimal
+from stepwell.solver.rules.shapes import build_chain, build_decimal
 from stepwell.solver.solution import SolverStep
 
 

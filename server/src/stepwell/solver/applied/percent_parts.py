@@ -7,14 +7,13 @@ from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity, get_shared_unit
 from stepwell.solver.applied.results import (
     Working,
-    build_chain,
     build_percentage,
     check_relations,
     divide_fraction,
     label_quantity,
 )
-from stepwell.solver.equations.drawing import draw_within_limits, prepare_visual
-from stepwell.solver.rules.shapes import build_decimal, build_multiplication
+from stepwell.solver.drawing.builders import draw_within_limits, prepare_visual
+from stepwell.solver.rules.shapes import build_chain, build_decimal, build_multiplication
 from stepwell.solver.solution import Phrase, SolverStep, VisualBuilder
 from stepwell.solver.tree import Node
 from stepwell.visuals import NumberLineInterval, NumberLinePoint, NumberLineSpec, Range

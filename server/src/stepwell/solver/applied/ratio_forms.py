@@ -7,10 +7,10 @@ from itertools import pairwise
 
 from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity
-from stepwell.solver.applied.results import build_chain, check_relations, format_quantity
+from stepwell.solver.applied.results import check_relations, format_quantity
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.rewriting import Derivation
-from stepwell.solver.rules.shapes import build_decimal, build_multiplication
+from stepwell.solver.rules.shapes import build_chain, build_decimal, build_multiplication
 from stepwell.solver.solution import PassedCheck, Phrase, SolverStep
 from stepwell.solver.tree import Node
 

@@ -13,14 +13,9 @@ from stepwell.solver.applied.ratio_forms import (
     check_proportional,
     write_ratio,
 )
-from stepwell.solver.applied.results import (
-    build_chain,
-    check_relations,
-    format_quantity,
-    label_quantity,
-)
-from stepwell.solver.equations.drawing import draw_within_limits, prepare_visual
-from stepwell.solver.rules.shapes import build_decimal, build_multiplication
+from stepwell.solver.applied.results import check_relations, format_quantity, label_quantity
+from stepwell.solver.drawing.builders import draw_within_limits, prepare_visual
+from stepwell.solver.rules.shapes import build_chain, build_decimal, build_multiplication
 from stepwell.solver.solution import (
     MessageArgument,
     Phrase,

@@ -9,11 +9,11 @@ from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity
 from stepwell.solver.applied.units import DEGREE, PERCENT, Unit
 from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
-from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.errors import require_check
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.printing import format_latex
 from stepwell.solver.rounding import Rounding
-from stepwell.solver.rules.shapes import attach_sign, build_decimal, split_sign
+from stepwell.solver.rules.shapes import attach_sign, build_chain, build_decimal, split_sign
 from stepwell.solver.solution import PassedCheck, Phrase, Solution, SolverStep
 from stepwell.solver.tree import Node
 
@@ -101,12 +101,6 @@ def build_percentage(value: Fraction) -> Quantity:
     return Quantity(attach_sign(value < 0, amount), PERCENT)
 
 
-def build_chain(*sides: Node) -> Node:
-    """Return `a = b = c` without repeated sides, with the last side highlighted."""
-    *others, last = dict.fromkeys(sides)
-    return tree.build_equation(*others, tree.Highlight(last)) if others else tree.Highlight(last)
-
-
 def divide_fraction(fraction: tree.Quotient, quotient: Node) -> SolverStep:
     arguments = {"dividend": fraction.numerator, "divisor": fraction.denominator}
     return SolverStep("measures.divide", arguments, build_chain(fraction, quotient))
@@ -114,6 +108,5 @@ def divide_fraction(fraction: tree.Quotient, quotient: Node) -> SolverStep:
 
 def check_relations(phrase_key: str, *relations: tree.Relation) -> PassedCheck:
     """Evaluate `relations` numerically, and decline the question unless all of them hold."""
-    if not all(is_satisfied(relation, {}) for relation in relations):
-        raise UnsupportedQuestionError(f"The answer failed the check {phrase_key}")
+    require_check(all(is_satisfied(relation, {}) for relation in relations), phrase_key)
     return PassedCheck(Phrase(phrase_key), relations)

@@ -7,7 +7,7 @@ import mpmath
 
 from stepwell.solver import tree
 from stepwell.solver.equations.truth import evaluate_constant, evaluate_real
-from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.errors import UnsupportedQuestionError, require_check
 from stepwell.solver.numeric import Numeric, compute_value
 from stepwell.solver.tree import Node, Variable
 
@@ -100,5 +100,5 @@ def check_area(
     points = [start, middle, end] if QUADRATURE.isfinite(middle) else [start, end]
     with QUADRATURE.workdps(IMPROPER_DIGIT_COUNT if is_improper else QUADRATURE.dps):
         measured = QUADRATURE.quad(evaluate_integrand, points)
-    if abs(measured - evaluate_constant(area)) > AREA_TOLERANCE * max(1, abs(measured)):
-        raise UnsupportedQuestionError("The answer failed the numerical integration check")
+    error = abs(measured - evaluate_constant(area))
+    require_check(error <= AREA_TOLERANCE * max(1, abs(measured)), "numerical integration")

@@ -4,16 +4,16 @@ import sympy
 
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
-from stepwell.solver.applied.results import build_chain
 from stepwell.solver.calculus import checks
 from stepwell.solver.calculus.graphs import draw_area
 from stepwell.solver.calculus.notation import match_decimals, write_expression
-from stepwell.solver.equations.drawing import draw_within_limits
+from stepwell.solver.drawing.builders import draw_within_limits
 from stepwell.solver.equations.truth import evaluate_real
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.limits import check_magnitude
 from stepwell.solver.printing import format_latex
 from stepwell.solver.rewriting import Derivation
+from stepwell.solver.rules.shapes import build_chain
 from stepwell.solver.solution import PassedCheck, Phrase, Solution, SolverStep, VisualBuilder
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Integral, Node, Variable
@@ -28,7 +28,7 @@ def evaluate_between(integral: Integral, limits: Limits, derivation: Derivation)
     ends = [
         tree.substitute_nodes(antiderivative, {variable: tree.Highlight(item)}) for item in limits
     ]
-    check_magnitude(build_difference(ends))
+    check_magnitude(subtract_lower_end(ends))
     steps = [*derivation.steps]
     if is_improper := has_improper_end(integral, limits):
         values = find_limits(antiderivative, variable, limits)
@@ -38,7 +38,7 @@ def evaluate_between(integral: Integral, limits: Limits, derivation: Derivation)
         visual = draw_within_limits(draw_area, integrand, variable, limits)
         steps.append(state_limits(integral, limits, antiderivative, visual))
         steps.append(
-            SolverStep("integrals.substitute_limits", name_limits(limits), build_difference(ends))
+            SolverStep("integrals.substitute_limits", name_limits(limits), subtract_lower_end(ends))
         )
     result = match_decimals(write_expression(sympy.expand_log(values[1] - values[0])), integral)
     checks.check_area(integrand, variable, limits, result, is_improper=is_improper)
@@ -60,9 +60,9 @@ def name_limits(limits: Limits) -> dict[str, Node]:
     return {"lower": limits[0], "upper": limits[1]}
 
 
-def build_difference(ends: list[Node]) -> Node:
+def subtract_lower_end(ends: list[Node]) -> Node:
     lower, upper = ends
-    return tree.Sum((upper, tree.Negation(lower)))
+    return tree.build_difference(upper, lower)
 
 
 def state_limits(
@@ -76,7 +76,7 @@ def state_limits(
 
 def state_difference(key: str, limits: Limits, values: list[Node], result: Node) -> SolverStep:
     arguments = name_limits(limits) | {"lower_value": values[0], "upper_value": values[1]}
-    return SolverStep(key, arguments, build_chain(build_difference(values), result))
+    return SolverStep(key, arguments, build_chain(subtract_lower_end(values), result))
 
 
 def find_limits(antiderivative: Node, variable: Variable, limits: Limits) -> list[sympy.Expr]:

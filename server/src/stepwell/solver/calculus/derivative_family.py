@@ -4,14 +4,13 @@ from functools import partial
 
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
-from stepwell.solver.applied.results import build_chain
 from stepwell.solver.calculus import checks
 from stepwell.solver.calculus.definitions import SHARED_CONCEPTS, is_indirect_request
 from stepwell.solver.calculus.derivative_request import ORDERS, DerivativeRequest, read_request
 from stepwell.solver.calculus.derivative_rules import DERIVATIVE_RULES, split_sum
 from stepwell.solver.calculus.graphs import VERTICAL_AXIS, draw_tangent
 from stepwell.solver.calculus.notation import match_decimals, tidy_expression, write_expression
-from stepwell.solver.equations.drawing import draw_within_limits
+from stepwell.solver.drawing.builders import draw_within_limits
 from stepwell.solver.limits import check_magnitude
 from stepwell.solver.named_methods import check_named_methods
 from stepwell.solver.polynomials import is_polynomial
@@ -19,6 +18,7 @@ from stepwell.solver.printing import format_latex
 from stepwell.solver.question import Question
 from stepwell.solver.rewriting import Derivation, apply_moves, apply_rules
 from stepwell.solver.rules.rational import simplify_polynomial
+from stepwell.solver.rules.shapes import build_chain
 from stepwell.solver.solution import Family, PassedCheck, Phrase, Solution, SolverStep
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Derivative, Node, Variable

@@ -31,14 +31,14 @@ def depends_on(node: Node, variable: Variable) -> bool:
     return variable in tree.walk_tree(node)
 
 
-def split_coefficient(node: Node, variable: Variable) -> tuple[Node, Node]:
+def split_constant_factor(node: Node, variable: Variable) -> tuple[Node, Node]:
     """-3x sin x  ->  (-3, x sin x), and x^2/4  ->  (1/4, x^2)"""
     match node:
         case tree.Negation(operand):
-            coefficient, core = split_coefficient(operand, variable)
+            coefficient, core = split_constant_factor(operand, variable)
             return tree.negate_term(coefficient), core
         case tree.Quotient(numerator, denominator) if not depends_on(denominator, variable):
-            coefficient, core = split_coefficient(numerator, variable)
+            coefficient, core = split_constant_factor(numerator, variable)
             is_negative, magnitude = split_sign(coefficient)
             return attach_sign(is_negative, tree.Quotient(magnitude, denominator)), core
     factors = flatten_factors(node)
@@ -48,7 +48,7 @@ def split_coefficient(node: Node, variable: Variable) -> tuple[Node, Node]:
 
 
 def is_power_term(node: Node, variable: Variable) -> bool:
-    base, exponent = get_power_parts(split_coefficient(node, variable)[1])
+    base, exponent = get_power_parts(split_constant_factor(node, variable)[1])
     return base == variable and not depends_on(exponent, variable)
 
 
@@ -65,7 +65,7 @@ def build_power_term(coefficient: Node, base: Node, exponent: Node) -> Node:
 def lower_exponent(coefficient: Node, power: Node) -> Node:
     """(a, u^n)  ->  an·u^(n - 1)"""
     base, exponent = get_power_parts(power)
-    lowered = calculate_constant(tree.Sum((exponent, tree.Negation(tree.ONE))))
+    lowered = calculate_constant(tree.build_difference(exponent, tree.ONE))
     return build_power_term(
         calculate_constant(tree.Product((coefficient, exponent))), base, lowered
     )
@@ -85,7 +85,7 @@ def differentiate_power(node: Derivative) -> Moves:
     return [
         Move(
             "derivatives.power_rule",
-            lower_exponent(*split_coefficient(node.operand, node.variable)),
+            lower_exponent(*split_constant_factor(node.operand, node.variable)),
         )
     ]
 
@@ -95,7 +95,7 @@ def differentiate_polynomial(node: Derivative) -> Moves:
     terms = [term for term in tree.get_terms(node.operand) if depends_on(term, node.variable)]
     if not all(is_power_term(term, node.variable) for term in terms):
         return None
-    results = (lower_exponent(*split_coefficient(term, node.variable)) for term in terms)
+    results = (lower_exponent(*split_constant_factor(term, node.variable)) for term in terms)
     return [Move("derivatives.polynomial_rule", tree.build_sum(results))]
 
 
@@ -137,7 +137,7 @@ def rewrite_as_powers(node: Derivative) -> Moves:
 
 def differentiate_product(node: Derivative) -> Moves:
     """(uv)'  ->  u'v + uv'"""
-    coefficient, core = split_coefficient(node.operand, node.variable)
+    coefficient, core = split_constant_factor(node.operand, node.variable)
     if not isinstance(core, tree.Product):
         return None
     first, second = (
@@ -153,7 +153,7 @@ def differentiate_product(node: Derivative) -> Moves:
 
 def extract_constant_factor(node: Derivative) -> Moves:
     """(c(u + v))'  ->  c(u + v)'"""
-    coefficient, core = split_coefficient(node.operand, node.variable)
+    coefficient, core = split_constant_factor(node.operand, node.variable)
     if core == node.operand or not isinstance(core, tree.Sum | tree.Quotient | tree.Negation):
         return None
     result = multiply_nodes(coefficient, Derivative(core, node.variable))
@@ -194,7 +194,7 @@ def write_root_as_power(node: Node) -> Node:
 
 def rewrite_variable_power(node: Derivative) -> Moves:
     """(u^v)'  ->  (e^(v ln u))'"""
-    coefficient, core = split_coefficient(node.operand, node.variable)
+    coefficient, core = split_constant_factor(node.operand, node.variable)
     if not isinstance(core, tree.Power) or len(list_varying_children(core, node.variable)) == 1:
         return None
     exponent = multiply_nodes(core.exponent, tree.Logarithm(core.base, tree.EULER_NUMBER))
@@ -211,7 +211,7 @@ def list_varying_children(node: Node, variable: Variable) -> list[Node]:
 
 def differentiate_function(node: Derivative) -> Moves:
     """(a sin x)'  ->  a cos x, and (a f(u))'  ->  a f'(u)·u'"""
-    coefficient, core = split_coefficient(node.operand, node.variable)
+    coefficient, core = split_constant_factor(node.operand, node.variable)
     inner, *others = list_varying_children(core, node.variable)
     if others or type(core) not in FUNCTION_MESSAGE_KEYS:
         return None

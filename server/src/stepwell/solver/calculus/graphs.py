@@ -3,7 +3,7 @@
 from fractions import Fraction
 
 from stepwell.solver import tree
-from stepwell.solver.equations.graphs import (
+from stepwell.solver.drawing.graphs import (
     build_range,
     draw_graph,
     mark_point,

@@ -9,7 +9,6 @@ from sympy import Expr, Symbol
 from sympy.integrals import manualintegrate as rules
 
 from stepwell.solver import tree
-from stepwell.solver.applied.results import build_chain
 from stepwell.solver.calculus import integrand_rewrites as rewrites
 from stepwell.solver.calculus import substitutions
 from stepwell.solver.calculus.integral_problem import (
@@ -36,6 +35,7 @@ from stepwell.solver.calculus.standard_integrals import (
 )
 from stepwell.solver.calculus.substitutions import Substitution
 from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.rules.shapes import build_chain
 from stepwell.solver.solution import SolverStep
 
 Method = Callable[[Problem], Integration | None]

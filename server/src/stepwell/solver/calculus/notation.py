@@ -6,9 +6,9 @@ import sympy
 from sympy import Expr
 
 from stepwell.solver import tree
+from stepwell.solver.equations.structure import has_decimals
 from stepwell.solver.rules.shapes import attach_sign, split_sign
 from stepwell.solver.symbolic import convert_from_sympy, convert_to_sympy
-from stepwell.solver.terms import is_decimal_number
 from stepwell.solver.tree import Node
 
 # ln|u|. SymPy would drop the bars, because every letter is assumed to be positive.
@@ -86,8 +86,7 @@ def multiply_nodes(*nodes: Node) -> Node:
 
 def match_decimals(result: Node, question: Node) -> Node:
     """59t/25  ->  2.36t, if `question` has a decimal."""
-    has_decimal = any(map(is_decimal_number, tree.walk_tree(question)))
-    return convert_fractions(result) if has_decimal else result
+    return convert_fractions(result) if has_decimals(question) else result
 
 
 def convert_fractions(node: Node) -> Node:

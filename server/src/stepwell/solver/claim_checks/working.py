@@ -61,7 +61,7 @@ def read_equation(working: Working, equation: Relation) -> None:
 
 
 def read_link(working: Working, link: Relation) -> None:
-    outcomes = {reading: holds(working, reading) for reading in list_link_readings(link)}
+    outcomes = {reading: is_link_true(working, reading) for reading in list_link_readings(link)}
     reading = next((reading for reading, outcome in outcomes.items() if outcome), None)
     if reading is None:
         is_undecided = None in outcomes.values() or is_rounded_to_whole(working, link)
@@ -109,7 +109,7 @@ def is_rounded_to_whole(working: Working, link: Relation) -> bool:
     return bool(is_whole and is_within(left, right, Fraction(1, 2)))
 
 
-def holds(working: Working, link: Relation) -> bool | None:
+def is_link_true(working: Working, link: Relation) -> bool | None:
     """Return whether `link` is true within rounding, or None if it cannot be evaluated."""
     is_approximate = link.operators == ("≈",)
     # In an equation with letters, a number is given data and therefore exact.
@@ -151,7 +151,9 @@ def list_results(working: Working, link: Relation) -> list[Node]:
     if letters := tree.get_variables(link):
         if any(working.values[letter] in link.sides and letter in link.sides for letter in letters):
             return []
-        return [working.values[letter] for letter in letters if constrains(working, link, letter)]
+        return [
+            working.values[letter] for letter in letters if constrains_letter(working, link, letter)
+        ]
     if left == right:
         return []
     return [left if is_written_number(left) and not is_written_number(right) else right]
@@ -165,7 +167,7 @@ def list_operands(side: Node) -> list[Node]:
     return list(significant if is_padded else operands)
 
 
-def constrains(working: Working, link: Relation, letter: Variable) -> bool:
+def constrains_letter(working: Working, link: Relation, letter: Variable) -> bool:
     """Return whether `link` stops holding when the value of `letter` changes."""
     point = evaluate_letters(working)
     point[letter] += CONTEXT.convert(PERTURBATION) * (abs(point[letter]) or 1)

@@ -14,7 +14,7 @@ from stepwell.solver.equations.truth import (
     evaluate_real,
     is_satisfied,
 )
-from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.errors import require_check
 from stepwell.solver.numeric import CONTEXT, Numeric
 from stepwell.solver.solution import PassedCheck, Phrase
 from stepwell.solver.tree import Node, Relation, Variable
@@ -24,11 +24,6 @@ SAMPLE_MAGNITUDES = [Fraction(count, 97) for count in (11, 61, 149, 331, 727, 20
 NEIGHBOUR_DISTANCE = CONTEXT.mpf(10) ** -12
 BISECTION_COUNT = 50
 ROOT_DECAY_RATIO = 1e-4
-
-
-def require(condition: object, failure: str) -> None:
-    if not condition:
-        raise UnsupportedQuestionError(f"Answer check failed: {failure}")
 
 
 def list_sample_points(landmarks: Sequence[Numeric]) -> list[Numeric]:
@@ -47,9 +42,9 @@ def check_roots(
 ) -> PassedCheck:
     """Require each root to fit, and the sides to cross only there or at a rejected value."""
     values = [evaluate_constant(root) for root in roots]
-    require(all(is_satisfied(equation, {variable: value}) for value in values), "false root")
+    require_check(all(is_satisfied(equation, {variable: value}) for value in values), "false root")
     candidates = [*values, *map(evaluate_constant, rejected)]
-    require(not has_other_root(equation, variable, candidates), "missing root")
+    require_check(not has_other_root(equation, variable, candidates), "missing root")
     formulas = [item for root in roots for item in show_substitution(equation, {variable: root})]
     count_name = ("none", "one", "two")[len(roots)] if len(roots) <= 2 else "many"
     return PassedCheck(Phrase(f"equations.check_{count_name}"), formulas)
@@ -84,7 +79,9 @@ def converges_to_root(equation: Relation, variable: Variable, low: Numeric, high
 
 
 def check_identity(equation: Relation, variable: Variable) -> PassedCheck:
-    require(all(is_satisfied(equation, {variable: x}) for x in list_sample_points([])), "identity")
+    require_check(
+        all(is_satisfied(equation, {variable: x}) for x in list_sample_points([])), "identity"
+    )
     example = next(n for n in range(2, 100) if is_satisfied(equation, {variable: n}))
     value = tree.build_number(example)
     description = Phrase(
@@ -97,7 +94,7 @@ def check_formula(equation: Relation, variable: Variable, roots: Sequence[Node])
     """Require each root to fit wherever it is real, for sample values of the other letters."""
     parameters = [letter for letter in tree.get_variables(equation) if letter != variable]
     sizes = SAMPLE_MAGNITUDES[:-2]
-    require(len(parameters) <= len(sizes), "too many letters")
+    require_check(len(parameters) <= len(sizes), "too many letters")
     orders = [order[n:] + order[:n] for order in (sizes, sizes[::-1]) for n in range(len(sizes))]
     samples = [dict(zip(parameters, order, strict=False)) for order in orders]
     for root in roots:
@@ -106,7 +103,7 @@ def check_formula(equation: Relation, variable: Variable, roots: Sequence[Node])
             for sample in samples
             if (value := evaluate_real(root, sample)) is not None
         ]
-        require(results and all(results), "false formula")
+        require_check(results and all(results), "false formula")
     formulas = [tree.substitute_nodes(equation, {variable: root}) for root in roots]
     return PassedCheck(Phrase("equations.check_formula"), formulas)
 

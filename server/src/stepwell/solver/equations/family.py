@@ -5,7 +5,7 @@ from dataclasses import replace
 from itertools import takewhile
 
 from stepwell.solver import tree
-from stepwell.solver.equations.engine import Context, Method, map_sides, substitute_sides
+from stepwell.solver.equations.engine import Context, Method, substitute_sides
 from stepwell.solver.equations.reading import (
     SOLVING_CONCEPTS,
     asks_for_solutions,
@@ -14,11 +14,11 @@ from stepwell.solver.equations.reading import (
 )
 from stepwell.solver.equations.solving import rearrange_formula, solve_equation
 from stepwell.solver.equations.structure import has_decimals
-from stepwell.solver.limits import check_magnitude
 from stepwell.solver.named_methods import check_named_methods
 from stepwell.solver.question import Question
+from stepwell.solver.rewriting import substitute_values
 from stepwell.solver.rounding import ROUNDING_CONCEPTS, Rounding, extract_rounding
-from stepwell.solver.solution import Family, MessageArgument, Phrase, Solution, SolverStep
+from stepwell.solver.solution import Family, Phrase, Solution
 from stepwell.solver.tree import Node, Relation, Variable
 
 DEFAULT_ROUNDING = Rounding(5, counts_significant_figures=True)
@@ -59,7 +59,12 @@ def solve_equation_question(question: Question) -> Solution | None:
     variable = choose_variable(question, unsolved[0], values)
     if variable is None:
         return None
-    steps, equation = substitute_values(unsolved[0], values)
+    steps = (
+        substitute_values(unsolved[0], values, "equations.substitute_values").steps
+        if values
+        else []
+    )
+    equation = substitute_sides(unsolved[0], values)
     context = build_context(question, equation, variable)
     if tree.get_variables(equation) == [variable]:
         solution = solve_equation(equation, context, rounding)
@@ -86,20 +91,6 @@ def choose_variable(
     if is_system or len(candidates) != 1 or not set(values) <= set(letters):
         return None
     return candidates[0] if candidates[0] in unknowns else None
-
-
-def substitute_values(
-    equation: Relation, values: dict[Node, Node]
-) -> tuple[list[SolverStep], Relation]:
-    if not values:
-        return [], equation
-    highlights: dict[Node, Node] = {name: tree.Highlight(value) for name, value in values.items()}
-    formula = substitute_sides(equation, highlights)
-    check_magnitude(formula)
-    assignments = tuple(tree.build_equation(*item) for item in values.items())
-    arguments: dict[str, MessageArgument] = {"assignments": assignments, "equation": equation}
-    step = SolverStep("equations.substitute_values", arguments, formula)
-    return [step], map_sides(formula, tree.remove_highlights)
 
 
 def build_context(question: Question, equation: Relation, variable: Variable) -> Context:

@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from typing import Literal
 
 from stepwell.solver import tree
+from stepwell.solver.drawing.builders import Translator, prepare_visual
 from stepwell.solver.equations import terms
-from stepwell.solver.equations.drawing import Translator, prepare_visual
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.solution import MessageArgument, Phrase, VisualBuilder
 from stepwell.solver.tree import Node, Relation

@@ -7,9 +7,10 @@ from fractions import Fraction
 import sympy
 
 from stepwell.solver import tree
-from stepwell.solver.equations import graphs, terms
+from stepwell.solver.drawing import graphs
+from stepwell.solver.drawing.builders import draw_within_limits
+from stepwell.solver.equations import terms
 from stepwell.solver.equations.domain import find_real_zeros, list_denominators
-from stepwell.solver.equations.drawing import draw_within_limits
 from stepwell.solver.equations.engine import Context
 from stepwell.solver.equations.structure import get_degree, has_variable
 from stepwell.solver.equations.truth import evaluate_real

@@ -4,6 +4,7 @@ import re
 from collections.abc import Callable
 
 from stepwell.solver import tree
+from stepwell.solver.equations.structure import has_decimals
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.methods.number_forms import (
     convert_to_decimal,
@@ -17,7 +18,6 @@ from stepwell.solver.methods.scientific_notation import (
 )
 from stepwell.solver.question import Question
 from stepwell.solver.rewriting import Derivation
-from stepwell.solver.terms import is_decimal_number
 from stepwell.solver.tree import Node
 
 # In order of precedence: "a fraction or mixed number" asks for a mixed number where one exists.
@@ -39,11 +39,8 @@ def find_answer_form(question: Question, expression: Node) -> str | None:
     clauses = reversed(re.split(r"\b(?:to|as|convert)\b", question.outline))
     named = next(filter(None, (FORM_CONCEPTS & set(clause.split()) for clause in clauses)), None)
     if named is None:
-        nodes = list(tree.walk_tree(expression))
-        has_mixed_number = any(isinstance(node, tree.MixedNumber) for node in nodes)
-        return (
-            "mixed_number" if has_mixed_number and not any(map(is_decimal_number, nodes)) else None
-        )
+        has_mixed_number = tree.contains_type(expression, tree.MixedNumber)
+        return "mixed_number" if has_mixed_number and not has_decimals(expression) else None
     if "standard_form" in named:
         return interpret_standard_form(expression)
     return next(form for form in CONVERSIONS if form in named)

@@ -12,7 +12,7 @@ import sympy
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.equivalence import check_equivalence
-from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.errors import UnsupportedQuestionError, require_check
 from stepwell.solver.limits import check_factorizable
 from stepwell.solver.polynomials import (
     find_irreducible_factors,
@@ -146,8 +146,7 @@ def check_quotients(divisions: list[tuple[Node, Node]]) -> PassedCheck:
     """Exact divisions prove a common factor or multiple; coprime quotients prove it is extreme."""
     quotients = [sympy.cancel(convert_to_sympy(tree.Division(*pair))) for pair in divisions]
     are_exact = all(sympy.denom(sympy.together(quotient)) == 1 for quotient in quotients)
-    if not are_exact or abs(sympy.gcd_list(quotients)) != 1:
-        raise UnsupportedQuestionError("The answer failed the divisibility check")
+    require_check(are_exact and abs(sympy.gcd_list(quotients)) == 1, "divisibility")
     formulas = [
         tree.build_equation(tree.Division(*pair), convert_from_sympy(quotient))
         for pair, quotient in zip(divisions, quotients, strict=True)

@@ -13,8 +13,8 @@ from stepwell.solver.families.results import build_solution
 from stepwell.solver.limits import check_magnitude
 from stepwell.solver.methods.rational_expressions import simplify_rational_expression
 from stepwell.solver.question import Question
-from stepwell.solver.rewriting import Derivation
-from stepwell.solver.simplification import evaluate_expression, simplify_expression
+from stepwell.solver.rewriting import Derivation, substitute_values
+from stepwell.solver.simplification import simplify_expression
 from stepwell.solver.solution import Family, Solution
 from stepwell.solver.tree import Node
 
@@ -28,12 +28,15 @@ def solve_evaluation(question: Question) -> Solution | None:
     if substitution is None:
         return None
     expression, values = substitution
-    substituted = tree.substitute_nodes(expression, dict(values.items()))
+    replacements: dict[Node, Node] = dict(values.items())
+    substituted = tree.substitute_nodes(expression, replacements)
     check_magnitude(substituted)
     derivation = Derivation([], expression)
     if {"simplify", "calculate"} <= question.concepts and question.outline.startswith("simplify"):
         derivation = simplify_rational_expression(expression) or simplify_expression(expression)
-    derivation = derivation.extend(lambda node: evaluate_expression(node, values))
+    derivation = derivation.extend(
+        lambda node: substitute_values(node, replacements, "polynomials.substitute")
+    ).extend(simplify_expression)
     if tree.contains_type(derivation.result, tree.Logarithm):
         return None
     derivation = apply_answer_form(derivation, find_answer_form(question, substituted))

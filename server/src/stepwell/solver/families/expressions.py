@@ -46,7 +46,7 @@ def solve_expression(question: Question) -> Solution | None:
         positive_variables = find_positive_variables(roots.result)
     derivation = roots.extend(lambda node: derive_answer(question, node, positive_variables))
     derivation = state_assumption(derivation, positive_variables)
-    may_be_unchanged = question.concepts & {"simplify", "add", "subtract", "multiply"}
+    may_be_unchanged = question.concepts & {"simplify", "add", "subtract"}
     has_no_value = has_zero_divisor(expression) or find_non_real_root(expression)
     if not (derivation.steps or may_be_unchanged or has_no_value):
         return None

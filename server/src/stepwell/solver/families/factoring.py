@@ -47,7 +47,7 @@ def solve_factoring(question: Question) -> Solution | None:
     irreducible = find_irreducible_factors(polynomial)
     is_common_factor_only = "common_factor" in question.concepts
     derivation = factor_by_named_method(polynomial, question.concepts)
-    if expand_polynomial(tree.Sum((polynomial, tree.Negation(derivation.result)))):
+    if expand_polynomial(tree.build_difference(polynomial, derivation.result)):
         raise UnsupportedQuestionError("The factors do not multiply out to the question")
     bracket_count = read_factored_form(derivation.result).brackets.total()
     is_unfactored = isinstance(derivation.result, tree.Sum)

@@ -4,6 +4,7 @@ from collections.abc import Collection
 
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
+from stepwell.solver.equations.structure import has_decimals
 from stepwell.solver.equivalence import SAMPLE_VALUES, check_equivalence
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.numeric import are_values_equal, evaluate_numerically
@@ -13,7 +14,6 @@ from stepwell.solver.polynomials import (
 from stepwell.solver.rewriting import Derivation, has_zero_divisor
 from stepwell.solver.simplest_form import is_simplified
 from stepwell.solver.solution import PassedCheck, Phrase, Solution, SolverStep
-from stepwell.solver.terms import is_decimal_number
 from stepwell.solver.tree import Node
 
 
@@ -81,5 +81,4 @@ def classify_topic(expression: Node, steps: list[SolverStep]) -> TopicId:
         return TopicId.EXPANDING if is_expansion else TopicId.SIMPLIFYING
     if tree.contains_type(expression, tree.Quotient, tree.MixedNumber):
         return TopicId.FRACTIONS
-    has_decimal = any(map(is_decimal_number, tree.walk_tree(expression)))
-    return TopicId.DECIMALS if has_decimal else TopicId.ARITHMETIC
+    return TopicId.DECIMALS if has_decimals(expression) else TopicId.ARITHMETIC

@@ -6,8 +6,8 @@ from dataclasses import dataclass, field
 
 from stepwell.solver.applied.phrasing import Quantity
 from stepwell.solver.applied.results import label_quantity
-from stepwell.solver.equations.drawing import draw_within_limits, prepare_visual
-from stepwell.solver.equations.graphs import round_coordinate
+from stepwell.solver.drawing.builders import draw_within_limits, prepare_visual
+from stepwell.solver.drawing.graphs import round_coordinate
 from stepwell.solver.equations.truth import evaluate_constant
 from stepwell.solver.solution import Phrase, VisualBuilder
 from stepwell.visuals import Angle, Circle, GeometrySpec, Polygon, Segment, Tone

@@ -7,15 +7,15 @@ from itertools import pairwise
 
 from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity
-from stepwell.solver.applied.results import Working, build_chain, divide_fraction
+from stepwell.solver.applied.results import Working, divide_fraction
 from stepwell.solver.equations.truth import evaluate_constant
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.geometry import diagrams
 from stepwell.solver.geometry.diagrams import Drawing, Length
 from stepwell.solver.geometry.figures import PI, Figure, get_answer_unit
 from stepwell.solver.reading.parser import parse_statement
-from stepwell.solver.rewriting import Derivation
-from stepwell.solver.rules.shapes import build_decimal
+from stepwell.solver.rewriting import Derivation, substitute_values
+from stepwell.solver.rules.shapes import build_chain, build_decimal
 from stepwell.solver.simplification import simplify_expression
 from stepwell.solver.solution import PassedCheck, Phrase, SolverStep
 from stepwell.solver.tree import Node
@@ -86,7 +86,7 @@ def apply_formula(figure: Figure) -> Working | None:
     if figure.pi_value != PI:
         values[PI] = figure.pi_value
     derivation = (
-        substitute_lengths(expression, values)
+        substitute_values(expression, values, "mensuration.substitute_lengths")
         .extend(simplify_expression)
         .extend(lambda result: write_as_decimal(result, figure))
     )
@@ -110,17 +110,6 @@ def state_formula(figure: Figure, formula: Formula, equation: Node) -> SolverSte
     )
     visual = diagrams.prepare_drawing(lambda: formula.draw(*lengths), alt)
     return SolverStep(f"mensuration.{formula.name}", {"shape": shape}, equation, visual)
-
-
-def substitute_lengths(formula: Node, values: dict[Node, Node]) -> Derivation:
-    highlights: dict[Node, Node] = {name: tree.Highlight(value) for name, value in values.items()}
-    assignments = tuple(tree.build_equation(*item) for item in values.items())
-    step = SolverStep(
-        "mensuration.substitute_lengths",
-        {"assignments": assignments},
-        tree.substitute_nodes(formula, highlights),
-    )
-    return Derivation([step], tree.substitute_nodes(formula, values))
 
 
 def write_as_decimal(result: Node, figure: Figure) -> Derivation:

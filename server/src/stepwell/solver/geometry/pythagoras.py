@@ -4,13 +4,14 @@ from collections.abc import Sequence
 
 from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity
-from stepwell.solver.applied.results import Working, build_chain, check_relations
+from stepwell.solver.applied.results import Working, check_relations
 from stepwell.solver.equations.truth import evaluate_constant
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.geometry import diagrams
 from stepwell.solver.geometry.figures import Figure
-from stepwell.solver.geometry.mensuration import substitute_lengths
 from stepwell.solver.linear_text import format_label
+from stepwell.solver.rewriting import substitute_values
+from stepwell.solver.rules.shapes import build_chain
 from stepwell.solver.simplification import simplify_expression
 from stepwell.solver.solution import Phrase, SolverStep, VisualBuilder
 from stepwell.solver.terms import is_decimal_number
@@ -87,18 +88,16 @@ def list_solving_steps(
         raise UnsupportedQuestionError("The hypotenuse is not the longest side")
     total = calculate_node(combination)
     result = calculate_root(total)
-    highlights: dict[Node, Node] = {
-        square_node(letter): tree.Highlight(square) for letter, square in squares.items()
-    }
+    square_values = {square_node(letter): square for letter, square in squares.items()}
     equalities = tuple(
         tree.build_equation(square_node(sides[letter]), squares[letter]) for letter in sides
     )
     steps = [
-        *substitute_lengths(theorem, sides).steps,
+        *substitute_values(theorem, sides, "mensuration.substitute_lengths").steps,
         SolverStep(
             "right_triangles.square_sides",
             {"equalities": equalities},
-            tree.substitute_nodes(theorem, highlights),
+            tree.highlight_substitution(theorem, square_values),
         ),
         SolverStep(
             "right_triangles.add_squares" if is_hypotenuse else "right_triangles.subtract_square",

@@ -6,22 +6,16 @@ import sympy
 
 from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity
-from stepwell.solver.applied.results import (
-    Working,
-    attach_unit,
-    build_chain,
-    check_relations,
-    label_quantity,
-)
+from stepwell.solver.applied.results import Working, attach_unit, check_relations, label_quantity
 from stepwell.solver.applied.units import DEGREE
-from stepwell.solver.equations.graphs import round_coordinate
+from stepwell.solver.drawing.graphs import round_coordinate
 from stepwell.solver.equations.truth import evaluate_constant
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.geometry import diagrams
 from stepwell.solver.geometry.figures import Figure
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.rewriting import Derivation
-from stepwell.solver.rules.shapes import build_decimal
+from stepwell.solver.rules.shapes import build_chain, build_decimal
 from stepwell.solver.solution import MessageArgument, Phrase, SolverStep, VisualBuilder
 from stepwell.solver.symbolic import convert_from_sympy, convert_to_sympy
 from stepwell.solver.tree import Node

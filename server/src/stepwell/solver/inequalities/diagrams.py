@@ -4,9 +4,9 @@ from collections.abc import Sequence
 
 import sympy
 
-from stepwell.solver.equations.drawing import Translator, prepare_visual
+from stepwell.solver.drawing.builders import Translator, prepare_visual
+from stepwell.solver.drawing.graphs import build_range, round_coordinate
 from stepwell.solver.equations.engine import Context
-from stepwell.solver.equations.graphs import build_range, round_coordinate
 from stepwell.solver.equations.structure import has_variable
 from stepwell.solver.inequalities import intervals
 from stepwell.solver.inequalities.intervals import IntervalTest

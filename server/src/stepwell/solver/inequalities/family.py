@@ -8,8 +8,8 @@ import sympy
 
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
+from stepwell.solver.drawing.builders import draw_within_limits
 from stepwell.solver.equations import checks, domain
-from stepwell.solver.equations.drawing import draw_within_limits
 from stepwell.solver.equations.engine import ALWAYS_TRUE, Context, Method, join_alternatives
 from stepwell.solver.equations.reading import (
     SOLVING_CONCEPTS,
@@ -18,6 +18,7 @@ from stepwell.solver.equations.reading import (
 )
 from stepwell.solver.equations.structure import get_degree, has_decimals, is_algebraic
 from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
+from stepwell.solver.errors import require_check
 from stepwell.solver.inequalities import diagrams, intervals
 from stepwell.solver.inequalities.strategy import reduce_compound
 from stepwell.solver.question import Question
@@ -145,7 +146,7 @@ def check_solution_set(
     for point in (*landmarks, *checks.list_sample_points(landmarks)):
         is_solution = combine(is_satisfied(item, {variable: point}) for item in inequalities)
         is_in_answer = any(is_satisfied(case, {variable: point}) for case in cases)
-        checks.require(is_solution == is_in_answer, "solution set")
+        require_check(is_solution == is_in_answer, "solution set")
     if solution_set.is_empty:
         return PassedCheck(Phrase("inequalities.check_none"), [])
     piece = intervals.list_pieces(solution_set)[0]

@@ -7,8 +7,8 @@ from itertools import pairwise
 import sympy
 
 from stepwell.solver import tree
+from stepwell.solver.drawing.builders import draw_within_limits
 from stepwell.solver.equations import domain, terms
-from stepwell.solver.equations.drawing import draw_within_limits
 from stepwell.solver.equations.engine import (
     Context,
     Method,

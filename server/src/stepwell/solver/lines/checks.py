@@ -8,6 +8,7 @@ from stepwell.solver import tree
 from stepwell.solver.equations import checks, terms
 from stepwell.solver.equations.engine import substitute_sides
 from stepwell.solver.equations.truth import is_satisfied
+from stepwell.solver.errors import require_check
 from stepwell.solver.lines.reading import X, Y, get_coefficients
 from stepwell.solver.solution import PassedCheck, Phrase
 from stepwell.solver.symbolic import convert_to_sympy
@@ -33,7 +34,7 @@ def check_points(line: Relation, points: Sequence[Point]) -> PassedCheck:
     formulas = []
     for point in points:
         values: dict[Node, Node] = dict(zip((X, Y), point.coordinates, strict=True))
-        checks.require(is_satisfied(substitute_sides(line, values), {}), "point off the line")
+        require_check(is_satisfied(substitute_sides(line, values), {}), "point off the line")
         formulas += checks.show_substitution(line, values)
     return PassedCheck(Phrase("lines.check_points", {"points": tuple(points)}), formulas)
 
@@ -52,5 +53,5 @@ def check_slope(slope: Node | None, points: Sequence[Point]) -> PassedCheck:
         run = terms.build_value(convert_to_sympy(x2) - convert_to_sympy(x1))
         statement = tree.build_equation(tree.Sum((y1, tree.Product((slope, run), True))), y2)
         description = Phrase("lines.check_slope", arguments)
-    checks.require(is_satisfied(statement, {}), "false slope")
+    require_check(is_satisfied(statement, {}), "false slope")
     return PassedCheck(description, [statement] if slope else [])

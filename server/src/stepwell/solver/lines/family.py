@@ -6,8 +6,8 @@ from dataclasses import replace
 
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
-from stepwell.solver.equations import graphs
-from stepwell.solver.equations.drawing import draw_within_limits
+from stepwell.solver.drawing import graphs
+from stepwell.solver.drawing.builders import draw_within_limits
 from stepwell.solver.lines import checks, rules
 from stepwell.solver.lines.reading import (
     SLOPE,
@@ -81,7 +81,7 @@ def solve_line_question(question: Question) -> Solution | None:
     if "slope" not in concepts or axes or check is None:
         return None
     lines = givens.lines or [rules.derive_equation(givens.points[0], slope, givens.as_decimal)[1]]
-    return conclude(steps, state_slope(slope), check, lines, givens.points)
+    return conclude_with_graph(steps, state_slope(slope), check, lines, givens.points)
 
 
 def is_intercept_given(givens: Givens, axis: Node) -> bool:
@@ -126,7 +126,7 @@ def find_equation(givens: Givens, steps: list[SolverStep], slope: Node | None) -
     equation_steps, equation = rules.derive_equation(point, slope, givens.as_decimal)
     checks.check_slope(slope, checks.find_two_points(equation))
     check = checks.check_points(equation, givens.points)
-    return conclude(
+    return conclude_with_graph(
         [*steps, *equation_steps], equation, check, [equation, *givens.lines], givens.points
     )
 
@@ -134,7 +134,7 @@ def find_equation(givens: Givens, steps: list[SolverStep], slope: Node | None) -
 def rewrite_equation(givens: Givens) -> Solution:
     steps, equation = rules.rearrange_line(givens.lines[0], givens.as_decimal)
     check = checks.check_points(equation, checks.find_two_points(givens.lines[0]))
-    return conclude(steps, equation, check, [equation], [])
+    return conclude_with_graph(steps, equation, check, [equation], [])
 
 
 def find_intercepts(
@@ -154,10 +154,12 @@ def find_intercepts(
         steps.append(intercept_step)
         points.append(point)
         answers.append(Phrase("lines.intercept", {"axis": axis, "point": point}))
-    return conclude(steps, tuple(answers), checks.check_points(line, points), [line], points)
+    return conclude_with_graph(
+        steps, tuple(answers), checks.check_points(line, points), [line], points
+    )
 
 
-def conclude(
+def conclude_with_graph(
     steps: list[SolverStep],
     answer: MessageArgument,
     check: PassedCheck,

@@ -14,15 +14,11 @@ from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Point, Relation
 
 
-def write_difference(minuend: Node, subtrahend: Node) -> Node:
-    return tree.Sum((minuend, tree.Negation(subtrahend)))
-
-
 def derive_slope_from_points(
     first: Point, second: Point, as_decimal: bool
 ) -> tuple[list[SolverStep], Node | None]:
     """(x₁, y₁), (x₂, y₂)  ->  m = (y₂ - y₁)/(x₂ - x₁)"""
-    differences = list(map(write_difference, second.coordinates, first.coordinates))
+    differences = list(map(tree.build_difference, second.coordinates, first.coordinates))
     run, rise = (terms.build_value(convert_to_sympy(d), as_decimal=as_decimal) for d in differences)
     formula = tree.build_equation(SLOPE, tree.Highlight(tree.Quotient(*differences[::-1])))
     steps = [SolverStep("lines.apply_slope_formula", {"first": first, "second": second}, formula)]

@@ -7,9 +7,10 @@ from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.applied.phrasing import Quantity
 from stepwell.solver.applied.results import Working, check_relations, conclude_working
-from stepwell.solver.equations import checks, graphs
-from stepwell.solver.equations.drawing import draw_within_limits, prepare_visual
+from stepwell.solver.drawing import graphs
+from stepwell.solver.drawing.builders import draw_within_limits, prepare_visual
 from stepwell.solver.equations.truth import evaluate_constant
+from stepwell.solver.errors import require_check
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.lines.reading import ORIGIN, is_rational_number
 from stepwell.solver.question import Question
@@ -74,7 +75,7 @@ def find_distance(start: Point, end: Point) -> Working:
     root = tree.Root(tree.build_sum(tree.Power(item, tree.TWO) for item in differences))
     derivation = simplify_expression(root)
     measured = math.dist(*([*map(evaluate_constant, item.coordinates)] for item in (start, end)))
-    checks.require(math.isclose(measured, evaluate_constant(derivation.result)), "false distance")
+    require_check(math.isclose(measured, evaluate_constant(derivation.result)), "false distance")
     step = SolverStep(
         "lines.apply_distance_formula",
         {"first": start, "second": end},

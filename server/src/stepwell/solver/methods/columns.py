@@ -3,11 +3,10 @@
 from fractions import Fraction
 from functools import partial
 
-from pydantic import ValidationError
-
 from stepwell.locales import Locale
 from stepwell.solver import tree
 from stepwell.solver.catalog import render_text
+from stepwell.solver.drawing.builders import omit_if_oversized
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.rewriting import Derivation, Move, apply_moves
 from stepwell.solver.rules.arithmetic import simplify_signs
@@ -155,6 +154,7 @@ def subtract_column(name: Phrase, digits: list[int], borrowed: int) -> tuple[Sol
     return SolverStep("written.subtract_column", arguments, formula), int(needs_borrow)
 
 
+@omit_if_oversized
 def draw_columns(values: list[Fraction], locale: Locale) -> Visual | None:
     """Return a place-value table, or None if it has too many columns."""
     numbers = [*values, sum(values, Fraction(0))]
@@ -170,10 +170,5 @@ def draw_columns(values: list[Fraction], locale: Locale) -> Visual | None:
 
     headers = [format_label(build_decimal(Fraction(10) ** column)) for column in columns]
     alt = render_text(Phrase("written.columns_alt"), locale)
-    try:
-        rows = list(map(build_row, signs, numbers))
-        return (
-            build_visual(TableSpec(alt=alt, headers=["", *headers], rows=rows)) if columns else None
-        )
-    except ValidationError:
-        return None
+    rows = list(map(build_row, signs, numbers))
+    return build_visual(TableSpec(alt=alt, headers=["", *headers], rows=rows)) if columns else None

@@ -47,7 +47,7 @@ def convert_to_mixed_number(node: Node) -> Derivation:
 
 def convert_decimal_part(value: Fraction, mixed_number: Node) -> Derivation:
     """2.75  ->  2 + 75/100  ->  2 + 3/4  ->  2 3/4"""
-    whole, part = map(build_decimal, divmod(abs(value), 1))
+    whole, part = build_decimal(abs(value) // 1), build_decimal(abs(value) % 1)
     conversion = convert_to_fraction(part)
     steps = conversion.embed(lambda fraction: attach_sign(value < 0, tree.Sum((whole, fraction))))
     arguments = {"whole": whole, "fraction": conversion.result}

@@ -3,7 +3,7 @@
 from functools import partial
 
 from stepwell.solver import tree
-from stepwell.solver.area_model import draw_expansion
+from stepwell.solver.drawing.area_model import draw_expansion
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.printing import format_later_term, format_latex
 from stepwell.solver.rewriting import Derivation, Move, apply_moves

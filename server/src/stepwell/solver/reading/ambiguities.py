@@ -6,6 +6,7 @@ from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.reading.labels import BRACKETED_LABEL
 
 STATEMENT_START = r"(?:^|(?<=[\n,;:.。、\u4e00-\u9fff])|(?<=[\w,;:.。)}$] ))"
+POWER_OF_TEN = r"\d\.\d+ ?[×x*] ?10"
 MONOMIAL = r"\d*[a-z](?:\^\{?\d\}?)?"
 
 AMBIGUOUS_TEXTS = {
@@ -29,7 +30,15 @@ AMBIGUOUS_TEXTS = {
         ),
         "fractional exponent without brackets, as in 27^2/3": r"\d\^-?\d/\d(?![\d^])",
         "named letter or factor, as in find x x^2 = 9": (
-            r"(?i:for|find|wrt|to|求) ?([r-z]) (?:-\S|\(|\1(?![a-z]))|\d([xyz]).*=.*\d \2$"
+            r"(?i:\b(?:for|find|wrt|to) |求 ?)[a-ei-z] (?:-\S|\(|[a-z](?![a-z]))"
+        ),
+        "second statement or factor, as in x=3 x+1": (
+            r"(?:^|[,:] ?|[a-z]{2} )([a-z]) ?= ?-?[\d.]+ \1(?![a-z])|\d([xyz]).*=.*\d \2$"
+        ),
+        "limits without an underscore, as in ∫1^2 x dx": r"∫ ?-?\d+\^[\d{]",
+        "lost superscript, as in 3.2 × 10-4": (
+            rf"{POWER_OF_TEN}-\d\d?(?![\d.])"
+            rf"|^(?=.*(?:ordinary|form|notation|科[学學])).*{POWER_OF_TEN}[1-9]"
         ),
         "differential without an integral sign": r"^(?!.*(?:∫|\\int)).*(?:[\w)}]|\\,) ?dx\b(?! ?/)",
         "dash or minus sign, as in Solve - 2x = 4": r"(?:^|:|(?<![\\\w])[A-Za-z]{5,}) ?- ",

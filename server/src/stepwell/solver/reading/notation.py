@@ -61,6 +61,9 @@ AMBIGUOUS_NOTATIONS = {
         rf"√(?: \d+|{SQUARE_NUMBER_PATTERN})/\d"
     ),
     "radicand without brackets, as in √4x": re.compile(r"√ ?[\d.a-z]*\d[a-hj-z]|√ ?[a-z]{2}"),
+    "letter or multiplication sign, as in y^2 x y^3": re.compile(
+        r"(?:[\d)}]|(?<![a-z])[a-z]) x (?:\d*|\(\d*)[a-z](?![a-z])"
+    ),
     "label or factor, as in x = 5 (2)": re.compile(
         r"(?:(?<![_\d])\d+|(?<![a-z_])[a-z]|[-+]\w+\)) \(\d\) ?$"
     ),
@@ -84,7 +87,9 @@ APPLIED_NAME = re.compile(
     )""",
     re.VERBOSE,
 )
-TIMES_LETTER = re.compile(r"(?<=[\d)}%]) ?[xX] ?(?=[\d.]|\\frac|√)|(?<=[\d)}%]) [xX] (?=\()")
+TIMES_LETTER = re.compile(
+    r"(?<=[\d)}%]) ?[xX] ?(?=[\d.]|\\frac|√)|(?<=[\d)}%]) [xX] (?=\(|-\d)|(?<=\))[xX](?=\()"
+)
 
 
 def rewrite_notation(source: str) -> str:

@@ -5,7 +5,7 @@ from dataclasses import replace
 from functools import partial
 
 from stepwell.solver import tree
-from stepwell.solver.area_model import draw_expansion
+from stepwell.solver.drawing.area_model import draw_expansion
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.rewriting import Move, Moves
 from stepwell.solver.rules.shapes import (

@@ -126,7 +126,7 @@ def multiply_by_conjugate(node: tree.Quotient) -> Moves:
         denominator = build_term_sum((squares[0], -squares[1]))
     else:
         denominator = tree.build_number(squares[0].coefficient - squares[1].coefficient)
-    working = tree.build_equation(tree.Sum((first, tree.Negation(second))), denominator)
+    working = tree.build_equation(tree.build_difference(first, second), denominator)
     result = tree.Quotient(multiply_parts([node.numerator, conjugate]), tree.Highlight(denominator))
     return [
         Move("radicals.use_conjugate", tree.Quotient(*products), {"conjugate": conjugate}),

@@ -114,7 +114,7 @@ def build_exponent_differences(numerator: Term, denominator: Term) -> Node:
     for base in upper | lower:
         if base in upper and base in lower:
             minuend, subtrahend = map(tree.build_number, (upper[base], lower[base]))
-            difference = tree.Sum((minuend, tree.Negation(subtrahend)))
+            difference = tree.build_difference(minuend, subtrahend)
             factors.append(tree.Power(base, tree.Highlight(difference)))
         elif base in upper:
             factors.append(build_power(base, upper[base]))

@@ -54,6 +54,12 @@ def build_multiplication(*factors: Node) -> Node:
     return tree.build_product(factors, is_explicit=True)
 
 
+def build_chain(*sides: Node) -> Node:
+    """Return `a = b = c` without repeated sides, with the last side highlighted."""
+    *others, last = dict.fromkeys(sides)
+    return tree.build_equation(*others, tree.Highlight(last)) if others else tree.Highlight(last)
+
+
 def list_changes(originals: Iterable[Node], results: Iterable[Node]) -> tuple[Node, ...]:
     """Return the distinct equations "original = result" whose sides differ."""
     pairs = dict.fromkeys(zip(originals, results, strict=True))

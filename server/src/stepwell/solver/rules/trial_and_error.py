@@ -7,7 +7,7 @@ from itertools import product
 from sympy import divisors
 
 from stepwell.solver import tree
-from stepwell.solver.equations.drawing import Translator, draw_within_limits, prepare_visual
+from stepwell.solver.drawing.builders import Translator, draw_within_limits, prepare_visual
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.rewriting import Move, Moves
 from stepwell.solver.rules.trinomials import is_quadratic_trinomial

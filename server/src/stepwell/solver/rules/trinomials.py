@@ -5,7 +5,7 @@ from fractions import Fraction
 from functools import partial
 
 from stepwell.solver import tree
-from stepwell.solver.area_model import draw_factorization
+from stepwell.solver.drawing.area_model import draw_factorization
 from stepwell.solver.rewriting import Move, Moves
 from stepwell.solver.rules.factoring import factor_by_grouping, subtract_squares
 from stepwell.solver.rules.shapes import attach_sign, build_multiplication

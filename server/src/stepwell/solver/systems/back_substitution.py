@@ -77,9 +77,7 @@ def substitute_back(
         "variable": variable,
     }
     if is_detailed and variable not in pivot.sides:
-        shown = substitute_sides(
-            pivot, {name: tree.Highlight(item) for name, item in known.items()}
-        )
+        shown = tree.highlight_substitution(pivot, known)
         solving = reduce_equation(equation, context)
         step = SolverStep("systems.substitute_back", arguments, shown)
         return [step, *solving.steps], [case.sides[1] for case in solving.cases]

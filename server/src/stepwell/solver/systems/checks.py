@@ -7,6 +7,7 @@ import sympy
 from stepwell.solver.equations import checks, terms
 from stepwell.solver.equations.engine import substitute_sides
 from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
+from stepwell.solver.errors import require_check
 from stepwell.solver.solution import (
     PassedCheck,
     Phrase,
@@ -18,7 +19,7 @@ SHEAR = sympy.Rational(37, 97)
 
 def check_solutions(system: System, solutions: Sequence[Assignment] | None) -> PassedCheck:
     """Require each solution to fit, and another method to find the same number of solutions."""
-    checks.require(
+    require_check(
         count_solutions(system) == (solutions if solutions is None else len(solutions)),
         "solution count",
     )
@@ -30,7 +31,7 @@ def check_solutions(system: System, solutions: Sequence[Assignment] | None) -> P
     for solution in solutions:
         values = {variable: evaluate_constant(solution[variable]) for variable in system.variables}
         for equation in system.equations:
-            checks.require(is_satisfied(equation, values), "false solution")
+            require_check(is_satisfied(equation, values), "false solution")
             formulas += checks.show_substitution(equation, solution)
     return PassedCheck(Phrase("systems.check_values"), formulas)
 
@@ -39,8 +40,8 @@ def check_general_solution(system: System, solution: Assignment) -> None:
     """Require `solution` to fit for every value of its free unknowns, and to leave enough free."""
     substituted = (substitute_sides(equation, solution) for equation in system.equations)
     residuals = (sympy.expand(terms.compute_difference(equation)) for equation in substituted)
-    checks.require(all(residual == 0 for residual in residuals), "false general solution")
-    checks.require(len(solution) == build_augmented_matrix(system).rank(), "free unknown count")
+    require_check(all(residual == 0 for residual in residuals), "false general solution")
+    require_check(len(solution) == build_augmented_matrix(system).rank(), "free unknown count")
 
 
 def count_solutions(system: System) -> int | None:
@@ -54,5 +55,5 @@ def count_solutions(system: System) -> int | None:
     x, y = system.symbols
     first, second = (p.as_expr().subs(x, x + SHEAR * y) for p in system.list_polynomials())
     resultant = sympy.Poly(sympy.resultant(first, second, y), x)
-    checks.require(not resultant.is_zero, "the curves overlap")
+    require_check(not resultant.is_zero, "the curves overlap")
     return len(resultant.intervals())

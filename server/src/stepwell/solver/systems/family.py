@@ -6,8 +6,8 @@ from functools import partial, reduce
 
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
+from stepwell.solver.drawing.builders import draw_within_limits
 from stepwell.solver.equations import terms
-from stepwell.solver.equations.drawing import draw_within_limits
 from stepwell.solver.equations.engine import join_statements
 from stepwell.solver.equations.reading import (
     SOLVING_CONCEPTS,

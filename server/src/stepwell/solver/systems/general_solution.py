@@ -32,7 +32,9 @@ def derive_general_solution(
 def solve_pivot(
     pivot: Relation, variable: Variable, known: Assignment, system: System
 ) -> tuple[list[SolverStep], Relation]:
-    used = {name: value for name, value in known.items() if name in tree.get_variables(pivot)}
+    used: Assignment = {
+        name: value for name, value in known.items() if name in tree.get_variables(pivot)
+    }
     if not used:
         return isolate_subject(pivot, variable, system)
     arguments: dict[str, MessageArgument] = {

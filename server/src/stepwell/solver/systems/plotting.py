@@ -6,7 +6,7 @@ from functools import partial
 
 import sympy
 
-from stepwell.solver.equations import graphs
+from stepwell.solver.drawing import graphs
 from stepwell.solver.solution import VisualBuilder
 from stepwell.solver.systems.model import Assignment, System
 from stepwell.solver.tree import Node

@@ -63,7 +63,7 @@ def is_product(node: Node) -> bool:
 
 def multiply_by_denominator(equation: Relation, context: Context) -> Rewrite | None:
     """1/x + 1/2 = 3  ->  2 + x = 6x. This can add roots, which the final check rejects."""
-    if not any(map(is_fraction, list_kernels(equation, context.variable))):
+    if not any(map(has_variable_denominator, list_kernels(equation, context.variable))):
         return None
     fractions = {term: split_fraction(term) for term in list_terms(equation)}
     first, *others = {denominator for _, denominator in fractions.values()} - {1} or {sympy.S.One}
@@ -84,10 +84,10 @@ def multiply_by_denominator(equation: Relation, context: Context) -> Rewrite | N
     return rewrite_sides("equations.multiply_by_denominator", equation, sides, multiplier=shown)
 
 
-def is_fraction(kernel: Node) -> bool:
+def has_variable_denominator(kernel: Node) -> bool:
     match kernel:
         case tree.Sum() | tree.Product() | tree.Negation():
-            return any(map(is_fraction, tree.get_children(kernel)))
+            return any(map(has_variable_denominator, tree.get_children(kernel)))
         case tree.Power(_, tree.Negation(tree.Number(exponent))):
             return exponent.denominator == 1
     return bool(tree.get_variables(terms.split_quotient(kernel)[1]))

@@ -24,6 +24,11 @@ def draw_within_limits(draw: Callable[P, T], *args: P.args, **kwargs: P.kwargs) 
         return None
 
 
+def omit_if_oversized(draw: Callable[P, T]) -> Callable[P, T | None]:
+    """Decorate `draw` so that each call goes through `draw_within_limits`."""
+    return lambda *args, **kwargs: draw_within_limits(draw, *args, **kwargs)
+
+
 def prepare_visual(build_spec: Callable[[Translator], VisualSpec]) -> VisualBuilder:
     """Validate a spec now, in every locale, so that rendering the solution cannot fail."""
     specs = {locale: build_spec(partial(render_text, locale=locale)) for locale in Locale}

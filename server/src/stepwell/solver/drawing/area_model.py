@@ -3,11 +3,10 @@
 from collections import Counter
 from collections.abc import Callable, Mapping, Sequence
 
-from pydantic import ValidationError
-
 from stepwell.locales import Locale
 from stepwell.solver import tree
 from stepwell.solver.catalog import render_text
+from stepwell.solver.drawing.builders import omit_if_oversized
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.solution import MessageArgument, Phrase
 from stepwell.solver.terms import Term, add_like_terms, build_term, build_term_sum, merge_roots
@@ -28,23 +27,21 @@ EXPANSION_FRAMES = ("label_sides", "fill_boxes", "add_boxes")
 FACTORIZATION_FRAMES = ("place_corners", "split_middle", "find_sides", "add_middle", "read_factors")
 
 
+@omit_if_oversized
 def draw_expansion(rows: list[Term], columns: list[Term], locale: Locale) -> Visual | None:
-    """Return None if the grid or a label exceeds the whiteboard's limits."""
     products = [merge_roots(row * column) for row in rows for column in columns]
     total = build_term_sum(add_like_terms(products))
-    try:
-        blocks: list[WhiteboardLine | WhiteboardGrid] = [
-            build_grid(rows, columns, header_frame=0, get_cell_frame=lambda _: 1),
-            build_line(total, frame=2),
-        ]
-        arguments = {"products": tuple(map(build_term, products))}
-        return build_whiteboard(EXPANSION_FRAMES, blocks, (rows, columns), arguments, locale)
-    except ValidationError:
-        return None
+    blocks: list[WhiteboardLine | WhiteboardGrid] = [
+        build_grid(rows, columns, header_frame=0, get_cell_frame=lambda _: 1),
+        build_line(total, frame=2),
+    ]
+    arguments = {"products": tuple(map(build_term, products))}
+    return build_whiteboard(EXPANSION_FRAMES, blocks, (rows, columns), arguments, locale)
 
 
+@omit_if_oversized
 def draw_factorization(rows: list[Term], columns: list[Term], locale: Locale) -> Visual | None:
-    """Draw a trinomial from its two binomial factors; return None if a label is too long."""
+    """Draw a trinomial from its two binomial factors."""
     first, *middle, last = (row * column for row in rows for column in columns)
     middle_total = build_term_sum(add_like_terms(middle))
     factors = tree.Product((build_term_sum(rows), build_term_sum(columns)))
@@ -54,20 +51,17 @@ def draw_factorization(rows: list[Term], columns: list[Term], locale: Locale) ->
         "parts": tuple(map(build_term, middle)),
         "middle": middle_total,
     }
-    try:
-        middle_spans = [
-            WhiteboardSpan(text=format_label(build_term_sum(middle)), highlighted=True),
-            WhiteboardSpan(text=f"= {format_label(middle_total)}"),
-        ]
-        blocks: list[WhiteboardLine | WhiteboardGrid] = [
-            build_line(build_term_sum(add_like_terms([first, *middle, last])), frame=0),
-            build_grid(rows, columns, header_frame=2, get_cell_frame=lambda tone: tone == "yellow"),
-            WhiteboardLine(spans=middle_spans, frame=3, arrow=True),
-            build_line(factors, frame=4),
-        ]
-        return build_whiteboard(FACTORIZATION_FRAMES, blocks, (rows, columns), arguments, locale)
-    except ValidationError:
-        return None
+    middle_spans = [
+        WhiteboardSpan(text=format_label(build_term_sum(middle)), highlighted=True),
+        WhiteboardSpan(text=f"= {format_label(middle_total)}"),
+    ]
+    blocks: list[WhiteboardLine | WhiteboardGrid] = [
+        build_line(build_term_sum(add_like_terms([first, *middle, last])), frame=0),
+        build_grid(rows, columns, header_frame=2, get_cell_frame=lambda tone: tone == "yellow"),
+        WhiteboardLine(spans=middle_spans, frame=3, arrow=True),
+        build_line(factors, frame=4),
+    ]
+    return build_whiteboard(FACTORIZATION_FRAMES, blocks, (rows, columns), arguments, locale)
 
 
 def build_whiteboard(

@@ -7,7 +7,7 @@ from itertools import pairwise
 from typing import SupportsFloat, TypeAlias
 
 from stepwell.solver import tree
-from stepwell.solver.equations.drawing import prepare_visual
+from stepwell.solver.drawing.builders import prepare_visual
 from stepwell.solver.equations.truth import evaluate_constant
 from stepwell.solver.linear_text import format_label
 from stepwell.solver.solution import Phrase, VisualBuilder

@@ -1,0 +1,1 @@
+"""Visuals that several families share."""
