@@ -129,7 +129,9 @@ def list_solver_lines(problem: Problem, previous: Node) -> Iterator[Node]:
     for step in solution.steps if solution else ():
         if isinstance(step.formula, Node):
             line = tree.remove_highlights(step.formula)
-            if line != previous and bool(list_comparisons(line)) == is_relation:
+            has_new_letter = tree.get_variables(line, previous) != tree.get_variables(previous)
+            is_same_kind = bool(list_comparisons(line)) == is_relation
+            if line != previous and is_same_kind and not has_new_letter:
                 yield line
     if solution and isinstance(solution.final_answer, Node):
         yield solution.final_answer

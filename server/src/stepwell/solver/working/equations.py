@@ -3,8 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
+import sympy
+
 from stepwell.solver import tree
+from stepwell.solver.equations.structure import get_degree
 from stepwell.solver.numeric import evaluate_numerically
+from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Relation, Variable
 from stepwell.solver.working.clauses import (
     ALL_REALS,
@@ -16,11 +20,13 @@ from stepwell.solver.working.clauses import (
     list_items,
 )
 from stepwell.solver.working.corrections import find_answer
+from stepwell.solver.working.diagnosis import are_proportional
 from stepwell.solver.working.extraneous import may_gain_root
 from stepwell.solver.working.forms import is_solved
 from stepwell.solver.working.problem import Problem
 from stepwell.solver.working.relations import RelationChecker
 from stepwell.solver.working.solution_sets import PointSet, is_equation
+from stepwell.solver.working.values import subtract_sides
 from stepwell.solver.working.verdicts import (
     ErrorKind,
     Failure,
@@ -111,7 +117,11 @@ class EquationChecker(RelationChecker):
     def check_note(self, note: Node, clause: Clause) -> Failure | None:
         """`note` is a domain such as x ≠ 1, the condition of a case, or a numeric comparison."""
         allowed = self.sets.compute_set(note)
-        if allowed and self.solutions <= allowed:
+        is_exclusion = isinstance(note, Relation) and note.operators == ("≠",)
+        unexplained = (
+            self.sets.all_points - allowed - self.sets.question_landmarks - self.candidates
+        )
+        if allowed and self.solutions <= allowed and not (is_exclusion and unexplained):
             self.stated_roots = self.stated_roots and self.stated_roots & allowed
             return None
         if tree.get_variables(note) and (clause.is_aside or self.has_absolute_value()):
@@ -159,12 +169,22 @@ class EquationChecker(RelationChecker):
     def follows(self, statement: Node, roots: PointSet) -> bool:
         if self.solutions and not roots:
             return self.has_empty_case()
+        # All quadratics without real roots have the same solution set.
+        comparisons = [*list_comparisons(self.problem.statement), *list_comparisons(statement)]
+        if not roots and len(comparisons) == 2 and all(map(self.is_quadratic, comparisons)):
+            return are_proportional(*comparisons)
         sources = [*list_comparisons(self.accepted_lines[-1]), *list_comparisons(self.whole_line)]
         may_square = tree.contains_type(statement, tree.Power) and self.solutions <= roots
         return all(
             any(may_gain_root(x, {self.unknown: root}, may_square=may_square) for x in sources)
             for root in roots - self.candidates
         )
+
+    def is_quadratic(self, equation: Relation) -> bool:
+        """False if the squared terms cancel, as in (x + 1)² = x² + 2x."""
+        if get_degree(equation, self.unknown) != 2:
+            return False
+        return bool(sympy.expand(convert_to_sympy(subtract_sides(equation))).free_symbols)
 
     def has_empty_case(self) -> bool:
         cases = [*list_comparisons(self.whole_line), *list_zero_factors(self.whole_line)]

@@ -6,11 +6,12 @@ from itertools import combinations
 from stepwell.solver import tree
 from stepwell.solver.equations.structure import has_decimals
 from stepwell.solver.limits import check_magnitude
+from stepwell.solver.numeric import evaluate_numerically
 from stepwell.solver.tree import Node, Relation
 from stepwell.solver.working.clauses import Clause, get_sides, list_comparisons, list_items
 from stepwell.solver.working.corrections import WrongStep, explain_mistake
 from stepwell.solver.working.diagnosis import find_faulty_rule, is_same_claim
-from stepwell.solver.working.forms import count_leaves, is_final_expression
+from stepwell.solver.working.forms import count_leaves, is_final_expression, is_simplest
 from stepwell.solver.working.problem import Problem
 from stepwell.solver.working.solution_sets import is_equation
 from stepwell.solver.working.values import Precision, list_shared_samples
@@ -42,10 +43,20 @@ class ExpressionChecker:
         self.ends_on_target = any(is_same_claim(self.target, last) for last in self.results[-1:])
 
     def check_clause(self, clause: Clause) -> Failure | None:
+        if any(map(self.excludes_valid_value, list_items(clause.statement))):
+            return UnsupportedLine(clause.line_index)
         # Inequalities are notes on the domain, such as x ≠ 1.
         items = list(filter(is_equation, list_items(clause.statement)))
         failures = (self.check_item(item, clause, is_listed=len(items) > 1) for item in items)
         return next(filter(None, failures), None)
+
+    def excludes_valid_value(self, note: Node) -> bool:
+        match note:
+            case Relation((letter, value), ("≠",)) if tree.get_variables(self.target) == [letter]:
+                number = tree.get_number_value(value)
+                values = dict.fromkeys(tree.get_variables(letter), number or 0)
+                return number is not None and evaluate_numerically(self.target, values) is not None
+        return False
 
     def check_item(self, item: Node, clause: Clause, *, is_listed: bool) -> Failure | None:
         first, last = get_sides(item)[0], get_sides(item)[-1]
@@ -78,7 +89,8 @@ class ExpressionChecker:
             previous = self.side_result if is_open and self.side_result else self.main_line
             return self.explain_step(previous, first, clause)
         is_calculation = isinstance(item, Relation) or self.is_worked_out(first)
-        if self.is_part(first) and (is_calculation or self.ends_on_target):
+        may_be_jotting = self.ends_on_target and is_simplest(first)
+        if (is_calculation or may_be_jotting) and self.is_part(first, may_be_number=is_calculation):
             return None
         is_faulty = not self.ends_on_target and find_faulty_rule(self.main_line, first)
         if is_faulty or not (is_calculation or is_listed):
@@ -92,9 +104,13 @@ class ExpressionChecker:
             return False
         return sum(is_same_claim(expression, result) for result in self.results) > 1
 
-    def is_part(self, expression: Node) -> bool:
+    def is_part(self, expression: Node, *, may_be_number: bool) -> bool:
         parts = {*list_parts(self.main_line), *list_parts(self.target)}
-        return any(is_same_claim(part, expression) for part in parts)
+        return any(
+            is_same_claim(part, expression)
+            for part in parts
+            if may_be_number or tree.get_number_value(part) is None
+        )
 
     def explain_equality(
         self, equality: Relation, item: Node, clause: Clause, *, is_main: bool

@@ -83,11 +83,11 @@ class Precision:
         if are_equivalent(*equality.sides):
             return True
         values = list_shared_samples(equality)[0]
-        is_constant = not values
+        is_constant, is_given = not values, equality.sides[0] in self.exact_nodes
         return (is_constant or equality.operators == ("≈",)) and any(
             self.is_rounded(equality, values, evaluate_numerically(exact, values), exact)
             for exact in equality.sides
-            if exact is equality.sides[0] or not has_decimals(exact)
+            if exact is equality.sides[0] or not (has_decimals(exact) or is_given)
         )
 
     def is_rounded(
