@@ -22,7 +22,7 @@ def serve_dev_app(host: str, port: int, media_directory: Path) -> None:
     apply_defaults(build_provider_settings(oidc_provider.issuer))
     apply_defaults({"APP_REDIRECT_PATTERN": APP_REDIRECT_PATTERN})
     configure_logging()
-    with run_mail_sink(smtp_port) as mail_sink:
+    with run_mail_sink(smtp_port, prints_codes=True) as mail_sink:
         app = create_dev_app(mail_sink)
         app.mount(OIDC_PROVIDER_PATH, oidc_provider.app)
         uvicorn.run(app, host=host, port=port, log_config=None, access_log=False)

@@ -1,10 +1,9 @@
 from dataclasses import dataclass, replace
 from datetime import datetime
 
+import hypothesis
 import pytest
 from httpx import ASGITransport, AsyncClient
-from sqlalchemy import text
-from sqlmodel import SQLModel
 
 from dev.databases import create_temporary_database
 from stepwell.app import create_app
@@ -14,7 +13,10 @@ from stepwell.dependencies import get_current_time
 from stepwell.periodic import TaskContext
 from stepwell.providers.container import create_providers
 from stepwell.providers.media import MediaStore
+from tests.factories.rows import truncate_tables
 from tests.factories.users import NOW, SESSION_SECRET
+
+hypothesis.settings.register_profile("thorough", max_examples=300)
 
 
 @dataclass
@@ -53,16 +55,15 @@ async def engine(settings):
 async def session_factory(request, engine):
     """Sessions inside one rolled-back transaction, or independent ones for a `commits` test."""
     session_factory = create_session_factory(engine)
+    if request.node.get_closest_marker("commits"):
+        yield session_factory
+        await truncate_tables(engine)
+        return
     async with engine.connect() as connection:
-        if request.node.get_closest_marker("commits"):
-            yield session_factory
-            await connection.execute(text(f"TRUNCATE {', '.join(SQLModel.metadata.tables)}"))
-            await connection.commit()
-        else:
-            await connection.begin()
-            session_factory.configure(bind=connection, join_transaction_mode="create_savepoint")
-            yield session_factory
-            await connection.rollback()
+        await connection.begin()
+        session_factory.configure(bind=connection, join_transaction_mode="create_savepoint")
+        yield session_factory
+        await connection.rollback()
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ Import the `model_server` fixture into a directory's conftest.py to use it.
 import json
 import threading
 from collections import deque
+from contextlib import asynccontextmanager
 from dataclasses import dataclass, replace
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
@@ -34,6 +35,8 @@ class ChatRequestHandler(BaseHTTPRequestHandler):
         request = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
         response = self.server.dequeue_response(request)
         self.server.resumed.wait()
+        if self.server.stopped.is_set():
+            return
         body = json.dumps(response.body).encode()
         self.send_response(response.status_code)
         self.send_header("Content-Type", "application/json")
@@ -54,8 +57,8 @@ class ScriptedModelServer(ThreadingHTTPServer):
 
     request_queue_size = 1024
 
-    def __init__(self, settings, monkeypatch):
-        super().__init__(("127.0.0.1", 0), ChatRequestHandler)
+    def __init__(self, settings, monkeypatch, port):
+        super().__init__(("127.0.0.1", port), ChatRequestHandler)
         base_url = f"http://127.0.0.1:{self.server_port}/v1"
         self.model = ChatCompletionsModel(settings.model_copy(update={"model_base_url": base_url}))
         self.requests = []
@@ -108,14 +111,22 @@ class ScriptedModelServer(ThreadingHTTPServer):
             return self._responses.popleft() if self._responses else UNSCRIPTED_RESPONSE
 
 
+@asynccontextmanager
+async def run_model_server(settings, monkeypatch, port=0):
+    with ScriptedModelServer(settings, monkeypatch, port) as server:
+        threading.Thread(target=server.serve_forever, args=(SHUTDOWN_POLL_SECONDS,)).start()
+        try:
+            yield server
+        finally:
+            server.stopped.set()
+            server.resume_responses()
+            server.shutdown()
+            await server.model.close()
+
+
 @pytest.fixture
 async def model_server(app, settings, monkeypatch):
     """A scripted server that `app` calls through the real client, `model_server.model`."""
-    with ScriptedModelServer(settings, monkeypatch) as server:
-        threading.Thread(target=server.serve_forever, args=(SHUTDOWN_POLL_SECONDS,)).start()
+    async with run_model_server(settings, monkeypatch) as server:
         app.state.providers = replace(app.state.providers, language_model=server.model)
         yield server
-        server.resume_responses()
-        server.stopped.set()
-        server.shutdown()
-        await server.model.close()

@@ -1,10 +1,11 @@
-"""Builds a row for any table from its column definitions."""
+"""Fills and empties any table, using its column definitions."""
 
 from datetime import date, datetime
 from enum import Enum
 from uuid import UUID, uuid4
 
-from sqlalchemy import TypeDecorator
+from sqlalchemy import TypeDecorator, text
+from sqlmodel import SQLModel
 
 from tests.factories.users import NOW
 
@@ -41,3 +42,8 @@ async def insert_row(db_session, table, rows_by_table):
     }
     result = await db_session.exec(table.insert().values(values).returning(table))
     return result.mappings().one()
+
+
+async def truncate_tables(engine):
+    async with engine.begin() as connection:
+        await connection.execute(text(f"TRUNCATE {', '.join(SQLModel.metadata.tables)}"))

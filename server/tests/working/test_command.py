@@ -2,7 +2,7 @@ import json
 
 from typer.testing import CliRunner
 
-from stepwell.cli import app
+from stepwell.cli import build_app
 
 
 def test_validate_steps_writes_one_verdict_per_line():
@@ -12,7 +12,9 @@ def test_validate_steps_writes_one_verdict_per_line():
         {"text": "Why is the sky blue?", "stepLines": ["x=4"]},
     ]
 
-    result = CliRunner().invoke(app, ["validate-steps"], input="\n".join(map(json.dumps, rows)))
+    result = CliRunner().invoke(
+        build_app(), ["validate-steps"], input="\n".join(map(json.dumps, rows))
+    )
 
     outputs = map(json.loads, result.stdout.splitlines())
     assert [(output["status"], output["firstErrorIndex"]) for output in outputs] == [

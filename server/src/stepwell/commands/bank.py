@@ -20,7 +20,9 @@ from stepwell.commands.transactions import exit_with_error, run_in_transaction
 from stepwell.locales import Locale
 from stepwell.practice.mastery import refresh_mastery_for_items
 
-app = typer.Typer(help="Import, check and publish practice questions.", no_args_is_help=True)
+app = typer.Typer(
+    name="bank", help="Import, check and publish practice questions.", no_args_is_help=True
+)
 
 SELECTOR_HELP = "An item ID, TOPIC, TOPIC/PATTERN or TOPIC/PATTERN/NUMBER."
 Selectors = Annotated[list[str], typer.Argument(help=SELECTOR_HELP)]

@@ -6,6 +6,7 @@ import typer
 from stepwell.commands.json_lines import map_json_lines
 from stepwell.locales import Locale
 from stepwell.ocr.images import InvalidImageError, OversizedImageError, decode_image
+from stepwell.ocr.reader import QuestionReader
 from stepwell.schemas import ApiModel
 
 app = typer.Typer()
@@ -29,9 +30,6 @@ class OcrFailure(ApiModel):
 @app.command("ocr")
 def read_images() -> None:
     """Read photos of questions. Each input line is JSON with `file` and `locale`."""
-    # Imported here so that the other commands do not load OpenCV and onnxruntime.
-    from stepwell.ocr.reader import QuestionReader
-
     reader = QuestionReader()
 
     def read_file(line: OcrInput) -> OcrOutput | OcrFailure:

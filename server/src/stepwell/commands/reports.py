@@ -12,7 +12,9 @@ from stepwell.schemas import convert_to_utc
 # A report contains a student's text, which must not send escape sequences to the terminal.
 CONTROL_CHARACTER = re.compile(r"[\x00-\x09\x0b-\x1f\x7f-\x9f]")
 
-app = typer.Typer(help="Read the problems that students reported.", no_args_is_help=True)
+app = typer.Typer(
+    name="reports", help="Read the problems that students reported.", no_args_is_help=True
+)
 
 
 @app.command("list")

@@ -8,7 +8,7 @@ from stepwell.commands.json_lines import map_json_lines
 from stepwell.locales import Locale
 from stepwell.providers.solver_pool import SolverPool
 from stepwell.schemas import ApiModel
-from stepwell.solver.api import format_question, solve_question
+from stepwell.solver.api import solve_question
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.steps import Step
 
@@ -27,12 +27,15 @@ class SolveOutput(ApiModel):
     elapsed_ms: float
 
 
+WARM_UP_INPUT = SolveInput(text="2x + 1 = 3")
+
+
 @app.command("solve")
 def solve_questions() -> None:
     """Solve questions step by step. Each input line is JSON with `text` and `locale`."""
     with closing(SolverPool(worker_count=1)) as pool, asyncio.Runner() as runner:
-        # Waits for the worker to start, which would otherwise count towards the first elapsed_ms.
-        runner.run(pool.run(format_question, ""))
+        # The worker's start and lazy loading would otherwise count towards the first elapsed_ms.
+        runner.run(solve_line(pool, WARM_UP_INPUT))
         map_json_lines(SolveInput, lambda line: runner.run(solve_line(pool, line)))
 
 
