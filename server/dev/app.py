@@ -9,7 +9,7 @@ from dev.environment import FAKE_MODEL_BASE_URL
 from dev.fake_language_model import FakeLanguageModel
 from dev.identity_provider import LocalIdentityProviders
 from dev.mail_sink import MailSink
-from dev.routes import billing, mail, papers, review, study, users
+from dev.routes import billing, mail, papers, study, users
 from stepwell.app import create_app
 from stepwell.config import Settings
 from stepwell.providers.container import create_providers
@@ -25,7 +25,7 @@ def create_dev_app(mail_sink: MailSink) -> FastAPI:
 
     app = create_app(settings, providers)
     app.state.mail_sink = mail_sink
-    for routes in (billing, mail, papers, review, study, users):
+    for routes in (billing, mail, papers, study, users):
         app.include_router(routes.router, prefix="/dev", include_in_schema=False)
     # The browser preview is served from another origin; a phone needs no CORS.
     app.add_middleware(

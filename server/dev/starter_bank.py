@@ -38,6 +38,7 @@ def load_starter_bank() -> StarterBank:
 
 
 def write_cache(source_hash: str) -> dict[str, Any]:
+    print("Building the starter bank. This takes about a minute, once.", flush=True)
     items = build_items(list_starter_templates())
     with ProcessPoolExecutor() as executor:
         results = zip(items, executor.map(check_item, items), strict=True)

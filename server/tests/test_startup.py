@@ -17,6 +17,7 @@ def environment(settings):
     ("name", "value", "expected"),
     [
         ("MODEL_NAME", "", "MODEL_NAME is not set"),
+        ("DATABASE_URL", "sqlite://", "DATABASE_URL: String should match pattern"),
         ("SESSION_SECRET", "short", "SESSION_SECRET: Value should have at least 32"),
         ("SMTP_URL", "mail.invalid:25", "SMTP_URL: String should match pattern '^smtps?://'"),
         ("GOOGLE_CLIENT_ID", "id", "set all or none of GOOGLE_CLIENT_ID, GOOGLE_CLIENT_SECRET"),

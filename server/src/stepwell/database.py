@@ -5,15 +5,19 @@ from contextlib import asynccontextmanager
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import URL, Enum, make_url
+from sqlalchemy import URL, Enum, Select, Text, cast, make_url
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, SQLModel, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from stepwell.config import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 MAX_ENUM_VALUE_LENGTH = 40
+UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -56,6 +60,11 @@ async def open_standalone_session(settings: DatabaseSettings) -> AsyncIterator[A
             yield db_session
     finally:
         await engine.dispose()
+
+
+def select_as_json(statement: Select[Any]) -> SelectOfScalar[str]:
+    """Select each row as JSON text, which Pydantic parses much faster than the ORM loads values."""
+    return select(cast(func.to_json(statement.subquery().table_valued()), Text))
 
 
 def build_enum_type(enum_class: type[StrEnum]) -> Any:  # noqa: ANN401 - `sa_type` is mistyped.

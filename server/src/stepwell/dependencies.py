@@ -34,5 +34,6 @@ async def get_current_time() -> datetime:
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppProviders = Annotated[Providers, Depends(get_providers)]
-DbSession = Annotated[AsyncSession, Depends(open_db_session)]
+# The default scope would hold the connection until a slow client had received the response.
+DbSession = Annotated[AsyncSession, Depends(open_db_session, scope="function")]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]

@@ -7,10 +7,9 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from stepwell.database import UNAVAILABLE_ERRORS
 from stepwell.errors import DomainError, ErrorBody, InvalidRequestError
 from stepwell.schemas import describe_validation_errors
 
@@ -40,9 +39,10 @@ def register_error_handlers(app: FastAPI) -> None:
         body = ErrorBody(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
         return build_error_response(error.status_code, body, error.headers)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", exc_info=error)
         body = ErrorBody(code="service_unavailable", message="The database is unavailable")
         return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, body)
+
+    for error_type in UNAVAILABLE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_error)

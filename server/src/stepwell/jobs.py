@@ -14,7 +14,6 @@ from stepwell.config import Settings
 from stepwell.database import build_driver_url, open_standalone_session
 from stepwell.papers import tasks as paper_tasks
 from stepwell.periodic import PeriodicTask, TaskContext
-from stepwell.practice import tasks as practice_tasks
 from stepwell.providers.media import MediaStore
 from stepwell.questions import tasks as question_tasks
 from stepwell.rate_limits import tasks as rate_limit_tasks
@@ -28,7 +27,6 @@ PERIODIC_TASKS = [
     *billing_tasks.PERIODIC_TASKS,
     *broker_tasks.PERIODIC_TASKS,
     *paper_tasks.PERIODIC_TASKS,
-    *practice_tasks.PERIODIC_TASKS,
     *question_tasks.PERIODIC_TASKS,
     *rate_limit_tasks.PERIODIC_TASKS,
     *scan_tasks.PERIODIC_TASKS,

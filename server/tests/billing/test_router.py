@@ -91,12 +91,14 @@ async def test_entitlement_expires_by_the_clock(client, user, clock, status):
 
 @pytest.mark.parametrize(
     "events",
-    permutations(
-        [
-            {"status": "active"},
-            {"status": "grace", "occurredAt": LATER_TIMESTAMP},
-            {"status": "refunded", "occurredAt": LATER_TIMESTAMP},
-        ]
+    list(
+        permutations(
+            [
+                {"status": "active"},
+                {"status": "grace", "occurredAt": LATER_TIMESTAMP},
+                {"status": "refunded", "occurredAt": LATER_TIMESTAMP},
+            ]
+        )
     ),
 )
 async def test_repeated_events_in_any_order_give_latest_state(client, user, events):

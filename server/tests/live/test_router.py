@@ -1,11 +1,13 @@
 import asyncio
 import json
 import socket
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
 import uvicorn
 from sqlalchemy import text
+from sqlalchemy.exc import OperationalError
 from websockets.asyncio.client import connect
 
 from stepwell.live import router
@@ -93,3 +95,13 @@ async def test_missing_first_message_closes_socket(live_url, monkeypatch):
         await websocket.wait_closed()
 
     assert websocket.close_code == 1008
+
+
+async def test_database_failure_closes_socket_as_temporary(websocket, db_session, monkeypatch):
+    error = OperationalError("SELECT 1", None, ConnectionError())
+    monkeypatch.setattr(router, "authenticate_session", AsyncMock(side_effect=error))
+
+    await websocket.send(json.dumps({"token": build_token(await insert_user(db_session))}))
+    await websocket.wait_closed()
+
+    assert websocket.close_code == 1013

@@ -1,4 +1,5 @@
 import asyncio
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
@@ -151,3 +152,12 @@ async def test_attempt_at_another_users_ai_item_is_rejected(client, db_session, 
     entry = build_sync_entry(build_attempt_action(item_id))
 
     assert await send_sync_entries(client, await insert_user(db_session), entry) == ["rejected"]
+
+
+async def test_solver_defect_drops_items_instead_of_crashing(
+    client, user, providers, model_server, monkeypatch
+):
+    model_server.enqueue_reply(build_reply())
+    monkeypatch.setattr(providers.solver_pool, "run", AsyncMock(side_effect=ZeroDivisionError))
+
+    assert (await request_set(client, user)).json()["code"] == "model_failed"

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 from uuid import uuid4
 
@@ -8,10 +9,13 @@ from stepwell.practice.mastery import (
     get_mastery_by_topic,
     refresh_mastery_for_items,
 )
+from stepwell.sync.schemas import SyncEntry
+from stepwell.sync.service import apply_entries
 from tests.factories.bank import insert_bank_item, insert_bank_items
 from tests.factories.practice import build_attempt_action, fetch_topic
 from tests.factories.sync import build_sync_entry, send_sync_entries
 from tests.factories.users import NOW, insert_user
+from tests.polling import wait_until_blocked
 
 
 def build_attempt_entry(item_id, *, correct=True, age_minutes=0):
@@ -78,3 +82,22 @@ async def test_attempt_at_an_unknown_item_is_rejected(client, db_session):
     user = await insert_user(db_session)
 
     assert await send_sync_entries(client, user, build_attempt_entry(uuid4())) == ["rejected"]
+
+
+@pytest.mark.commits
+async def test_bank_change_waits_for_a_sync_and_keeps_its_attempt(
+    client, db_session, session_factory, engine
+):
+    user = await insert_user(db_session)
+    retired_item, kept_item = await insert_bank_items(db_session, 2)
+    await send_sync_entries(client, user, build_attempt_entry(retired_item.id))
+    entry = SyncEntry.model_validate(build_attempt_entry(kept_item.id))
+
+    async with session_factory.begin() as sync_session:
+        await apply_entries(sync_session, user, [entry], NOW)
+        retired_item.retired_at = NOW
+        refresh = asyncio.create_task(refresh_mastery_for_items(db_session, [retired_item.id]))
+        await wait_until_blocked(engine)
+    await refresh
+
+    assert (await fetch_topic(client, user))["mastery"] == 0.2

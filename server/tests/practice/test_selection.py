@@ -11,7 +11,8 @@ USER_ID = UUID(int=1)
 def build_states(item_count, pattern, *, correct=None, difficulty=1, age_days=0):
     answered_at = None if correct is None else NOW - timedelta(days=age_days)
     return [
-        ItemState(uuid4(), pattern, difficulty, correct, answered_at) for _ in range(item_count)
+        ItemState(uuid4(), "v1", pattern, difficulty, correct, answered_at)
+        for _ in range(item_count)
     ]
 
 

@@ -1,16 +1,8 @@
 from datetime import date, timedelta
 
-from stepwell.review.service import count_due_cards, count_due_cards_by_date
+from stepwell.review.service import count_due_cards_by_date
 from tests.factories.review import insert_card
 from tests.factories.users import NOW, insert_user
-
-
-async def test_due_count_excludes_future_cards(db_session):
-    user = await insert_user(db_session)
-    await insert_card(db_session, user, due_at=NOW)
-    await insert_card(db_session, user, due_at=NOW + timedelta(seconds=1))
-
-    assert await count_due_cards(db_session, user.id, NOW) == 1
 
 
 async def test_cards_are_counted_by_local_date_with_overdue_cards_on_the_first(db_session):

@@ -1,67 +1,53 @@
-from uuid import UUID, uuid4
-
-from stepwell.schemas import ApiModel
-from stepwell.sync.changes import PAGE_SIZE, list_changes, record_change
+from stepwell.review.service import CARD_FEED
+from stepwell.sync.changes import PAGE_SIZE, record_change
 from stepwell.sync.models import Collection
+from tests.factories.review import insert_card
 from tests.factories.users import insert_user
 
 
-class Item(ApiModel):
-    id: UUID
-
-
-async def load_all_items(_db_session, record_ids):
-    return {record_id: Item(id=record_id) for record_id in record_ids}
-
-
-async def load_no_items(_db_session, _record_ids):
-    return {}
-
-
-async def record_changes(db_session, user, record_ids):
-    for record_id in record_ids:
-        await record_change(db_session, user.id, Collection.CARDS, record_id)
-
-
-async def list_page(db_session, user, cursor=0, load_items=load_all_items):
-    return await list_changes(db_session, user.id, Collection.CARDS, cursor, load_items)
+async def list_item_ids(db_session, user, cursor=0):
+    return [item.id for item in (await CARD_FEED.load_page(db_session, user.id, cursor)).items]
 
 
 async def test_second_page_continues_after_first(db_session):
     user = await insert_user(db_session)
-    record_ids = [uuid4() for _ in range(PAGE_SIZE + 1)]
-    await record_changes(db_session, user, record_ids)
-    first_page = await list_page(db_session, user)
+    cards = [await insert_card(db_session, user) for _ in range(PAGE_SIZE + 1)]
 
-    second_page = await list_page(db_session, user, first_page.cursor)
+    first_page = await CARD_FEED.load_page(db_session, user.id, 0)
 
-    assert second_page.items == [Item(id=record_ids[-1])]
+    assert (len(first_page.items), first_page.has_more) == (50, True)
+    assert await list_item_ids(db_session, user, first_page.cursor) == [cards[-1].id]
 
 
 async def test_record_changed_again_reappears_after_cursor(db_session):
     user = await insert_user(db_session)
-    record_id = uuid4()
-    await record_changes(db_session, user, [record_id, uuid4()])
-    cursor = (await list_page(db_session, user)).cursor
+    card, _ = [await insert_card(db_session, user) for _ in range(2)]
+    cursor = (await CARD_FEED.load_page(db_session, user.id, 0)).cursor
 
-    await record_changes(db_session, user, [record_id])
+    await record_change(db_session, user.id, Collection.CARDS, card.id)
 
-    assert (await list_page(db_session, user, cursor)).items == [Item(id=record_id)]
+    assert await list_item_ids(db_session, user, cursor) == [card.id]
 
 
-async def test_missing_record_is_reported_as_deleted(db_session):
+async def test_page_without_changes_keeps_the_cursor(db_session):
     user = await insert_user(db_session)
-    record_id = uuid4()
-    await record_changes(db_session, user, [record_id])
 
-    page = await list_page(db_session, user, load_items=load_no_items)
+    page = await CARD_FEED.load_page(db_session, user.id, 7)
 
-    assert page.deleted_ids == [record_id]
+    assert page.model_dump() == {"items": [], "deletedIds": [], "cursor": 7, "hasMore": False}
+
+
+async def test_missing_record_is_deleted_even_if_another_user_has_its_id(db_session):
+    user = await insert_user(db_session)
+    other_card = await insert_card(db_session, await insert_user(db_session))
+    await record_change(db_session, user.id, Collection.CARDS, other_card.id)
+
+    page = await CARD_FEED.load_page(db_session, user.id, 0)
+
+    assert (page.items, page.deleted_ids) == ([], [other_card.id])
 
 
 async def test_changes_of_another_user_are_not_listed(db_session):
-    await record_changes(db_session, await insert_user(db_session), [uuid4()])
+    await insert_card(db_session, await insert_user(db_session))
 
-    page = await list_page(db_session, await insert_user(db_session))
-
-    assert page.items == []
+    assert await list_item_ids(db_session, await insert_user(db_session)) == []

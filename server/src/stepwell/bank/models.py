@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import and_
+from sqlalchemy import and_, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel, col
 
@@ -40,6 +40,9 @@ IS_PUBLISHED = and_(
     col(BankItem.verification_method).is_not(None), col(BankItem.retired_at).is_(None)
 )
 """WHERE condition for the items that students may be given."""
+
+ITEM_VERSION = func.concat(BankItem.content_hash, BankItem.verification_method)
+"""Changes whenever the item that students receive does."""
 
 TEACHING_ORDER = (
     col(BankItem.topic_id),

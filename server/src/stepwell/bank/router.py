@@ -1,3 +1,4 @@
+import asyncio
 import gzip
 from typing import Annotated
 
@@ -36,5 +37,5 @@ async def get_bank(
     if "gzip" in request.headers.get("Accept-Encoding", ""):
         headers |= {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
     else:
-        body = gzip.decompress(body)
+        body = await asyncio.to_thread(gzip.decompress, body)
     return Response(body, media_type="application/json", headers=headers)

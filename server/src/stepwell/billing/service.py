@@ -8,11 +8,18 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from stepwell.accounts.models import User
 from stepwell.billing.models import EntitlementState, OrderStatus, StoreOrder, Tier
 from stepwell.billing.schemas import BillingEvent, EntitlementRead
-from stepwell.billing.tiers import find_current_order, grants_plus
+from stepwell.billing.tiers import GRANTS_PLUS, IS_OWN_ORDER
 from stepwell.errors import DomainError
 from stepwell.live.events import LiveEventKind, publish_event
 
 STATUS_PRECEDENCE = {status: index for index, status in enumerate(OrderStatus)}
+# The order that grants Plus for longest, or else the one with the latest expiry.
+SELECT_CURRENT_ORDER = (
+    select(StoreOrder, GRANTS_PLUS)
+    .where(IS_OWN_ORDER)
+    .order_by(GRANTS_PLUS.desc(), col(StoreOrder.expires_at).desc())
+    .limit(1)
+)
 
 
 class OrderConflictError(DomainError):
@@ -21,12 +28,14 @@ class OrderConflictError(DomainError):
 
 
 async def get_entitlement(db_session: AsyncSession, user: User, now: datetime) -> EntitlementRead:
-    order = await find_current_order(db_session, user, now)
-    if order is None:
+    rows = await db_session.exec(SELECT_CURRENT_ORDER, params={"user_id": user.id, "now": now})
+    row = rows.first()
+    if row is None:
         return EntitlementRead(tier=Tier.FREE, state=EntitlementState.NONE)
+    order, grants_plus = row
     return EntitlementRead(
-        tier=Tier.PLUS if grants_plus(order, now) else Tier.FREE,
-        state=compute_entitlement_state(order, now),
+        tier=Tier.PLUS if grants_plus else Tier.FREE,
+        state=get_plus_state(order) if grants_plus else EntitlementState.EXPIRED,
         plan=order.plan,
         expires_at=order.expires_at,
         store_order_id=order.id,
@@ -34,9 +43,7 @@ async def get_entitlement(db_session: AsyncSession, user: User, now: datetime) -
     )
 
 
-def compute_entitlement_state(order: StoreOrder, now: datetime) -> EntitlementState:
-    if not grants_plus(order, now):
-        return EntitlementState.EXPIRED
+def get_plus_state(order: StoreOrder) -> EntitlementState:
     return EntitlementState.GRACE if order.status is OrderStatus.GRACE else EntitlementState.ACTIVE
 
 

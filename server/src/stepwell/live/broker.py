@@ -7,6 +7,7 @@ from uuid import UUID
 import psycopg
 import structlog
 
+from stepwell.database import CONNECT_TIMEOUT_SECONDS
 from stepwell.live.events import NOTIFICATION_CHANNEL, EventNotification, LiveEvent, LiveEventKind
 
 RECONNECT_DELAY_SECONDS = 1
@@ -48,7 +49,9 @@ class EventBroker:
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _relay_until_disconnected(self) -> None:
-        connection = await psycopg.AsyncConnection.connect(self._database_url, autocommit=True)
+        connection = await psycopg.AsyncConnection.connect(
+            self._database_url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
+        )
         async with connection:
             await connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
             for user_id in self._queues_by_user_id:

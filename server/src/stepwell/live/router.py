@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stepwell.auth.sessions import authenticate_session, decode_session_id
 from stepwell.config import Settings
+from stepwell.database import UNAVAILABLE_ERRORS
 from stepwell.dependencies import AppSettings, CurrentTime, DbSession
 from stepwell.errors import UnauthorizedError
 from stepwell.live.broker import EventBroker, EventQueue
@@ -36,6 +37,9 @@ async def stream_events(
             user_id = await authenticate_socket(websocket, db_session, settings, now)
         except (TimeoutError, ValidationError, UnauthorizedError):
             await websocket.close(status.WS_1008_POLICY_VIOLATION)
+            return
+        except UNAVAILABLE_ERRORS:
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
             return
 
         broker: EventBroker = websocket.app.state.event_broker

@@ -38,7 +38,7 @@ async def recover_paper(
 async def list_paper_changes(
     db_session: DbSession, user: AuthenticatedUser, cursor: ChangeCursor = 0
 ) -> ChangePage[PaperSummary]:
-    return await service.list_paper_changes(db_session, user.id, cursor)
+    return await service.PAPER_FEED.load_page(db_session, user.id, cursor)
 
 
 @router.get("/papers/{paperId}")

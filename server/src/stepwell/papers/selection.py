@@ -3,15 +3,15 @@
 from itertools import chain, zip_longest
 from math import ceil
 from operator import attrgetter
-from uuid import UUID
 
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from stepwell.bank.models import BankItem
+from stepwell.accounts.models import User
+from stepwell.bank.schemas import PracticeItem
 from stepwell.errors import DomainError
 from stepwell.papers.schemas import PaperCreate
 from stepwell.practice.item_states import ItemState, list_item_states
+from stepwell.practice.items import load_bank_items
 from stepwell.practice.mastery import get_mastery_by_topic
 from stepwell.practice.schemas import SET_SIZE
 from stepwell.practice.selection import select_items
@@ -28,21 +28,20 @@ class TooFewItemsError(DomainError):
 
 
 async def select_paper_items(
-    db_session: AsyncSession, user_id: UUID, request: PaperCreate
-) -> list[BankItem]:
+    db_session: AsyncSession, user: User, request: PaperCreate
+) -> list[PracticeItem]:
     """Return the items from easy to hard. The weakest topics get any uneven remainder."""
-    mastery = await get_mastery_by_topic(db_session, user_id)
+    mastery = await get_mastery_by_topic(db_session, user.id)
     topic_ids = sorted(request.topic_ids, key=lambda topic_id: mastery.get(topic_id, 0))
     set_count = ceil(request.question_count / SET_SIZE)
     # Seeded with the paper's ID: a blank item stays unseen, and would otherwise open every paper.
     queues = [
-        select_items(await list_item_states(db_session, user_id, topic_id), request.id, set_count)
+        select_items(await list_item_states(db_session, user.id, topic_id), request.id, set_count)
         for topic_id in topic_ids
     ]
     states = interleave_queues(queues, request.question_count)
-    item_ids = [state.id for state in sorted(states, key=attrgetter("difficulty"))]
-    items = await db_session.exec(select(BankItem).where(col(BankItem.id).in_(item_ids)))
-    return sorted(items, key=lambda item: item_ids.index(item.id))
+    states.sort(key=attrgetter("difficulty"))
+    return await load_bank_items(db_session, states, request.locale or user.locale)
 
 
 def interleave_queues(queues: list[list[ItemState]], question_count: int) -> list[ItemState]:

@@ -9,7 +9,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stepwell.accounts.locks import lock_user
 from stepwell.accounts.models import User
-from stepwell.bank.schemas import ItemOrigin, PracticeItem
 from stepwell.bank.topics import TOPICS
 from stepwell.errors import IdConflictError
 from stepwell.practice.generation import generate_items
@@ -67,16 +66,3 @@ async def list_stored_items(
     if any(item.topic_id != body.topic_id for item in items):
         raise IdConflictError("AI set", body.id)
     return items
-
-
-def build_ai_practice_item(item: AiItem) -> PracticeItem:
-    return PracticeItem.model_validate(
-        {
-            **item.content,
-            "id": item.id,
-            "topic_id": item.topic_id,
-            "origin": ItemOrigin.AI,
-            "verified": False,
-            "verification_method": None,
-        }
-    )

@@ -14,10 +14,9 @@ from stepwell.practice.schemas import MAX_ANSWER_LENGTH, SET_SIZE
 from stepwell.providers.container import Providers
 from stepwell.providers.language_model import ModelError
 from stepwell.providers.solver_pool import SolverPool
+from stepwell.questions.solver_calls import format_rich_text, try_solver_call
 from stepwell.schemas import ApiModel
-from stepwell.solver.api import format_question
 from stepwell.solver.claims import Verdict, check_answer_key
-from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.steps import Step
 
 # The spare items replace dropped ones without a second model call.
@@ -98,13 +97,11 @@ async def check_item(solver_pool: SolverPool, item: GeneratedItem) -> ItemConten
     answer_key = item.answer_key.strip()
     choices = item.choices if item.answer_type is AnswerType.CHOICE else None
     answer = choices[CHOICE_LETTERS.index(answer_key)] if choices else answer_key
-    try:
-        if await solver_pool.run(check_answer_key, item.prompt, answer) is Verdict.FAILED:
-            return None
-        display_answer = answer if choices else await solver_pool.run(format_question, answer)
-    except UnsupportedQuestionError:
-        # The item exceeded the solver's time or memory limit, which no school question does.
+    verdict = await try_solver_call(solver_pool, check_answer_key, item.prompt, answer)
+    # Without a verdict, the item exceeded the solver's limits, which no school question does.
+    if verdict in (None, Verdict.FAILED):
         return None
+    display_answer = answer if choices else await format_rich_text(solver_pool, answer)
     return ItemContent(
         prompt=item.prompt,
         answer_type=item.answer_type,

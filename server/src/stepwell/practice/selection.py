@@ -12,12 +12,12 @@ from stepwell.practice.schemas import SET_SIZE
 MISSED_ITEMS_PER_SET = 2
 
 
-def select_items(items: list[ItemState], user_id: UUID, set_count: int) -> list[ItemState]:
+def select_items(items: list[ItemState], seed: UUID, set_count: int) -> list[ItemState]:
     """Return the items of the next `set_count` sets, each set ordered from easy to hard."""
     seen = sorted((item for item in items if item.answered_at), key=attrgetter("answered_at"))
     missed = [item for item in seen if not item.correct]
     solved = [item for item in seen if item.correct]
-    remaining = [*order_unseen_items(items, user_id), *missed, *solved]
+    remaining = [*order_unseen_items(items, seed), *missed, *solved]
 
     selected: list[ItemState] = []
     for _ in range(set_count):
@@ -28,11 +28,11 @@ def select_items(items: list[ItemState], user_id: UUID, set_count: int) -> list[
     return selected
 
 
-def order_unseen_items(items: list[ItemState], user_id: UUID) -> list[ItemState]:
-    """Rotate through the patterns, least practised and easiest first, in a per-user order."""
+def order_unseen_items(items: list[ItemState], seed: UUID) -> list[ItemState]:
+    """Rotate through the patterns, least practised and easiest first, shuffled by `seed`."""
     unseen = sorted(
         (item for item in items if item.answered_at is None),
-        key=lambda item: sha256(user_id.bytes + item.id.bytes).digest(),
+        key=lambda item: sha256(seed.bytes + item.id.bytes).digest(),
     )
     pattern_counts = Counter(item.pattern for item in items if item.answered_at)
     round_numbers: dict[UUID, int] = {}

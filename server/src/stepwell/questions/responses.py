@@ -2,7 +2,7 @@
 
 from stepwell.bank.topics import TOPICS
 from stepwell.questions.models import Question, Solution
-from stepwell.questions.schemas import QuestionBase, QuestionRead, QuestionSource, SolutionRead
+from stepwell.questions.schemas import QuestionRead, QuestionSource, SolutionRead
 from stepwell.scans.models import Scan
 from stepwell.scans.schemas import CropRect
 from stepwell.steps import Explanation
@@ -12,8 +12,8 @@ EMPTY_EXPLANATION = Explanation(
 )
 
 
-def build_question_base(question: Question) -> QuestionBase:
-    return QuestionBase(
+def build_question_read(question: Question, scan: Scan | None) -> QuestionRead:
+    return QuestionRead(
         id=question.id,
         source=QuestionSource.PHOTO if question.scan_id else QuestionSource.TYPED,
         scan_id=question.scan_id,
@@ -22,12 +22,6 @@ def build_question_base(question: Question) -> QuestionBase:
         subject=question.subject,
         topic_id=question.topic_id,
         created_at=question.created_at,
-    )
-
-
-def build_question_read(question: Question, scan: Scan | None) -> QuestionRead:
-    return QuestionRead(
-        **dict(build_question_base(question)),
         topic_name=TOPICS[question.topic_id].name if question.topic_id else None,
         image_url=f"/scans/{scan.id}/image" if scan else None,
         crop_rect=CropRect.model_validate(scan.crop_rect) if scan else None,

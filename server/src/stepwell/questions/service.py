@@ -1,10 +1,10 @@
 """Creating, reading, listing and deleting questions. `solving` solves them."""
 
 from datetime import datetime, timedelta
-from functools import partial
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import bindparam
+from sqlmodel import case, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stepwell.errors import IdConflictError, NotFoundError
@@ -12,13 +12,13 @@ from stepwell.providers.solver_pool import SolverPool
 from stepwell.questions.attempts import fail_expired_attempts
 from stepwell.questions.models import Question, Solution, SolutionStatus
 from stepwell.questions.responses import (
-    build_question_base,
     build_question_read,
     build_solution_read,
 )
 from stepwell.questions.schemas import (
     QuestionDetail,
     QuestionPreview,
+    QuestionSource,
     QuestionSummary,
     SolutionCreate,
 )
@@ -26,10 +26,27 @@ from stepwell.questions.solver_calls import format_rich_text
 from stepwell.rate_limits.service import RateLimit, enforce_rate_limit
 from stepwell.scans.models import Scan
 from stepwell.scans.service import get_scan
-from stepwell.sync.changes import ChangePage, list_changes, record_change
+from stepwell.sync.changes import ChangeFeed, ChangePage, record_change
 from stepwell.sync.models import Collection
 
 PREVIEW_RATE_LIMIT = RateLimit("previews", 120, timedelta(minutes=1))
+QUESTION_SOURCE = case(
+    (col(Question.scan_id).is_(None), QuestionSource.TYPED.value), else_=QuestionSource.PHOTO.value
+).label("source")
+QUESTION_FEED = ChangeFeed(
+    Collection.QUESTIONS,
+    ChangePage[QuestionSummary],
+    select(Question, QUESTION_SOURCE, Solution.status, Solution.uncertain)
+    .join_from(Question, Solution)
+    .where(col(Question.deleted_at).is_(None)),
+)
+SELECT_QUESTION_ROWS = (
+    select(Question, Solution, Scan)
+    .join_from(Question, Solution)
+    .outerjoin_from(Question, Scan)
+    .where(Question.user_id == bindparam("user_id"), Question.id == bindparam("question_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 async def get_question(db_session: AsyncSession, user_id: UUID, question_id: UUID) -> Question:
@@ -65,11 +82,7 @@ async def load_question_rows(
 ) -> tuple[Question, Solution, Scan | None]:
     """Return the current rows of a question that has a solution, even if it is deleted."""
     rows = await db_session.exec(
-        select(Question, Solution, Scan)
-        .join_from(Question, Solution)
-        .outerjoin_from(Question, Scan)
-        .where(Question.user_id == user_id, Question.id == question_id)
-        .execution_options(populate_existing=True)
+        SELECT_QUESTION_ROWS, params={"user_id": user_id, "question_id": question_id}
     )
     row = rows.first()
     if row is None:
@@ -96,33 +109,11 @@ async def list_question_changes(
     db_session: AsyncSession, user_id: UUID, cursor: int, now: datetime
 ) -> ChangePage[QuestionSummary]:
     """Return the page after `cursor`, failing expired attempts. The caller must commit."""
-    load_items = partial(load_summaries, user_id=user_id)
-    page = await list_changes(db_session, user_id, Collection.QUESTIONS, cursor, load_items)
+    page = await QUESTION_FEED.load_page(db_session, user_id, cursor)
     if all(item.status is not SolutionStatus.PENDING for item in page.items):
         return page
     await fail_expired_attempts(db_session, user_id, now)
-    return await list_changes(db_session, user_id, Collection.QUESTIONS, cursor, load_items)
-
-
-async def load_summaries(
-    db_session: AsyncSession, question_ids: list[UUID], user_id: UUID
-) -> dict[UUID, QuestionSummary]:
-    rows = await db_session.exec(
-        select(Question, col(Solution.status), col(Solution.uncertain))
-        .join_from(Question, Solution)
-        .where(
-            Question.user_id == user_id,
-            col(Question.id).in_(question_ids),
-            col(Solution.question_id).in_(question_ids),
-            col(Question.deleted_at).is_(None),
-        )
-    )
-    return {
-        question.id: QuestionSummary(
-            **dict(build_question_base(question)), status=status, uncertain=uncertain
-        )
-        for question, status, uncertain in rows
-    }
+    return await QUESTION_FEED.load_page(db_session, user_id, cursor)
 
 
 async def delete_question(

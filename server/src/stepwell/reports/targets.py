@@ -7,13 +7,10 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stepwell.accounts.models import User
-from stepwell.bank.models import BankItem
-from stepwell.bank.service import build_practice_item
 from stepwell.errors import NotFoundError
 from stepwell.essays.models import EssayResult
 from stepwell.essays.schemas import EssayContent
-from stepwell.practice.ai_sets import build_ai_practice_item
-from stepwell.practice.service import get_ai_item
+from stepwell.practice.items import get_practice_item
 from stepwell.questions.responses import build_solution_read
 from stepwell.questions.service import load_question_rows
 from stepwell.reports.models import ReportTargetKind
@@ -73,10 +70,7 @@ async def load_essay_result(db_session: AsyncSession, user: User, target_id: UUI
 
 
 async def load_practice_item(db_session: AsyncSession, user: User, target_id: UUID) -> ReportTarget:
-    if bank_item := await db_session.get(BankItem, target_id):
-        item = build_practice_item(bank_item, user.locale)
-    else:
-        item = build_ai_practice_item(await get_ai_item(db_session, user.id, target_id))
+    item = await get_practice_item(db_session, user, target_id)
     question = "\n".join([item.prompt, *(item.choices or [])])
     lines = format_working(question, item.solution_steps, item.display_answer)
     return ReportTarget([f"Source: {item.origin}", *lines])

@@ -13,4 +13,4 @@ router = APIRouter(tags=["review"])
 async def list_card_changes(
     db_session: DbSession, user: AuthenticatedUser, cursor: ChangeCursor = 0
 ) -> ChangePage[CardRead]:
-    return await service.list_card_changes(db_session, user.id, cursor)
+    return await service.CARD_FEED.load_page(db_session, user.id, cursor)

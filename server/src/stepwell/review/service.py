@@ -1,10 +1,10 @@
 """Stores review cards and their grades. The phone computes every schedule."""
 
 from collections import Counter
-from datetime import date, datetime
+from datetime import date
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stepwell.accounts.models import User
@@ -12,29 +12,10 @@ from stepwell.errors import NotFoundError
 from stepwell.local_time import compute_day_end, compute_local_date
 from stepwell.review.models import CardReview, ReviewCard, ScheduleColumns
 from stepwell.review.schemas import CardFaces, CardProgress, CardRead
-from stepwell.sync.changes import ChangePage, list_changes, record_change
+from stepwell.sync.changes import ChangeFeed, ChangePage, record_change
 from stepwell.sync.models import Collection
 
-
-async def list_card_changes(
-    db_session: AsyncSession, user_id: UUID, cursor: int
-) -> ChangePage[CardRead]:
-    async def load_cards(db_session: AsyncSession, card_ids: list[UUID]) -> dict[UUID, CardRead]:
-        cards = await db_session.exec(
-            select(ReviewCard).where(
-                ReviewCard.user_id == user_id, col(ReviewCard.id).in_(card_ids)
-            )
-        )
-        return {card.id: CardRead.model_validate(card) for card in cards}
-
-    return await list_changes(db_session, user_id, Collection.CARDS, cursor, load_cards)
-
-
-async def count_due_cards(db_session: AsyncSession, user_id: UUID, due_by: datetime) -> int:
-    result = await db_session.exec(
-        select(func.count()).where(ReviewCard.user_id == user_id, ReviewCard.due_at <= due_by)
-    )
-    return result.one()
+CARD_FEED = ChangeFeed(Collection.CARDS, ChangePage[CardRead], select(ReviewCard))
 
 
 async def count_due_cards_by_date(

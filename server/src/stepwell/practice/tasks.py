@@ -1,3 +1,0 @@
-from stepwell.periodic import PeriodicTask
-
-PERIODIC_TASKS: list[PeriodicTask] = []
