@@ -106,6 +106,18 @@ def test_traditional_chinese_is_doubtful_without_tesseract(monkeypatch, tmp_path
     assert QuestionReader().read_image(load_fixture("traditional"), Locale.ZH_HANT).confidence < 0.7
 
 
+def test_traditional_chinese_is_doubtful_after_a_tesseract_timeout(reader, monkeypatch):
+    monkeypatch.setattr("stepwell.ocr.tesseract.TIMEOUT_SECONDS", 0)
+
+    assert reader.read_image(load_fixture("traditional"), Locale.ZH_HANT).confidence < 0.7
+
+
+def test_traditional_chinese_is_doubtful_after_a_tesseract_failure(reader, monkeypatch):
+    monkeypatch.setattr("stepwell.ocr.tesseract.TRADITIONAL_CHINESE_MODEL", "missing")
+
+    assert reader.read_image(load_fixture("traditional"), Locale.ZH_HANT).confidence < 0.7
+
+
 def test_concurrent_readings_do_not_interfere(reader):
     images = [Canvas().write_text(f"{number}x = 24").image for number in (2, 3, 4)]
 

@@ -23,7 +23,14 @@ def is_traditional_chinese_available() -> bool:
 
 
 def read_traditional_lines(images: list[Image.Image]) -> list[list[Character]]:
-    """Return the characters of each one-line image. One process reads all of `images`."""
+    """Return the characters of each one-line image, or none if Tesseract fails or times out."""
+    try:
+        return _read_lines(images) if images else []
+    except (subprocess.SubprocessError, OSError, ElementTree.ParseError):
+        return [[] for _ in images]
+
+
+def _read_lines(images: list[Image.Image]) -> list[list[Character]]:
     document = BytesIO()
     images[0].save(document, format="TIFF", save_all=True, append_images=images[1:])
     arguments = ["stdin", "stdout", "-l", TRADITIONAL_CHINESE_MODEL, "--psm", RAW_LINE_MODE]
