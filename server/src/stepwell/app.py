@@ -9,6 +9,7 @@ from starlette.middleware.gzip import GZipMiddleware
 
 from stepwell.api import include_routers
 from stepwell.body_limit import BodyLimitMiddleware
+from stepwell.cache_control import NoStoreMiddleware
 from stepwell.config import Settings
 from stepwell.database import create_engine, create_session_factory
 from stepwell.error_handlers import register_error_handlers
@@ -41,6 +42,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     include_routers(app)
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
