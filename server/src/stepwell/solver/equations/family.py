@@ -37,6 +37,7 @@ METHOD_RULE_KEYS = {
     Method.QUADRATIC_FORMULA: {"quadratic.compute_discriminant"},
     Method.FACTORING: {"quadratic.split_zero_product", "quadratic.use_repeated_factor"},
 }
+REWRITING_CONCEPTS = {"subject", "completing_the_square", "balance_property", "formula"}
 CONCEPTS = (
     SOLVING_CONCEPTS
     | ROUNDING_CONCEPTS
@@ -47,6 +48,8 @@ CONCEPTS = (
 def solve_equation_question(question: Question) -> Solution | None:
     has_relation = any(isinstance(statement, Relation) for statement in question.statements)
     if not asks_for_solutions(question) or not (has_relation or "zeros" in question.concepts):
+        return None
+    if asks_only_for_rewrite(question):
         return None
     question, rounding = extract_rounding(question)
     if rounding is None and re.search("as decimal|#.* decimal$", question.outline):
@@ -76,6 +79,13 @@ def solve_equation_question(question: Question) -> Solution | None:
     if "classify" in question.concepts:
         solution = classify_equation(solution)
     return replace(solution, steps=[*steps, *solution.steps]) if steps or solution.steps else None
+
+
+def asks_only_for_rewrite(question: Question) -> bool:
+    """True for "rearrange x² = 3x + 4", which names neither the roots nor a subject."""
+    names_subject = any(isinstance(statement, Variable) for statement in question.statements)
+    has_goal = names_subject or not question.concepts.isdisjoint({"solve", "zeros"})
+    return not has_goal and not question.concepts.isdisjoint(REWRITING_CONCEPTS)
 
 
 def choose_variable(

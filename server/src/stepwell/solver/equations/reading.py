@@ -58,7 +58,8 @@ def equate_to_zero(statement: Node) -> Node:
         case Relation((tree.Application(_, Variable(), 0), function), ("=",)):
             return tree.build_equation(function, tree.ZERO)
         case Relation((Variable() as name, function), ("=",)):
-            is_definition = name not in tree.get_variables(function)
+            # The x-intercepts of x = y² - 4 are not its values of y at x = 0.
+            is_definition = name not in (Variable("x"), *tree.get_variables(function))
             return tree.build_equation(function, tree.ZERO) if is_definition else statement
         case Relation():
             return statement

@@ -39,6 +39,9 @@ def solve_expression(question: Question) -> Solution | None:
     # "Solve 2x + 3" has lost its equals sign.
     if tree.get_variables(expression) and "solve" in question.concepts:
         return None
+    # "Rewrite 3 + 4 using the commutative property" asks for another form, not for the value.
+    if question.concepts == {"convert"}:
+        return None
     roots = apply_rules(expression, [(tree.Power, convert_typed_root)])
     if "assume_positive" in question.concepts:
         positive_variables = tree.get_variables(expression)

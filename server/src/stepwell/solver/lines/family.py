@@ -38,6 +38,7 @@ RELATIONSHIPS = {"parallel", "perpendicular"}
 DIRECTIONS = {"horizontal": tree.ZERO, "vertical": None}
 INTERCEPT_AXES = {"x_intercept": (X,), "y_intercept": (Y,), "intercepts": (X, Y)}
 SLOPE_AND_EQUATION = re.compile(r"^((what|is|calculate) )*slope .*equation|equation and slope\b")
+REQUESTED_INTERCEPT = re.compile("((what|is|calculate) )*[xy]_intercept of (?!#)")
 EQUATION_CONCEPTS = {"equation", "slope_intercept_form"}
 CONCEPTS = frozenset(
     {
@@ -69,6 +70,8 @@ def solve_line_question(question: Question) -> Solution | None:
             return find_intercepts(givens, axes, "slope" in concepts)
         if "slope" not in concepts and (has_template or "slope_intercept_form" in concepts):
             return rewrite_equation(givens)
+    if REQUESTED_INTERCEPT.match(question.outline):
+        return None
     derivation = derive_slope(givens, qualifiers)
     if derivation is None or not all(is_intercept_given(givens, axis) for axis in axes):
         return None

@@ -21,8 +21,7 @@ filler: [
   special product, special products, binomial squares, product of conjugates,
   product of complex conjugates, pascal's triangle, binomial theorem,
   product property, quotient property, power property, product to a power, quotient to a power,
-  quotient to a negative exponent, zero exponent, negative exponent, positive exponents,
-  positive indices, only positive exponents, without negative exponents, by writing it as division,
+  quotient to a negative exponent, zero exponent, negative exponent, by writing it as division,
   simplest radical form, simplified radical form,
   surd form, check by adding, check by multiplying, so that absolute values are not needed,
   do not convert any improper fractions to mixed numbers, if the trinomial cannot be factored,
@@ -34,6 +33,7 @@ simplify: [
   combine, combining, collect, collecting, rationalize, rationalise, rationalizing,
   rationalising, rationalize the denominator, rationalise the denominator,
   rationalizing the denominator, rationalising the denominator, single fraction,
+  positive exponents, positive indices, only positive exponents, without negative exponents,
   合并同类项, 合併同類項, 分母有理化, 有理化分母, 有理化,
 ]
 expand: [
