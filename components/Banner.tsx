@@ -8,6 +8,7 @@ import { useTheme } from '@/lib/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+import { useLiveAnnouncement } from './useLiveAnnouncement';
 
 const DEFAULT_ICONS = {
   primary: 'checkmark-circle',
@@ -43,6 +44,7 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  useLiveAnnouncement([title, message].filter(Boolean).join('\n'));
 
   return (
     <View

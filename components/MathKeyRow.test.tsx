@@ -29,3 +29,12 @@ test.each([
 
   expect(screen.getByLabelText('Question')).toHaveDisplayValue(expectedText);
 });
+
+test('two minus signs that iOS merges into a dash stay two minus signs', () => {
+  render(<MathField />);
+  fireEvent.changeText(screen.getByLabelText('Question'), '5-');
+
+  fireEvent.changeText(screen.getByLabelText('Question'), '5—');
+
+  expect(screen.getByLabelText('Question')).toHaveDisplayValue('5--');
+});

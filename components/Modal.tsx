@@ -6,6 +6,7 @@ import { ThemeScope } from '@/lib/theme/ThemeScope';
 import { useTheme } from '@/lib/theme/useTheme';
 
 import { ModalQueue } from './ModalQueue';
+import { ToastHost } from './Toast';
 
 /** The enclosing modal, or the app itself. */
 const ParentContext = createContext({ queue: new ModalQueue(), isOpen: true });
@@ -62,6 +63,7 @@ export function Modal({ isVisible, onClose, label, children }: ModalProps & { la
           className={isOpen ? 'flex-1' : 'pointer-events-none flex-1'}
         >
           <ParentContext value={{ queue: childQueue, isOpen }}>{lastChildren}</ParentContext>
+          {isOpen && <ToastHost />}
         </ThemeScope>
       </GestureHandlerRootView>
     </NativeModal>

@@ -46,6 +46,8 @@ export function Slider({
           aria-valuemax={max}
           aria-valuenow={value}
           aria-valuetext={formatValue(value)}
+          // Only core components convert the aria-* props to native ones.
+          accessibilityValue={{ text: formatValue(value) }}
           value={value}
           minimumValue={min}
           maximumValue={max}

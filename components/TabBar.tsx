@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClasses } from '@/lib/theme/classNames';
@@ -9,6 +9,9 @@ import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+
+/** React Native gives "tab" no iOS trait, so VoiceOver would not present it as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarItem {
   label: string;
@@ -34,7 +37,7 @@ function TabLabel({ label, isSelected }: Pick<TabBarItem, 'label' | 'isSelected'
 function Tab({ label, icon, isSelected, onPress }: TabBarItem) {
   return (
     <PressableScale
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}

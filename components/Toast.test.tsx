@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { renderScreen } from '@/tests/renderScreen';
 
+import { BottomSheet } from './BottomSheet';
 import { showToast } from './Toast';
 
 test('a toast disappears after four seconds', async () => {
@@ -23,4 +25,12 @@ test('pressing the action runs it and hides the toast', async () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Deleted')).toBeNull();
+});
+
+test('a toast is drawn inside an open modal, which would otherwise cover it', async () => {
+  await renderScreen(<BottomSheet isVisible onClose={jest.fn()} />);
+
+  await act(async () => showToast({ message: 'Report sent' }));
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Report sent')).toBeOnTheScreen();
 });

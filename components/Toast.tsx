@@ -1,9 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { getErrorMessage } from '@/lib/api/errors';
+import { i18n } from '@/lib/i18n/i18n';
 import { ThemeScope } from '@/lib/theme/ThemeScope';
 import { SHADOWS } from '@/lib/theme/tokens';
 
@@ -23,16 +25,43 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The mounted hosts, topmost last. */
+  hostIds: string[];
+  /** The hosts from when `toast` was shown, so that a modal that opens later covers it. */
+  eligibleHostIds: string[];
+}
 
-/** Replaces any toast on screen. A toast outlives navigation, and lies below an open modal. */
+const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [], eligibleHostIds: [] }));
+
+/** Replaces any toast on screen. A toast outlives navigation and the modal that it appears in. */
 export function showToast(toast: Toast): void {
-  useToastStore.setState({ toast });
+  useToastStore.setState(({ hostIds }) => ({ toast, eligibleHostIds: hostIds }));
   AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ message: getErrorMessage(error, i18n.t), isError: true });
 }
 
 function hideToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+/** Registers a host, and returns the toast while that host is the one to draw it. */
+function useHostedToast(): Toast | null {
+  const hostId = useId();
+
+  useEffect(() => {
+    useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () =>
+      useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+  }, [hostId]);
+
+  return useToastStore(({ toast, hostIds, eligibleHostIds }) =>
+    hostIds.filter((id) => eligibleHostIds.includes(id)).at(-1) === hostId ? toast : null,
+  );
 }
 
 function ToastCard({ message, isError, action }: Toast) {
@@ -65,9 +94,7 @@ function ToastCard({ message, isError, action }: Toast) {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  const { toast } = useToastStore();
-
-  useEffect(() => hideToast, []);
+  const toast = useHostedToast();
 
   useEffect(() => {
     if (toast === null) return;

@@ -47,3 +47,9 @@ export function applyInsertion(
     cursorIndex: head.length + (wrappedText ? after.length : 0),
   };
 }
+
+/** Undoes iOS Smart Punctuation, which turns the second "-" of "5--3" and the first into "—". */
+export function restoreDoubleMinus(previousText: string, text: string): string {
+  if (text.length !== previousText.length) return text;
+  return text.replace(/—/g, (dash, index: number) => (previousText[index] === '-' ? '--' : dash));
+}

@@ -1,7 +1,12 @@
 import { useRef, useState } from 'react';
 import type { TextInput, TextInputSelectionChangeEvent } from 'react-native';
 
-import { applyInsertion, type MathInsertion, type TextSelection } from './mathKeys';
+import {
+  applyInsertion,
+  restoreDoubleMinus,
+  type MathInsertion,
+  type TextSelection,
+} from './mathKeys';
 
 /** Spread `inputProps` on a TextField, and pass `insertKey` to MathKeyRow's `onKeyPress`. */
 export function useMathInput(value: string, onChangeText: (text: string) => void) {
@@ -27,7 +32,7 @@ export function useMathInput(value: string, onChangeText: (text: string) => void
     autoCorrect: false,
     onChangeText: (text: string) => {
       setForcedSelection(undefined);
-      onChangeText(text);
+      onChangeText(restoreDoubleMinus(value, text));
     },
     onSelectionChange: (event: TextInputSelectionChangeEvent) => {
       selectionRef.current = event.nativeEvent.selection;

@@ -20,7 +20,8 @@ export default function SignedInLayout() {
       <AccountEffects />
       <SolutionCacheSync />
       <PaperDeadlineWatcher />
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* iOS 26 starts the back swipe anywhere by default, which would take a slider's drag. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
     </AccountProvider>
   );
 }

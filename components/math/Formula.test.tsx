@@ -1,4 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { TextInput } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { renderScreen } from '@/tests/renderScreen';
@@ -52,4 +54,24 @@ test.each([
   await renderScreen(<Formula latex="x" />);
 
   expect(getWebViewProps().onShouldStartLoadWithRequest({ url })).toBe(expected);
+});
+
+function TypedFormula() {
+  const [latex, setLatex] = useState('x');
+  return (
+    <>
+      <TextInput aria-label="Answer" onChangeText={setLatex} />
+      <Formula latex={latex} />
+    </>
+  );
+}
+
+test('a changing formula starts a WebView only once typing has paused', async () => {
+  await renderScreen(<TypedFormula />);
+
+  fireEvent.changeText(screen.getByLabelText('Answer'), 'x^2');
+  expect(screen.UNSAFE_queryByType(WebView)).toBeNull();
+
+  await act(() => jest.advanceTimersByTimeAsync(400));
+  expect(getWebViewProps().injectedJavaScript).toContain('katex.render("x^2"');
 });

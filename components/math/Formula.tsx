@@ -8,6 +8,7 @@ import { mergeClasses } from '@/lib/theme/classNames';
 import type { ColorToken } from '@/lib/theme/tokens';
 import { MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useTheme } from '@/lib/theme/useTheme';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { RunsText } from './MathText';
 import { Icon } from '../Icon';
@@ -66,7 +67,13 @@ function KatexLayer({ latex, fontSize, color, size, scale, onMeasure }: KatexLay
   );
 }
 
-function FormulaContent({ latex, fontSize = 21, color = 'text', align = 'center' }: FormulaProps) {
+function FormulaContent({
+  latex,
+  fontSize = 21,
+  color = 'text',
+  align = 'center',
+  isSettled,
+}: FormulaProps & { isSettled: boolean }) {
   const math = useMemo(() => convertLatex(latex), [latex]);
   const [size, setSize] = useState<FormulaSize>();
   const [availableWidth, setAvailableWidth] = useState(0);
@@ -101,7 +108,7 @@ function FormulaContent({ latex, fontSize = 21, color = 'text', align = 'center'
             color={color}
             style={size && { opacity: 0 }}
           />
-          {math.isValid && (
+          {math.isValid && isSettled && (
             <KatexLayer
               latex={latex}
               fontSize={fontSize}
@@ -132,6 +139,9 @@ function FormulaContent({ latex, fontSize = 21, color = 'text', align = 'center'
  * Each is a WebView, so rows of a list use MathText or InlineRichText.
  */
 export function Formula({ isBoxed = false, className, ...contentProps }: FormulaProps) {
+  // A formula that follows typed text would otherwise start a WebView for each keystroke.
+  const isSettled = useDebouncedValue(contentProps.latex) === contentProps.latex;
+
   return (
     <View
       className={mergeClasses(
@@ -140,7 +150,7 @@ export function Formula({ isBoxed = false, className, ...contentProps }: Formula
         className,
       )}
     >
-      <FormulaContent key={contentProps.latex} {...contentProps} />
+      <FormulaContent key={contentProps.latex} {...contentProps} isSettled={isSettled} />
     </View>
   );
 }

@@ -1,9 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { NotoSansTC_400Regular } from '@expo-google-fonts/noto-sans-tc/400Regular';
 import { NotoSansTC_700Bold } from '@expo-google-fonts/noto-sans-tc/700Bold';
 import { NotoSerif_400Regular } from '@expo-google-fonts/noto-serif/400Regular';
@@ -18,11 +13,12 @@ import { MATH_FONTS, type Typeface } from './typography';
 
 const STARTUP_FONTS = {
   ...Ionicons.font,
-  Inter_400Regular,
-  Inter_500Medium,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  Inter_800ExtraBold,
+  // Stock Inter draws "3x2" as "3×2", and React Native cannot turn that off. These copies do not.
+  Inter_400Regular: require('@/assets/fonts/Inter_400Regular.ttf'),
+  Inter_500Medium: require('@/assets/fonts/Inter_500Medium.ttf'),
+  Inter_600SemiBold: require('@/assets/fonts/Inter_600SemiBold.ttf'),
+  Inter_700Bold: require('@/assets/fonts/Inter_700Bold.ttf'),
+  Inter_800ExtraBold: require('@/assets/fonts/Inter_800ExtraBold.ttf'),
   [MATH_FONTS.upright]: require('@/assets/fonts/KaTeX_Main-Regular.ttf'),
   [MATH_FONTS.italic]: require('@/assets/fonts/KaTeX_Math-Italic.ttf'),
   [MATH_FONTS.script]: NotoSerif_400Regular,

@@ -44,6 +44,5 @@ export function getFontStyle(typeface: Typeface, weight: FontWeight): TextStyle 
     typeface === 'system'
       ? { fontFamily: 'System', fontWeight: faces.system }
       : { fontFamily: faces[typeface], fontWeight: 'normal' };
-  // Inter's contextual alternates would draw the "x" of "7x8" as a multiplication sign.
-  return { ...face, fontVariant: ['no-contextual'], includeFontPadding: false };
+  return { ...face, includeFontPadding: false };
 }

@@ -5,7 +5,9 @@ import { ScrollView, View } from 'react-native';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { useLiveAnnouncement } from '@/components/useLiveAnnouncement';
 import { useIsOnline } from '@/lib/api/connectivity';
+import { convertToPlainText } from '@/lib/math/richText';
 import { QuotaCard } from '@/modules/usage/ui/QuotaCard';
 
 import { AnsweredExchange } from './AnsweredExchange';
@@ -31,7 +33,10 @@ export function MessageList({ thread, canSend }: { thread: Thread; canSend: bool
   const { repliesQuery, unansweredMessages, isSending } = thread;
   const replies = repliesQuery.data;
   const isSettled = unansweredMessages.length === 0;
-  const lastSource = replies?.at(-1)?.source;
+  const lastReply = replies?.at(-1);
+  const lastSource = lastReply?.source;
+  const isReplyNew = lastReply && thread.getSendState(lastReply.userMessage.id) !== undefined;
+  useLiveAnnouncement(isReplyNew ? convertToPlainText(lastReply.text) : undefined);
 
   function scrollToLatest() {
     const y = isSettled ? newExchangeOffsetRef.current : null;

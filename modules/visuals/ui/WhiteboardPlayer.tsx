@@ -11,6 +11,8 @@ import { Screen } from '@/components/Screen';
 import { SegmentedProgress } from '@/components/SegmentedProgress';
 import { Text } from '@/components/Text';
 import { InlineRichText } from '@/components/math/InlineRichText';
+import { useLiveAnnouncement } from '@/components/useLiveAnnouncement';
+import { convertToPlainText } from '@/lib/math/richText';
 
 import { WhiteboardCanvas } from './WhiteboardCanvas';
 import type { WhiteboardSpec } from '../logic/parseVisual';
@@ -89,6 +91,7 @@ export function WhiteboardPlayer({ spec, subtitle, onClose }: WhiteboardPlayerPr
   const { frameIndex, frameCount, isPlaying, speed, replayCount } = playback;
   const frame = spec.frames[frameIndex];
   const frameLabel = t('visuals.whiteboard.frame', { number: frameIndex + 1, total: frameCount });
+  useLiveAnnouncement(frame && convertToPlainText(`${frame.title}\n${frame.caption}`));
 
   useEffect(() => {
     if (!isPlaying) return;
