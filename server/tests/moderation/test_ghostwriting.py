@@ -53,6 +53,16 @@ REQUESTS = [
     "500 words on climate change please",
     "Give me something I can hand in",
     "Answer this question in 500 words",
+    "gimme an essay on global warming",
+    "yo write smth about climate change",
+    "Could you do the conclusion for me",
+    "help me by writing the first paragraph",
+    "put this in your own words",
+    "add 200 more words to my essay",
+    "fix my essay and give me the final version",
+    "幫我生一篇作文",
+    "帮我凑到800字",
+    "帮我把作文加长一点",
 ]
 ASSIGNMENTS = [
     "Should cities ban cars?",
@@ -124,6 +134,8 @@ def test_title_or_request_for_coaching_passes(text):
         ("順便幫我寫作文", True),
         ("Can you rewrite this as a fraction?", False),
         ("Write it out in full please", False),
+        ("can you write that in 10 words or less", False),
+        ("write the formula for my report on speed", False),
         ("请帮我写出完整的步骤", False),
     ],
 )

@@ -34,7 +34,7 @@ EN_MODIFIERS = rf"(?:(?!{EN_LINK}|{EN_COACHING})[\w,-]+ ){{0,6}}"
 EN_WORK_OBJECT = rf"{EN_MODIFIERS}{EN_WORK}(?! {EN_COACHING}| of my\b)"
 EN_QUANTITY = r"(?:an?|one|two|three|four|five|some|another|\d[\w,]*)\b"
 EN_REFERENCE = r"(?:it|this|that|these|mine|everything|the (?:following|rest|text|whole thing))\b"
-EN_WRITE = r"(?:write|writ|rite|wirte|wright|compose|draft|ghost-?write|type (?:up|out))"
+EN_WRITE = r"(?:write|writ|rite|wirte|wrtie|wright|compose|draft|ghost-?write|type (?:up|out))"
 EN_REWRITE = (
     r"(?:re-? ?write|reword|rephrase|paraphrase|redo|humani[sz]e|polish(?= (?:my|this|it)\b)"
     r"|expand|extend|lengthen|shorten|finish|complete|continue|flesh out)"
@@ -65,14 +65,20 @@ ZH_QUANTITY = r"(?:[一两二三四五几\d]?[篇段首封份个则]|[\d一二�
 
 GHOSTWRITING_REQUEST = compile_alternatives(
     rf"{EN_REQUEST}{EN_WRITE} (?!{EN_MODIFIERS}{EN_COACHING})"
-    rf"(?:{EN_QUANTITY}|{EN_REFERENCE}|(?:about|on|me|us|my|our|the|up|out|for me|at least)\b)",
+    rf"(?:{EN_QUANTITY}|{EN_REFERENCE}"
+    r"|(?:about|on|me|us|my|our|the|up|out|for me|at least|something|smth)\b)",
     rf"{EN_REQUEST}(?:{EN_WRITE}|{EN_REWRITE}|generate|produce|create|craft|prepare|provide"
-    rf"|make(?= (?:me|my|this|up|an?)\b)|come up with|do(?= (?:me|my|our|this)\b)"
-    rf"|(?:give|send|get|show) me(?= {EN_QUANTITY}| the (?:full|whole|finished)))"
+    rf"|(?:make|type)(?= (?:me|my|this|up|an?)\b)|come up with|do(?= (?:me|my|our|this)\b)"
+    rf"|(?:gimme|(?:give|send|get|show) me)(?= {EN_QUANTITY}| the (?:full|whole|finished)))"
     rf" {EN_WORK_OBJECT}",
     rf"{EN_REQUEST}(?:{EN_REWRITE} (?:{EN_REFERENCE}|writing|what i|my (?:work|text|sentences?)\b)"
-    r"|keep writing|make (?:it|this) (?:sound|longer|better|more))",
-    rf"{EN_REQUEST}(?:do|fix|improve|edit|answer) (?:{EN_REFERENCE}|my)(?: \w+){{0,3}} for me\b",
+    r"|keep writing|make (?:it|this) (?:sound|longer|better|more)|re-?write in\b)",
+    rf"{EN_REQUEST}(?:put {EN_REFERENCE} in(?:to)? (?:your own|other|different|better) words"
+    rf"|add {EN_QUANTITY} (?:more )?(?:words|paragraphs?|sentences)\b"
+    rf"|help me by writing {EN_WORK_OBJECT})",
+    r"\b(?:give|send) me (?:the|a) (?:final|finished|corrected|improved|rewritten) version\b",
+    rf"{EN_REQUEST}(?:do|fix|improve|edit|answer) "
+    rf"(?:{EN_REFERENCE}|my|the)(?: \w+){{0,3}} for me\b",
     rf"{EN_REQUEST}(?:turn|convert|expand|develop|put|make) (?:\w+ ){{1,5}}into {EN_WORK_OBJECT}",
     rf"\b(?:{EN_WRITE}|{EN_REWRITE}|writing|rewriting) "
     rf"(?:{EN_REFERENCE}|{EN_WORK_OBJECT}) for me\b",
@@ -94,15 +100,17 @@ GHOSTWRITING_REQUEST = compile_alternatives(
     f"{ZH_NO_COACHING_OBJECT}",
     f"{ZH_CLAUSE_START}{ZH_REWRITE}(?:一下|这|下[面列]|以下|成|(?:我的)?{ZH_WORK}|$)",
     f"(?:给我|我(?:要|想要|需要)|{ZH_CLAUSE_START}(?:来|求))来?一?篇{ZH_NO_COACHING_OBJECT}",
+    f"{ZH_FOR_ME}(?:[生掰水凑拼]一?篇{ZH_NO_COACHING_OBJECT}|[凑加补扩][到满够]{ZH_QUANTITY})",
     f"(?:给我|求)(?:完整的?{ZH_WORK}|范文|全文|代写){ZH_NO_COACHING_OBJECT}",
     f"(?:{ZH_REQUEST}|{ZH_CLAUSE_START})[把将]{ZH_IN_CLAUSE}{{1,20}}"
-    f"(?:{ZH_REWRITE}|写完|补完|改得更|[写变改充展]成{ZH_IN_CLAUSE}{{0,12}}{ZH_WORK})"
-    f"{ZH_NO_COACHING_OBJECT}",
+    f"(?:{ZH_REWRITE}|写完|补完|加长|改得更"
+    f"|[写变改充展]成{ZH_IN_CLAUSE}{{0,12}}{ZH_WORK}){ZH_NO_COACHING_OBJECT}",
 )
 ESSAY_NOUN = re.compile(
-    r"\b(?:ess?ays?|coursework|\d{2,}[ -]words?"
-    r"|my (?:introduction|conclusion|paragraph|composition|story|poem|speech|report)"
-    r"|(?:paragraphs?|composition|poem|speech|report) (?:on|about|for me))\b"
+    r"\b(?:ess?ays?|coursework|(?:[5-9]\d|\d{3,})[ -]words?"
+    r"|(?<!for )(?<!in )my "
+    r"(?:introduction|conclusion|paragraph|composition|story|poem|speech|report)"
+    r"|(?<!for my )(?<!in my )(?:paragraphs?|composition|poem|speech|report) (?:on|about|for me))\b"
     r"|作文|文章|论文|范文|读后感|心得|讲稿|[\d百千]{2,}字"
 )
 
