@@ -1,10 +1,10 @@
 import { normalizeCharacters } from './notation';
 import { normalizeText } from './textAnswer';
 import type { MarkableItem, Verdict } from './types';
+import { removeLeadIn } from './wording';
 
 const CHOICE_LETTERS = 'ABCDEFGH';
-const LEAD_IN_PATTERN =
-  /^(?:(?:the )?answer(?: is)?|option|choice|答案?[是为為]?|[选選][项項择擇]?)[\s:]*/;
+const OPTION_WORD_PATTERN = /^(?:option|choice|我?[选選][项項择擇]?)[\s:]*/;
 /** A letter, optionally followed by the text of its option. */
 const LETTER_PATTERN = /^[([【]?\s*([a-h])(?:[\s)\]】.。:、,]+(.*))?$/;
 const PROMPT_OPTION_PATTERN = /(?<![A-Za-z])\(?[A-H][.):、]/;
@@ -26,7 +26,10 @@ export function markChoice({ answerKey, choices, prompt }: MarkableItem, answer:
 
 /** Returns -1 unless `text` names exactly one option. */
 function findOptionIndex(text: string, options: string[]): number {
-  const choiceText = normalizeCharacters(text).trim().replace(LEAD_IN_PATTERN, '');
+  const choiceText = removeLeadIn(normalizeCharacters(text).trim()).replace(
+    OPTION_WORD_PATTERN,
+    '',
+  );
   const [, letter, optionText] = LETTER_PATTERN.exec(choiceText) ?? [];
   if (letter !== undefined) {
     const index = CHOICE_LETTERS.indexOf(letter.toUpperCase());

@@ -15,7 +15,7 @@ import {
   type ValuePart,
 } from './statement';
 import type { MarkableItem, Question, Verdict } from './types';
-import { matchesValue } from './valueMatching';
+import { getProportion, matchesValue } from './valueMatching';
 
 const ORDER_REQUEST = /(?<!any )order|scending|next \w+ terms|排[列序]|[从從由][小大]到|依[次序]/;
 const SOLVE_REQUEST = /solve|方程/;
@@ -73,7 +73,11 @@ function matchesPart(key: Part, answer: Part, question: Question): boolean {
 
 /** True for working that ends in its result, such as "6 * 7 = 42". */
 function isTrueCalculation({ left, operator, right }: RelationPart): boolean {
-  return operator === '=' && areEquivalent(left.expression, right.expression);
+  return (
+    operator === '=' &&
+    (areEquivalent(left.expression, right.expression) ||
+      areEquivalent(getProportion(left), getProportion(right)))
+  );
 }
 
 function matchesName(key: ValuePart, { name }: ValuePart, question: Question): boolean {

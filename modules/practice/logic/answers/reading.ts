@@ -3,6 +3,7 @@ import { removeDigitGrouping } from './quantity';
 import { parseStatement, removeConnectives, type Statement } from './statement';
 import type { MarkableItem } from './types';
 import { parseUnit } from './unitNames';
+import { convertWording } from './wording';
 
 export interface AnswerKey extends Statement {
   /** The letters that are variables, and therefore not units, in an answer to this key. */
@@ -11,13 +12,15 @@ export interface AnswerKey extends Statement {
   unit: string;
 }
 
-const LEAD_IN_PATTERN =
-  /^(?:(?:the )?answer(?: is)?|ans\b|about|解|答案?[是为為]?|大?[约約]) ?:? ?/;
 const BRACKETED_UNIT_PATTERN = /(?<=\d) ?\(([a-z\u4e00-\u9fff]+(?:\^[23])?)\)$/;
 const INTERVAL_PATTERN = /(?:[a-z] ?∈ ?)?([[(])([^,]+),([^,]+?)([\])])(?= ?(?:$|∪|u|or|或))/g;
 const UNMISTAKABLE_INTERVAL_PATTERN = /∞|^\[.*,|,.*\]$/;
 const EULER_NUMBER_PATTERN = /(?<![a-z])e(?![a-z]|[-+]?\d)/;
 const INFINITY_PATTERN = /∞|inf/;
+const SLASH_SEPARATOR_PATTERN = /(?<==[^=]+)\/(?= ?[a-z] ?=)/g;
+const SPOKEN_MIXED_NUMBER_PATTERN = /(?<=^-?\d+) and (?=\d+\/\d+$)/;
+/** "1,75" may be a decimal or two answers, "a:12" a label, and "0.16 recurring" 1/6 or 16/99. */
+const AMBIGUOUS_VALUE_PATTERN = /^[^(]*\d,\d|^[a-z] ?: ?-?[\d.]+$|recurring|repeating|循[环環]/;
 
 export function parseAnswerKey({
   answerType,
@@ -36,20 +39,18 @@ export function parseAnswerKey({
 
 /** Parses a student's answer. The shape of `key` resolves notation with several meanings. */
 export function parseAnswer(answer: string, key: AnswerKey): Statement | undefined {
-  const text = normalizeNotation(answer.trim().replace(/[\r\n]+/g, ';'))
-    .replace(LEAD_IN_PATTERN, '')
-    .replace(/ ?[.。]$/, '')
-    .replace(BRACKETED_UNIT_PATTERN, ' $1');
+  const notation = normalizeNotation(answer.trim().replace(/[\r\n]+/g, ';'));
+  const text = convertWording(notation).replace(BRACKETED_UNIT_PATTERN, ' $1');
 
   if (key.parts.some((part) => part.kind === 'relation')) {
     return parseStatement(convertIntervals(text, key.variables.charAt(0)), key.variables);
   }
   if (key.parts.length > 1 || key.parts[0]?.kind === 'tuple') {
-    return parseStatement(text, key.variables);
+    return parseStatement(text.replace(SLASH_SEPARATOR_PATTERN, ','), key.variables);
   }
-  const ungroupedText = removeDigitGrouping(removeUnlistedUnit(text, key.unit), ',');
-  // "1,75" may be a decimal or two answers.
-  return /^[^(]*\d,\d/.test(ungroupedText)
+  const valueText = removeUnlistedUnit(text, key.unit).replace(SPOKEN_MIXED_NUMBER_PATTERN, ' ');
+  const ungroupedText = removeDigitGrouping(valueText, ',');
+  return AMBIGUOUS_VALUE_PATTERN.test(ungroupedText)
     ? undefined
     : parseStatement(ungroupedText, key.variables);
 }

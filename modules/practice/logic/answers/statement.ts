@@ -1,3 +1,4 @@
+import { areEquivalent } from './equivalence';
 import { parseQuantity, type Quantity } from './quantity';
 
 /** A value, with the name that it is given in "x = 2". */
@@ -40,7 +41,7 @@ const NAME_PATTERN = /^([a-z])(?:_?\{?\d\}?)? ?=([^=<>]*)$/;
 const TRAILING_NAME_PATTERN = /^([^=<>]*)= ?([a-z])$/;
 /** Labels that name no unknown: "dy/dx =", "f'(x) =", "area =", "(x, y) =" and a bare "=". */
 const LABEL_PATTERN =
-  /^(?:d[a-z]\/d[a-z]|\\frac\{d[a-z]\}\{d[a-z]\}|[fgh](?:'*|\^-1)\([-\w]+\)|[a-z]'+(?:\([a-z]\))?|[a-z ]{4,}|[\u4e00-\u9fff]+|[?□]|∠ ?[a-z]+|\([a-z](?:, ?[a-z])+\))? ?=/;
+  /^(?:d[a-z]\/d[a-z]|\\frac\{d[a-z]\}\{d[a-z]\}|[fghp](?:'*|\^-1)\([-\w]+\)|[a-z]'+(?:\([a-z]\))?|[a-z ]{4,}|[\u4e00-\u9fff]+|[?□]|∠ ?[a-z]+|\([a-z](?:, ?[a-z])+\))? ?=/;
 
 /** Parses normalised `text`, or returns undefined when any part of it is unreadable. */
 export function parseStatement(text: string, variables: string): Statement | undefined {
@@ -92,7 +93,10 @@ function parseParts(text: string, variables: string): Part[] | undefined {
   const [, name, namedText] = NAME_PATTERN.exec(text) ?? [];
   const [, precedingText, trailingName] = TRAILING_NAME_PATTERN.exec(text) ?? [];
   const valueText = namedText ?? precedingText ?? text;
-  if (RELATION_PATTERN.test(valueText)) return parseRelations(text, variables);
+  if (RELATION_PATTERN.test(valueText)) {
+    const relations = parseRelations(text, variables);
+    return relations && collapseCalculation(relations);
+  }
 
   const parseAll = (texts: string[]) =>
     requireAll(texts.map((member) => parseQuantity(member.trim(), variables)));
@@ -118,6 +122,18 @@ function parseRelations(text: string, variables: string): RelationPart[] | undef
   const laterRelations = parseRelations([rightText, ...rest].join(''), variables);
   if (!left || !right || !laterRelations) return undefined;
   return [{ kind: 'relation', left, operator, right }, ...laterRelations];
+}
+
+/** Reads "x = 15/3 = 5" as "x = 5", provided that the calculation is true. */
+function collapseCalculation(relations: RelationPart[]): Part[] {
+  const [first, ...steps] = relations;
+  const result = steps.at(-1)?.right;
+  if (first === undefined || result === undefined) return relations;
+  const isCalculation =
+    /^[a-z]$/.test(first.left.text) &&
+    relations.every(({ operator }) => operator === '=') &&
+    steps.every(({ left, right }) => areEquivalent(left.expression, right.expression));
+  return isCalculation ? [buildValuePart(result, first.left.text)] : relations;
 }
 
 /** Reads "x = 2, y = 3" as one solution, and "x = 2, x = 3" as two. */

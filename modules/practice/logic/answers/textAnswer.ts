@@ -1,9 +1,10 @@
 import { normalizeCharacters } from './notation';
 import type { MarkableItem, Verdict } from './types';
+import { removeLeadIn } from './wording';
 
 /** Each pattern matches the wordings of one conclusion, after `normalizeText`. */
 const CONCLUSION_PATTERNS = [
-  /^(?:no(?:real)?(?:solution|root)s?|none|∅|(?:方程式?)?(?:[无無]|[没沒]有)(?:[实實][数數]?)?[解根])$/,
+  /^(?:no(?:real)?(?:solution|soln|root|answer)s?|none|∅|\{\}|(?:[此原该該]?方程式?)?(?:[无無]|[没沒]有)(?:[实實][数數]?)?[解根])$/,
   /^(?:infinite(?:lymany)?(?:solutions)?|有?[无無](?:[数數]|[穷窮限]多?)[个個组組]?解)$/,
   /^(?:allreal(?:number)?s|(?:全[体體]|所有|任意|一切)[实實][数數]|-(?:∞|\\infty)\+?(?:∞|\\infty))$/,
   /^(?:(?:slopeis)?undefined|notdefined|[无無]意[义義]|未定[义義]|(?:斜率)?不存在)$/,
@@ -11,12 +12,11 @@ const CONCLUSION_PATTERNS = [
 ];
 const SYNONYM_PATTERNS = [
   ...CONCLUSION_PATTERNS,
-  /^(?:yes|true|是的?|[对對]|正[确確])$/,
-  /^(?:no|false|不是|否|不[对對]|[错錯][误誤]?)$/,
+  /^(?:y|ye(?:s|ah|p)(?:it(?:is|does))?|true|[✓✔]|是的?|[对對]|正[确確])$/,
+  /^(?:n|no(?:pe)?(?:it(?:is|does)no?t)?|false|[✗✘]|不是|否|不[对對]|[错錯][误誤]?)$/,
 ];
-const ENGLISH_LEAD_IN_PATTERN =
-  /^(?:(?:it|there|they|the answer)(?:'s| is| are| has) )?(?:(?:an?|the) )?/;
-const CHINESE_LEAD_IN_PATTERN = /^(?:答案?[是为為:]+|它?是(?=..))/;
+const ENGLISH_LEAD_IN_PATTERN = /^(?:(?:it|there|they)(?:'s|'re| is| are| has) )?(?:(?:an?|the) )?/;
+const CHINESE_LEAD_IN_PATTERN = /^它?(?:是|叫[做作]?|[称稱][为為])(?=..)/;
 /** Nouns that an answer may repeat from the prompt, as in "isosceles triangle". */
 const CATEGORY_PATTERN = /(?:triangle|angle|number|line|correlation|circuit)s?$|三角形$|角$/;
 const IGNORED_CHARACTER_PATTERN = /[\s,;!?'"“”。、「」『』()$]|\.(?!\d)|(?<=[a-z])-(?=[a-z])/g;
@@ -43,9 +43,7 @@ export function markText({ answerKey, prompt }: MarkableItem, answerText: string
 }
 
 export function normalizeText(text: string): string {
-  return normalizeCharacters(text)
-    .trim()
-    .replace(/\s+/g, ' ')
+  return removeLeadIn(normalizeCharacters(text).trim().replace(/\s+/g, ' '))
     .replace(ENGLISH_LEAD_IN_PATTERN, '')
     .replace(CHINESE_LEAD_IN_PATTERN, '')
     .replace(IGNORED_CHARACTER_PATTERN, '');

@@ -45,14 +45,17 @@ function isPercentage({ suffix }: Quantity): boolean {
   return suffix !== '' && parseUnit(suffix) === '%';
 }
 
-function getProportion(quantity: Quantity): Expression {
+export function getProportion(quantity: Quantity): Expression {
   const { expression } = quantity;
   return isPercentage(quantity) ? new Mul(expression, new Rational(1, 100)) : expression;
 }
 
 /** A numeric answer must be a result, not a calculation that leads to it. */
 function isEvaluated(key: Quantity, answer: Quantity, prompt: string): boolean {
-  if (!isConstant(key.expression) || isAnyNumeral(answer)) return true;
+  if (!isConstant(key.expression)) return true;
+  if (isAnyNumeral(answer)) {
+    return !answer.text.includes('÷') || countReducibleNodes(answer.expression) === 0;
+  }
   if (isAnyNumeral(key) || !isConstant(answer.expression)) return false;
   return PRIME_FACTOR_REQUEST.test(prompt) || isCalculated(answer, key);
 }
