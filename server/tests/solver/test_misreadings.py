@@ -135,3 +135,7 @@ def test_question_with_another_likely_meaning_is_declined(text):
 
 def test_preview_does_not_choose_a_reading_of_ambiguous_text():
     assert format_question("27^2/3") == "27^2/3"
+
+
+def test_preview_still_formats_the_other_statements():
+    assert format_question("Compare 27^2/3 and x^2") == "Compare 27^2/3 and $x^{2}$"

@@ -41,7 +41,6 @@ def format_preview(text: str) -> str:
     label = match[0] if (match := QUESTION_NUMBER.match(normalized)) else ""
     body = remove_part_label(insert_missing_separators(normalized.removeprefix(label)))
     try:
-        reject_ambiguous_text(body)
         segments = split_segments(remove_thousands_separators(body))
     except UnsupportedQuestionError:
         segments = []
@@ -60,6 +59,7 @@ def format_maths(source: str) -> str | None:
         return None
     statement = source.rstrip("=_ ")
     try:
+        reject_ambiguous_text(statement)
         latex = format_latex(parse_statement(statement))
     except UnsupportedQuestionError:
         return None

@@ -200,3 +200,24 @@ Write {}% as a fraction:
 '{}. Find {}.':
   zh-Hans: 已知 {}，求 {}。
   zh-Hant: 已知 {}，求 {}。
+'In triangle {}, angle {} and {}. Find {}.':
+  zh-Hans: 在三角形 {0} 中，角 {1}，{2}，求 {3}。
+  zh-Hant: 在三角形 {0} 中，角 {1}，{2}，求 {3}。
+'Find the midpoint of {} and {}':
+  zh-Hans: 求 {0} 和 {1} 的中点
+  zh-Hant: 求 {0} 和 {1} 的中點
+'Find the distance between {} and {}':
+  zh-Hans: 求 {0} 和 {1} 之间的距离
+  zh-Hant: 求 {0} 和 {1} 之間的距離
+'Multiply using FOIL: {}':
+  zh-Hans: 用 FOIL 展开：{0}
+  zh-Hant: 用 FOIL 展開：{0}
+'Multiply using the vertical method: {}':
+  zh-Hans: 用竖式乘法计算：{0}
+  zh-Hant: 用直式乘法計算：{0}
+'Factorise by trial and error: {}':
+  zh-Hans: 用十字相乘法因式分解：{0}
+  zh-Hant: 用十字交乘法因式分解：{0}
+'Simplify using the LCD: {}':
+  zh-Hans: 同乘最简公分母，化简：{0}
+  zh-Hant: 同乘最低公分母，化簡：{0}

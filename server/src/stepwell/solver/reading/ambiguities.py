@@ -33,7 +33,8 @@ AMBIGUOUS_TEXTS = {
             r"(?i:\b(?:for|find|wrt|to) |求 ?)[a-ei-z] (?:-\S|\(|[a-z](?![a-z]))"
         ),
         "second statement or factor, as in x=3 x+1": (
-            r"(?:^|[,:] ?|[a-z]{2} )([a-z]) ?= ?-?[\d.]+ \1(?![a-z])|\d([xyz]).*=.*\d \2$"
+            r"(?:^|[,:] ?|[a-z]{2} )([a-z]) ?= ?-?[\d.]+ \1(?![a-z])"
+            r"|^(?=[^=]*=.*\d ([xyz])$)[^=]*\d\2"
         ),
         "limits without an underscore, as in ∫1^2 x dx": r"∫ ?-?\d+\^[\d{]",
         "lost superscript, as in 3.2 × 10-4": (

@@ -72,7 +72,7 @@ def read_expression(question: Question) -> Node | None:
     if has_ambiguous_operand(outline, statements):
         return None
     for pattern, build_expression in WORDED_OPERATIONS.items():
-        if re.fullmatch(f"(to )?(and )?({pattern})( and| as)?", outline):
+        if re.fullmatch(f"(add or subtract )?(to )?(and )?({pattern})( and| as)?", outline):
             return build_expression(*statements)
     return None
 

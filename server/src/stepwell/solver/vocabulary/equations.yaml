@@ -14,7 +14,8 @@ equation: [
   polynomial equation, polynomial equations, exponential equation, exponential equations,
   logarithmic equation, logarithmic equations, radical equation, radical equations,
   rational equation, rational equations, absolute value equation, absolute value equations,
-  unknown, unknown variable, for the variable, for the specified variable, algebraically, in general,
+  unknown, unknown variable, for the variable, for the specified variable,
+  for the indicated variable, algebraically, in general,
   方程, 方程式, 解析式, 一元一次, 一元二次, 分式方程, 分式方程式, 指数方程, 指數方程式, 对数方程, 對數方程式,
   根式方程, 根式方程式, 无理方程, 绝对值方程, 絕對值方程式, 未知数, 未知數, 关于, 關於,
 ]

@@ -104,8 +104,8 @@ factor: [
 ]
 trial_and_error: [trial and error, undo foil, 十字相乘, 十字相乘法, 十字交乘, 十字交乘法]
 foil: [foil]
-vertical_method: [vertical method]
-lcd_method: [by using the lcd, using the lcd, lcd method]
+vertical_method: [vertical method, 竖式乘法, 直式乘法]
+lcd_method: [by using the lcd, using the lcd, lcd method, 同乘最简公分母, 同乘最低公分母]
 general_form: [of the form]
 common_factor: [
   greatest common factor, highest common factor, greatest common divisor, gcf, hcf, gcd,
