@@ -11,7 +11,12 @@ from stepwell.solver.tree import Node, Relation
 from stepwell.solver.working.clauses import Clause, get_sides, list_comparisons, list_items
 from stepwell.solver.working.corrections import WrongStep, explain_mistake
 from stepwell.solver.working.diagnosis import find_faulty_rule, is_same_claim
-from stepwell.solver.working.forms import count_leaves, is_final_expression, is_simplest
+from stepwell.solver.working.forms import (
+    count_leaves,
+    has_same_form,
+    is_final_expression,
+    is_simplest,
+)
 from stepwell.solver.working.problem import Problem
 from stepwell.solver.working.solution_sets import is_equation
 from stepwell.solver.working.values import Precision, list_shared_samples
@@ -24,6 +29,12 @@ def list_parts(expression: Node) -> Iterator[Node]:
         yield node
         yield from map(tree.Sum, combinations(tree.get_terms(node), 2))
         yield from map(tree.Product, combinations(tree.get_factors(node), 2))
+
+
+def restates_part(expression: Node, part: Node) -> bool:
+    """True if `expression` copies or works out `part`, which has the same value."""
+    is_result = tree.get_number_value(part) is None and is_simplest(expression)
+    return is_result or has_same_form(expression, part)
 
 
 class ExpressionChecker:
@@ -89,8 +100,9 @@ class ExpressionChecker:
             previous = self.side_result if is_open and self.side_result else self.main_line
             return self.explain_step(previous, first, clause)
         is_calculation = isinstance(item, Relation) or self.is_worked_out(first)
-        may_be_jotting = self.ends_on_target and is_simplest(first)
-        if (is_calculation or may_be_jotting) and self.is_part(first, may_be_number=is_calculation):
+        parts = self.find_equal_parts(first)
+        is_jotting = self.ends_on_target and any(restates_part(first, part) for part in parts)
+        if is_jotting or (is_calculation and parts):
             return None
         is_faulty = not self.ends_on_target and find_faulty_rule(self.main_line, first)
         if is_faulty or not (is_calculation or is_listed):
@@ -104,13 +116,9 @@ class ExpressionChecker:
             return False
         return sum(is_same_claim(expression, result) for result in self.results) > 1
 
-    def is_part(self, expression: Node, *, may_be_number: bool) -> bool:
+    def find_equal_parts(self, expression: Node) -> list[Node]:
         parts = {*list_parts(self.main_line), *list_parts(self.target)}
-        return any(
-            is_same_claim(part, expression)
-            for part in parts
-            if may_be_number or tree.get_number_value(part) is None
-        )
+        return [part for part in parts if is_same_claim(part, expression)]
 
     def explain_equality(
         self, equality: Relation, item: Node, clause: Clause, *, is_main: bool
