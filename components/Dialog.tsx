@@ -11,7 +11,7 @@ import { Modal, type ModalProps } from './Modal';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
-interface DialogProps extends ModalProps {
+export interface DialogProps extends ModalProps {
   title: string;
   message?: string;
   icon?: IconName;

@@ -6,7 +6,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Locale } from '@/lib/api/generated';
 import { resolveLocale } from '@/lib/i18n/locale';
 
-export type AppearancePreference = 'system' | 'light' | 'dark';
+type AppearancePreference = 'system' | 'light' | 'dark';
 
 interface Preferences {
   locale: Locale;

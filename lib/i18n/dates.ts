@@ -5,7 +5,7 @@ import { zhTW } from 'date-fns/locale/zh-TW';
 
 import type { Locale } from '@/lib/api/generated';
 
-export const DATE_LOCALES: Record<Locale, DateLocale> = {
+const DATE_LOCALES: Record<Locale, DateLocale> = {
   en: enGB,
   'zh-Hans': zhCN,
   'zh-Hant': zhTW,
@@ -35,4 +35,14 @@ export function formatClockTime(date: Date | string): string {
 /** Returns the calendar date of `date` in the phone's time zone, as the API writes dates. */
 export function formatLocalDate(date: Date | string): string {
   return format(date, 'yyyy-MM-dd');
+}
+
+export function splitSeconds(totalSeconds: number): { minutes: number; seconds: number } {
+  return { minutes: Math.floor(totalSeconds / 60), seconds: totalSeconds % 60 };
+}
+
+/** Writes 65 as "1:05". */
+export function formatCountdown(totalSeconds: number): string {
+  const { minutes, seconds } = splitSeconds(totalSeconds);
+  return `${minutes}:${String(seconds).padStart(2, '0')}`;
 }

@@ -8,7 +8,7 @@ const EVICTION_BATCH_SIZE = 20;
 /** `multiGet` deduplicates its keys in quadratic time. */
 const READ_BATCH_SIZE = 250;
 
-export type StorageEntry<T> = readonly [key: string, value: T];
+type StorageEntry<T> = readonly [key: string, value: T];
 
 /** One account's JSON values in AsyncStorage, one key per record. */
 export class AccountStorage {

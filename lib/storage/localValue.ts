@@ -1,6 +1,8 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAccountScope, type AccountScope } from '@/lib/account/accountScope';
+
+import { buildLocalQueryOptions } from './localQuery';
 
 /** A value that exists only on this phone, such as a draft. */
 export interface LocalValue<T> {
@@ -9,12 +11,10 @@ export interface LocalValue<T> {
 }
 
 function buildValueOptions<T>({ storage }: AccountScope, { key, defaultValue }: LocalValue<T>) {
-  return queryOptions({
-    queryKey: ['local-value', key],
-    queryFn: async (): Promise<T> => (await storage.readValue<T>(key)) ?? defaultValue,
-    networkMode: 'always',
-    staleTime: 'static',
-  });
+  return buildLocalQueryOptions<T>(
+    ['local-value', key],
+    async () => (await storage.readValue<T>(key)) ?? defaultValue,
+  );
 }
 
 /** Shows the new value at once, then stores it. */
@@ -28,7 +28,8 @@ export async function updateLocalValue<T>(
   const value = scope.queryClient.setQueryData<T>(options.queryKey, (currentValue) =>
     computeValue(currentValue ?? storedValue),
   );
-  await scope.storage.writeValue(localValue.key, value);
+  if (value === localValue.defaultValue) await scope.storage.deleteValues([localValue.key]);
+  else await scope.storage.writeValue(localValue.key, value);
 }
 
 /** `value` is undefined while it is being read. */

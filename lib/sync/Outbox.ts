@@ -20,7 +20,7 @@ export interface OutboxEntry extends SyncEntry {
   sequence: number;
 }
 
-export interface OutboxState {
+interface OutboxState {
   /** In sequence order. Sent entries are retained to update local copies fetched before them. */
   entries: OutboxEntry[];
   /** The server has answered for every entry up to this sequence. */

@@ -4,6 +4,7 @@ import { Mutex } from 'async-mutex';
 import type { AccountScope } from '@/lib/account/accountScope';
 import type { Api } from '@/lib/api/generated';
 import { attemptWrite } from '@/lib/storage/errors';
+import { buildLocalQueryOptions } from '@/lib/storage/localQuery';
 
 import type { OutboxEntry } from './Outbox';
 import { createDocumentCopy, type LocalCopy, type Snapshot } from './localCopy';
@@ -40,13 +41,10 @@ function getLocalCopy<T>(query: StoredQuery<T>): LocalCopy<T> {
 
 /** Options of the query that mirrors the stored snapshot; its data is null when none is stored. */
 export function buildSnapshotOptions<T>({ storage }: AccountScope, query: StoredQuery<T>) {
-  return queryOptions({
-    queryKey: ['snapshot', ...query.queryKey],
-    queryFn: async (): Promise<CachedSnapshot<T> | null> =>
-      (await getLocalCopy(query).readSnapshot(storage, getStorageKey(query))) ?? null,
-    networkMode: 'always',
-    staleTime: 'static',
-  });
+  return buildLocalQueryOptions<CachedSnapshot<T> | null>(
+    ['snapshot', ...query.queryKey],
+    async () => (await getLocalCopy(query).readSnapshot(storage, getStorageKey(query))) ?? null,
+  );
 }
 
 /** Options of the query that fetches from the server and replaces the stored snapshot. */

@@ -7,9 +7,8 @@ import { Icon } from '@/components/Icon';
 import { HeroArtwork } from '@/components/Illustration';
 import { Text } from '@/components/Text';
 import type { UsageRead } from '@/lib/api/generated';
+import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 import { getRemainingCount } from '@/modules/usage/logic/quota';
-
-import { useIsCompactWidth } from './useIsCompactWidth';
 
 const COUNTER_ICONS = { scans: 'scan', tutorMessages: 'chatbubble-ellipses-outline' } as const;
 const LAYOUTS = {

@@ -8,6 +8,7 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { formatDate } from '@/lib/i18n/dates';
+import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 import { useNow } from '@/lib/useNow';
 import { ResumePaperCard } from '@/modules/papers/ui/ResumePaperCard';
 import { DATE_CHECK_INTERVAL_MS, useQuestDay } from '@/modules/quests/data/useQuestDay';
@@ -22,7 +23,6 @@ import { useLocale } from '@/state/preferences';
 import { ActivityTiles } from './ActivityTiles';
 import { AskCard } from './AskCard';
 import { ACTIVITIES, type ActivityName } from './activities';
-import { useIsCompactWidth } from './useIsCompactWidth';
 import { useHomeQuery } from '../data/queries';
 import { getDayPeriod } from '../logic/greeting';
 

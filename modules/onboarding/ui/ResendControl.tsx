@@ -4,6 +4,7 @@ import { Trans, useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { formatCountdown } from '@/lib/i18n/dates';
 import { useNow } from '@/lib/useNow';
 
 const RESEND_DELAY_SECONDS = 45;
@@ -23,7 +24,7 @@ export function ResendControl(buttonProps: ButtonProps) {
       <Trans
         t={t}
         i18nKey="onboarding.code.resendIn"
-        values={{ time: `0:${String(remainingSeconds).padStart(2, '0')}` }}
+        values={{ time: formatCountdown(remainingSeconds) }}
         components={{ bold: <Text weight="bold" color="text" /> }}
       />
     </Text>

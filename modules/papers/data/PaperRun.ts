@@ -12,6 +12,8 @@ import {
 
 const PAPER_KEY = 'paper-run/paper';
 const STATE_KEY = 'paper-run/state';
+/** On iOS, each write rewrites the one file that holds all of AsyncStorage's small values. */
+const CLOCK_SAVE_INTERVAL_SECONDS = 10;
 
 export interface PaperProgress {
   /** In the order of the paper's items. */
@@ -67,11 +69,13 @@ export class PaperRun {
     return this.storage.deleteValues([PAPER_KEY, STATE_KEY]);
   }
 
-  /** Stores the state once per second of the countdown, which also retries a failed save. */
+  /** Stores the state once per save interval, which also retries a failed save. */
   updateClock(): void {
-    const previousSeconds = this.getRemainingSeconds();
+    const countIntervals = () =>
+      Math.ceil(this.getRemainingSeconds() / CLOCK_SAVE_INTERVAL_SECONDS);
+    const previousCount = countIntervals();
     this.store.setState(({ clock }) => ({ clock: advanceClock(this.paper, clock, new Date()) }));
-    if (this.getRemainingSeconds() !== previousSeconds) this.saveState();
+    if (countIntervals() !== previousCount) this.saveState();
   }
 
   getRemainingSeconds(): number {

@@ -1,8 +1,9 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useAccountScope, type AccountScope } from '@/lib/account/accountScope';
 import type { PaperRead } from '@/lib/api/generated';
+import { buildLocalQueryOptions } from '@/lib/storage/localQuery';
 import { completePlanTask } from '@/modules/studyPlan/data/completion';
 
 import { PaperRun } from './PaperRun';
@@ -24,12 +25,7 @@ async function loadRun(scope: AccountScope): Promise<PaperRun | null> {
 }
 
 function buildRunOptions(scope: AccountScope) {
-  return queryOptions({
-    queryKey: ['paper-run'],
-    queryFn: () => loadRun(scope),
-    networkMode: 'always',
-    staleTime: 'static',
-  });
+  return buildLocalQueryOptions(['paper-run'], () => loadRun(scope));
 }
 
 /** Returns null when no paper is running on this phone, and undefined while that is being read. */

@@ -39,7 +39,7 @@ async function createPaper(scope: AccountScope, body: PaperCreate): Promise<Pape
   try {
     return await scope.api.startPaper({ body });
   } catch (error) {
-    const isRefused = REFUSAL_CODES.some((code) => hasErrorCode(error, code));
+    const isRefused = hasErrorCode(error, ...REFUSAL_CODES);
     if (isRefused) await savePendingPaperId(scope, null);
     throw error;
   }

@@ -14,7 +14,7 @@ export interface PaperClock {
   elapsedMs: number;
 }
 
-export type Urgency = 'normal' | 'warning' | 'critical';
+type Urgency = 'normal' | 'warning' | 'critical';
 
 /** `receivedAt` is the phone's time when the response with `serverTime` arrived. */
 export function createClock(
@@ -65,8 +65,4 @@ export function computeTimeUsed({ startedAt, submittedAt, durationMin }: PaperSu
 export function getUrgency(remainingSeconds: number): Urgency {
   if (remainingSeconds <= CRITICAL_SECONDS) return 'critical';
   return remainingSeconds <= WARNING_SECONDS ? 'warning' : 'normal';
-}
-
-export function splitSeconds(totalSeconds: number): { minutes: number; seconds: number } {
-  return { minutes: Math.floor(totalSeconds / 60), seconds: totalSeconds % 60 };
 }

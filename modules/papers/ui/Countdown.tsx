@@ -4,11 +4,12 @@ import { useStore } from 'zustand';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { formatCountdown, splitSeconds } from '@/lib/i18n/dates';
 import { mergeClasses } from '@/lib/theme/classNames';
 import { MAX_COMPACT_FONT_SCALE } from '@/lib/theme/typography';
 
 import type { PaperRun } from '../data/PaperRun';
-import { getUrgency, splitSeconds } from '../logic/deadline';
+import { getUrgency } from '../logic/deadline';
 
 const APPEARANCES = {
   normal: { className: 'bg-text', color: 'background', icon: 'timer-outline' },
@@ -40,7 +41,7 @@ export function Countdown({ run }: { run: PaperRun }) {
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.digits}
       >
-        {`${minutes}:${String(seconds).padStart(2, '0')}`}
+        {formatCountdown(remainingSeconds)}
       </Text>
     </View>
   );

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
-import { showToast } from '@/components/Toast';
-import { getErrorMessage } from '@/lib/api/errors';
+import { showErrorToast, showToast } from '@/components/Toast';
 import { playHaptic } from '@/lib/theme/haptics';
 
 import type { PaperRun } from '../data/PaperRun';
@@ -58,7 +57,7 @@ function useAutomaticSubmission(run: PaperRun): void {
     try {
       await submitRun();
     } catch (error) {
-      return showToast({ message: getErrorMessage(error, t), isError: true });
+      return showErrorToast(error);
     }
     // A student who is working on another screen is not navigated away from it.
     if (isElsewhere && !isReturning) {

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { IconTile } from '@/components/IconTile';
+import { ListGroupRow, type RowPosition } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
 import type { PaperSummary } from '@/lib/api/generated';
 import { formatDate } from '@/lib/i18n/dates';
-import { mergeClasses } from '@/lib/theme/classNames';
 import { useLocale } from '@/state/preferences';
 
 import { useTopicNames } from './useTopicNames';
@@ -48,13 +48,11 @@ function PaperIcon({ paper }: { paper: PaperSummary }) {
   return <ProgressRing value={computePaperScore(paper)} size={LEADING_SIZE} />;
 }
 
-interface PaperRowProps {
+interface PaperRowProps extends RowPosition {
   paper: PaperSummary;
-  isFirst: boolean;
-  isLast: boolean;
 }
 
-export function PaperRow({ paper, isFirst, isLast }: PaperRowProps) {
+export function PaperRow({ paper, ...position }: PaperRowProps) {
   const { t } = useTranslation();
   const locale = useLocale();
   const { startedAt, durationMin } = paper;
@@ -67,14 +65,7 @@ export function PaperRow({ paper, isFirst, isLast }: PaperRowProps) {
   );
 
   return (
-    <View
-      className={mergeClasses(
-        'mx-4 border-x border-border bg-surface',
-        isFirst && 'rounded-t-card border-t',
-        isLast && 'rounded-b-card border-b',
-      )}
-    >
-      {!isFirst && <View className="mx-4 h-px bg-border" />}
+    <ListGroupRow {...position}>
       <ListItem
         leading={<PaperIcon paper={paper} />}
         title={<PaperTitle paper={paper} />}
@@ -83,6 +74,6 @@ export function PaperRow({ paper, isFirst, isLast }: PaperRowProps) {
         className="py-3.5"
         onPress={() => router.navigate(`/papers/${paper.id}`)}
       />
-    </View>
+    </ListGroupRow>
   );
 }

@@ -6,10 +6,10 @@ import { useStore } from 'zustand';
 import { BottomSheet } from '@/components/BottomSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
+import { LeaveDialog } from '@/components/LeaveDialog';
 import { Screen } from '@/components/Screen';
 import { getErrorMessage } from '@/lib/api/errors';
 
-import { LeaveDialog } from './LeaveDialog';
 import { PaperQuestion } from './PaperQuestion';
 import { ProgressBadges } from './ProgressBadges';
 import { QuestionGrid } from './QuestionGrid';
@@ -75,7 +75,13 @@ export function PaperRunner({ run }: { run: PaperRun }) {
         <ProgressBadges progress={progress} />
       </BottomSheet>
       <SubmitDialog run={run} isVisible={openModal === 'submit'} onClose={closeModal} />
-      <LeaveDialog />
+      <LeaveDialog
+        icon="timer-outline"
+        title={t('papers.leave.title')}
+        message={t('papers.leave.message')}
+        confirmLabel={t('papers.leave.confirm')}
+        cancelLabel={t('papers.keepWorking')}
+      />
     </>
   );
 }

@@ -116,7 +116,7 @@ test('a failed save is shown until a retry succeeds', async () => {
   await typeAnswer('3');
   expect(screen.getByText('Your latest answers aren’t saved')).toBeOnTheScreen();
   writeSpy.mockRestore();
-  await advanceSeconds(1);
+  await advanceSeconds(10);
 
   expect(screen.queryByText('Your latest answers aren’t saved')).toBeNull();
 });

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { HeroCard } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
 import { Text } from '@/components/Text';
-import { useIsCompactWidth } from '@/modules/home/ui/useIsCompactWidth';
+import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 import { useUsageQuery } from '@/modules/usage/data/queries';
 import { getRemainingCount } from '@/modules/usage/logic/quota';
 

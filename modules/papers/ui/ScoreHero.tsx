@@ -6,7 +6,7 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
 import { convertToPercent } from '@/components/progress';
 import type { PaperRead } from '@/lib/api/generated';
-import { useIsCompactWidth } from '@/modules/home/ui/useIsCompactWidth';
+import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 
 import { usePapersQuery } from '../data/queries';
 import { computeTimeUsed } from '../logic/deadline';

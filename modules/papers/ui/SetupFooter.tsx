@@ -10,11 +10,11 @@ import { showToast } from '@/components/Toast';
 import { useIsOnline } from '@/lib/api/connectivity';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import type { PracticeTopic } from '@/lib/api/generated';
+import { splitSeconds } from '@/lib/i18n/dates';
 
 import { usePaperQuotaGuard } from './usePaperQuotaGuard';
 import { useActiveRun } from '../data/activeRun';
 import { useStartPaperMutation } from '../data/start';
-import { splitSeconds } from '../logic/deadline';
 import { countAvailableItems, type PaperSettings } from '../logic/settings';
 
 function formatPace(durationMin: number, questionCount: number, t: TFunction): string {

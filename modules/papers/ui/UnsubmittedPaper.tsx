@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Header, navigateBack } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-import { getErrorMessage } from '@/lib/api/errors';
 import type { PaperRead } from '@/lib/api/generated';
 
 import { useActiveRun } from '../data/activeRun';
@@ -39,7 +39,7 @@ export function UnsubmittedPaper({ paper }: { paper: PaperRead }) {
         }}
       >
         {isBlocked && <Banner message={t('papers.alreadyRunning')} />}
-        {error && <Banner tone="danger" message={getErrorMessage(error, t)} />}
+        <ErrorBanner error={error} />
       </EmptyState>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { SectionHeading } from '@/components/SectionHeading';
 import type { TopicId, TopicScore } from '@/lib/api/generated';
-import { useIsCompactWidth } from '@/modules/home/ui/useIsCompactWidth';
+import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 import { useTopicsQuery } from '@/modules/practice/data/topics';
 import { SourceSheet } from '@/modules/practice/ui/SourceSheet';
 

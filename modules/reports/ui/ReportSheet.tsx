@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { IconTile } from '@/components/IconTile';
 import { Note } from '@/components/Note';
 import { RadioCard } from '@/components/RadioCard';
 import { showToast } from '@/components/Toast';
 import { useIsOnline } from '@/lib/api/connectivity';
-import { getErrorMessage } from '@/lib/api/errors';
 import type { CreateReportAction, ReportReason } from '@/lib/api/generated';
 import { zReportReason } from '@/lib/api/generated/zod.gen';
 import { useEnqueueMutation } from '@/lib/sync/useEnqueueMutation';
@@ -80,9 +79,7 @@ export function ReportSheet({ isVisible, onClose, targetKind, targetId }: Report
         ))}
       </View>
       <Note>{t('reports.notice')}</Note>
-      {enqueueMutation.error && (
-        <Banner tone="danger" message={getErrorMessage(enqueueMutation.error, t)} />
-      )}
+      <ErrorBanner error={enqueueMutation.error} />
     </BottomSheet>
   );
 }

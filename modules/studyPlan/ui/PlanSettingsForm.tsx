@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Footer } from '@/components/Footer';
 import { Header, navigateBack } from '@/components/Header';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -12,7 +13,6 @@ import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
-import { getErrorMessage } from '@/lib/api/errors';
 import type { PracticeTopic, StudyPlanSettings } from '@/lib/api/generated';
 import { zStudyPlanSettings } from '@/lib/api/generated/zod.gen';
 
@@ -58,7 +58,7 @@ export function PlanSettingsForm({ topics, savedSettings }: PlanSettingsFormProp
   const footer = (
     <Footer variant="bar" caption={savedSettings && t('studyPlan.settings.saveEffect')}>
       {formState.errors.topicIds && <Banner message={t('studyPlan.settings.noTopics')} />}
-      {error && <Banner tone="danger" message={getErrorMessage(error, t)} />}
+      <ErrorBanner error={error} />
       <Button
         label={t(savedSettings ? 'common.save' : 'studyPlan.settings.create')}
         isLoading={isPending}

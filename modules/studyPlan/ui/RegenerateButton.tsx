@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { IconButton } from '@/components/IconButton';
 import { getErrorMessage } from '@/lib/api/errors';
-import { useIsCompactWidth } from '@/modules/home/ui/useIsCompactWidth';
+import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 
 import { useRegeneratePlanMutation } from '../data/mutations';
 

@@ -1,10 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/Toast';
+import { showErrorToast } from '@/components/Toast';
 import { useAccountScope } from '@/lib/account/accountScope';
-import { getErrorMessage } from '@/lib/api/errors';
 import type { PlanTaskRead, StudyPlanRead } from '@/lib/api/generated';
 import { useEnqueueMutation } from '@/lib/sync/useEnqueueMutation';
 
@@ -26,16 +24,11 @@ function getTaskHref({ settings }: StudyPlanRead, { kind, topic, estMin }: PlanT
 }
 
 export function useTaskActions(plan: StudyPlanRead) {
-  const { t } = useTranslation();
   const scope = useAccountScope();
   const { mutate: enqueueAction } = useEnqueueMutation();
   const { mutate: markOpened } = useMutation({
     mutationFn: (taskId: string) => saveOpenedTask(scope, taskId),
   });
-
-  function showError(error: Error) {
-    showToast({ message: getErrorMessage(error, t), isError: true });
-  }
 
   function openTask(task: PlanTaskRead) {
     markOpened(task.id);
@@ -43,11 +36,14 @@ export function useTaskActions(plan: StudyPlanRead) {
   }
 
   function setTaskDone(taskId: string, done: boolean) {
-    enqueueAction({ kind: 'task.setDone', taskId, done }, { onError: showError });
+    enqueueAction({ kind: 'task.setDone', taskId, done }, { onError: showErrorToast });
   }
 
   function moveTask(taskId: string, position: TaskPosition, onSettled?: () => void) {
-    enqueueAction(buildMoveAction(plan.tasks, taskId, position), { onError: showError, onSettled });
+    enqueueAction(buildMoveAction(plan.tasks, taskId, position), {
+      onError: showErrorToast,
+      onSettled,
+    });
   }
 
   return { openTask, setTaskDone, moveTask };

@@ -6,6 +6,6 @@ import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 const REFUNDED_ERROR_CODES = ['model_failed', 'model_timeout'];
 
 export function getSendErrorMessage(error: unknown, t: TFunction): string {
-  const isRefunded = REFUNDED_ERROR_CODES.some((code) => hasErrorCode(error, code));
+  const isRefunded = hasErrorCode(error, ...REFUNDED_ERROR_CODES);
   return isRefunded ? t('tutor.failed') : getErrorMessage(error, t);
 }
