@@ -25,18 +25,8 @@ export function SimilarItemScreen({ header, item, caption, onNext }: SimilarItem
   const isMarked = verdict === 'correct' || verdict === 'incorrect';
 
   const footer = isMarked ? (
-    <Footer variant="bar" className="flex-row flex-wrap">
-      {verdict === 'incorrect' && (
-        <MakeCardButton
-          variant="soft"
-          source={{ itemId: item.id }}
-          front={item.prompt}
-          back={item.displayAnswer}
-          steps={item.solutionSteps}
-          className="grow"
-        />
-      )}
-      <Button label={t('working.similar.next')} onPress={onNext} className="grow" />
+    <Footer variant="bar">
+      <Button label={t('working.similar.next')} onPress={onNext} />
     </Footer>
   ) : (
     <Footer accessory={mathKeyRow}>
@@ -50,7 +40,19 @@ export function SimilarItemScreen({ header, item, caption, onNext }: SimilarItem
       {answerInput}
       {isMarked && (
         <View className="-mx-4 -mb-4 mt-auto pt-2">
-          <FeedbackPanel item={item} isCorrect={verdict === 'correct'} />
+          <FeedbackPanel item={item} isCorrect={verdict === 'correct'}>
+            {verdict === 'incorrect' && (
+              <MakeCardButton
+                variant="soft"
+                source={{ itemId: item.id }}
+                front={item.prompt}
+                back={item.displayAnswer}
+                steps={item.solutionSteps}
+                size="medium"
+                className="grow"
+              />
+            )}
+          </FeedbackPanel>
         </View>
       )}
     </Screen>

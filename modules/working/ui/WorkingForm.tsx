@@ -99,7 +99,7 @@ export function WorkingForm({
   const badge = needsScan(source) && <QuotaBadge quota="scans" />;
 
   return (
-    <Screen header={<Header title={t('working.title')} actions={badge} />} footer={footer}>
+    <Screen header={<Header title={t('working.form.title')} actions={badge} />} footer={footer}>
       <OfflineBanner message={t('working.form.offline')} />
       {error && isOnline && <Banner tone="danger" message={getErrorMessage(error, t)} />}
       <SourceCard source={source} />

@@ -7,8 +7,8 @@ import { Footer } from '@/components/Footer';
 import { Header, navigateBack } from '@/components/Header';
 import { Note } from '@/components/Note';
 import { Screen } from '@/components/Screen';
-import { useSolveAction } from '@/modules/ask/ui/useSolveAction';
 import type { WorkingCheck } from '@/lib/api/generated';
+import { useSolveAction } from '@/modules/ask/ui/useSolveAction';
 
 import { CheckedLines } from './CheckedLines';
 import { MistakeHelp } from './MistakeHelp';
