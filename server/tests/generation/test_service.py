@@ -154,8 +154,16 @@ def test_formula_field_is_repaired_without_delimiters():
     assert note.formula == r"2 \times \theta"
 
 
-def test_code_fence_is_ignored():
-    assert parse_reply('```json\n{"title": "Hi"}\n```', Note, Locale.EN, ()).title == "Hi"
+@pytest.mark.parametrize(
+    "reply",
+    [
+        '```json\n{"title": "Hi"}\n```',
+        '<think>Perhaps {"title": "No"}</think>\n{"title": "Hi"}',
+        'Use x^{2}:\n```json\n{\n  "title": "Hi"\n}\n```\nThat gives x^{2}.',
+    ],
+)
+def test_text_around_the_object_is_ignored(reply):
+    assert parse_reply(reply, Note, Locale.EN, ()).title == "Hi"
 
 
 def test_traditional_chinese_conversion_skips_verbatim_keys():

@@ -1,4 +1,5 @@
 import asyncio
+import re
 from collections.abc import Callable, Collection, Sequence
 from typing import TypeVar
 
@@ -27,6 +28,9 @@ from stepwell.schemas import remove_null_characters
 MODEL_TIMEOUT_SECONDS: float = 40
 # Output fields with these names contain maths without dollar delimiters.
 FORMULA_KEYS = frozenset({"formula", "formulas", "equation", "equations"})
+REASONING_END_TAG = "</think>"
+# The quotation mark distinguishes a JSON object from a LaTeX group.
+OBJECT_START = re.compile(r'\{\s*"')
 # s2twp would also substitute computing terms, such as 函式 for the mathematical 函數.
 TRADITIONAL_CONVERTER = OpenCC("s2tw")
 
@@ -86,13 +90,18 @@ def parse_reply(
         text = repair_formula(text) if key in FORMULA_KEYS else repair_rich_text(text)
         return TRADITIONAL_CONVERTER.convert(text) if locale is Locale.ZH_HANT else text
 
-    # A server that ignores `response_format` lets the model wrap the object in a code fence.
-    json_text = reply[reply.find("{") : reply.rfind("}") + 1]
     try:
-        value = from_json(double_invalid_escapes(json_text), allow_inf_nan=False)
+        value = from_json(double_invalid_escapes(extract_json_text(reply)), allow_inf_nan=False)
         return output_type.model_validate(map_strings(value, normalize_string))
     except ValueError as error:
         raise ModelError(f"Model reply is not a valid {output_type.__name__}") from error
+
+
+def extract_json_text(reply: str) -> str:
+    """A server that ignores `response_format` lets the model add reasoning, prose or a fence."""
+    start = OBJECT_START.search(reply, reply.rfind(REASONING_END_TAG) + 1)
+    text = reply[start.start() :].partition("\n```")[0] if start else ""
+    return text[: text.rfind("}") + 1]
 
 
 def map_strings(value: JsonValue, transform: Callable[[str, str], str], key: str = "") -> JsonValue:
