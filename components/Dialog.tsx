@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 
 import { SHADOWS } from '@/lib/theme/tokens';
 
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Modal, type ModalProps } from './Modal';
@@ -22,7 +22,7 @@ export interface DialogProps extends ModalProps {
   /** Shows a spinner on the confirm button, and keeps the dialog open. */
   isLoading?: boolean;
   /** Why the confirmed action failed. */
-  error?: string;
+  error?: Error | null;
 }
 
 export function Dialog({
@@ -36,7 +36,7 @@ export function Dialog({
   onConfirm,
   isDestructive = false,
   isLoading = false,
-  error,
+  error = null,
   children,
 }: DialogProps) {
   const { t } = useTranslation();
@@ -67,7 +67,7 @@ export function Dialog({
               )}
             </View>
             {children}
-            {!!error && <Banner tone="danger" message={error} />}
+            <ErrorBanner error={error} />
             <Button
               variant={tone}
               label={confirmLabel}

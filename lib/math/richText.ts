@@ -107,3 +107,8 @@ export function convertToPlainText(text: string): string {
     .map(({ kind, content }) => (kind === 'math' ? convertLatex(content).text : content))
     .join('');
 }
+
+/** Returns rich text that displays `text` literally. */
+export function escapeRichText(text: string): string {
+  return text.replace(/[\\`*_$#~+.-]/g, '\\$&');
+}

@@ -6,6 +6,7 @@ import essay from './essay.json';
 import history from './history.json';
 import home from './home.json';
 import math from './math.json';
+import offline from './offline.json';
 import onboarding from './onboarding.json';
 import papers from './papers.json';
 import plans from './plans.json';
@@ -31,6 +32,7 @@ export const en = {
   history,
   home,
   math,
+  offline,
   onboarding,
   papers,
   plans,

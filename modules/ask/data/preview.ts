@@ -1,10 +1,8 @@
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import type { Api } from '@/lib/api/generated';
 import { useServices } from '@/lib/services/services';
-
-const DEBOUNCE_DELAY_MS = 400;
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 export function buildPreviewOptions(api: Api, text: string) {
   return queryOptions({
@@ -17,12 +15,7 @@ export function buildPreviewOptions(api: Api, text: string) {
 /** Returns `text` as the server reads it. While `isOutdated`, it is that of earlier text. */
 export function useQuestionPreview(text: string) {
   const { api } = useServices();
-  const [debouncedText, setDebouncedText] = useState(text);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [text]);
+  const debouncedText = useDebouncedValue(text);
 
   const query = useQuery({
     ...buildPreviewOptions(api, debouncedText),

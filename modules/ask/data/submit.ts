@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useAccountScope } from '@/lib/account/accountScope';
+import { escapeRichText } from '@/lib/math/richText';
 import { saveSubmission } from '@/modules/history/data/submissions';
 import type { HistoryItem } from '@/modules/history/logic/history';
 import { useSolveMutation } from '@/modules/solution/data/solve';
@@ -8,7 +9,6 @@ import { markQuestionSolved } from '@/modules/working/data/draft';
 import type { QuestionSource } from '@/modules/working/logic/draft';
 
 import { buildPreviewOptions } from './preview';
-import { escapeRichText } from '../logic/questionForm';
 
 /** Stores a question on the phone and starts its solve. It does not wait for the result. */
 export function useSubmitQuestionMutation() {

@@ -5,9 +5,10 @@ import { Icon } from '@/components/Icon';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { RichText } from '@/components/math/RichText';
+import { cleanInputText } from '@/lib/inputText';
 
 import { useQuestionPreview } from '../data/preview';
-import { cleanQuestionText, MAX_QUESTION_LENGTH } from '../logic/questionForm';
+import { MAX_QUESTION_LENGTH } from '../logic/questionForm';
 
 const FORMULA_SIZE = 22;
 const OUTDATED_OPACITY = 0.6;
@@ -28,7 +29,7 @@ function PreviewContent({ text }: { text: string }) {
 /** Shows `text` as the server reads it, at no cost in scans. */
 export function QuestionPreview({ text }: { text: string }) {
   const { t } = useTranslation();
-  const cleanText = cleanQuestionText(text);
+  const cleanText = cleanInputText(text);
   if (cleanText.length > MAX_QUESTION_LENGTH) return null;
 
   return (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Footer } from '@/components/Footer';
 import { Header } from '@/components/Header';
 import { MathKeyRow } from '@/components/MathKeyRow';
@@ -11,7 +11,6 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { TextField } from '@/components/TextField';
-import { getErrorMessage } from '@/lib/api/errors';
 import { useHistoryQuery } from '@/modules/history/data/queries';
 import type { HistoryItem } from '@/modules/history/logic/history';
 import { QuotaBadge } from '@/modules/usage/ui/QuotaBadge';
@@ -32,7 +31,7 @@ interface TypeFormProps {
 function TypeForm({
   header,
   original,
-  draftState: { draft, saveDraft, saveError },
+  draftState: { value: draft, saveValue: saveDraft, saveError },
 }: TypeFormProps) {
   const { t } = useTranslation();
   const { finalText, subject } = draft ?? original ?? EMPTY_QUESTION;
@@ -57,7 +56,7 @@ function TypeForm({
       }
     >
       <OfflineBanner message={t('ask.offline')} />
-      {saveError && <Banner tone="danger" message={getErrorMessage(saveError, t)} />}
+      <ErrorBanner error={saveError} />
       <SubjectPicker {...form.subjectPickerProps} />
       <TextField
         {...form.textFieldProps}
@@ -86,7 +85,7 @@ export function TypeScreen({ questionId }: { questionId?: string }) {
     />
   );
 
-  if (draftState.isLoading) return <Screen header={header} />;
+  if (draftState.value === undefined) return <Screen header={header} />;
   if (questionId && historyQuery.data === undefined) {
     return (
       <Screen header={header}>

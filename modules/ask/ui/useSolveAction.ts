@@ -1,7 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
-import { showToast } from '@/components/Toast';
-import { getErrorMessage } from '@/lib/api/errors';
+import { showErrorToast } from '@/components/Toast';
 import { useQuotaGuard } from '@/modules/usage/ui/useQuotaGuard';
 import { needsScan, type QuestionSource } from '@/modules/working/logic/draft';
 
@@ -9,7 +6,6 @@ import { useSubmitQuestionMutation } from '../data/submit';
 
 /** Starts a solve, unless it needs a scan and none is left. Render `quotaSheet`. */
 export function useSolveAction(onSubmitted: (questionId: string) => void) {
-  const { t } = useTranslation();
   const { guardAction, quotaSheet } = useQuotaGuard('scans');
   const submission = useSubmitQuestionMutation();
 
@@ -17,7 +13,7 @@ export function useSolveAction(onSubmitted: (questionId: string) => void) {
     const submitQuestion = () =>
       submission.mutate(question, {
         onSuccess: () => onSubmitted(question.questionId),
-        onError: (error) => showToast({ message: getErrorMessage(error, t), isError: true }),
+        onError: showErrorToast,
       });
     if (needsScan(question)) guardAction(submitQuestion);
     else submitQuestion();

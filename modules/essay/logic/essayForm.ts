@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { zEssayCreate } from '@/lib/api/generated/zod.gen';
-import { cleanQuestionText } from '@/modules/ask/logic/questionForm';
+import { cleanInputText } from '@/lib/inputText';
 
 const { mode: modeSchema, prompt: promptSchema } = zEssayCreate.shape;
 const draftSchema = zEssayCreate.shape.draft.unwrap().unwrap();
-const cleanTextSchema = z.string().overwrite(cleanQuestionText);
+const cleanTextSchema = z.string().overwrite(cleanInputText);
 
 export const MAX_LENGTHS = {
   prompt: promptSchema.maxLength ?? Infinity,

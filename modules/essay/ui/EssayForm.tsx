@@ -13,7 +13,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { useIsOnline } from '@/lib/api/connectivity';
-import { cleanQuestionText } from '@/modules/ask/logic/questionForm';
+import { cleanInputText } from '@/lib/inputText';
 
 import { EssayHeader } from './EssayHeader';
 import { RequestBanner } from './RequestBanner';
@@ -77,7 +77,7 @@ export function EssayForm({ helper }: { helper: EssayHelper }) {
   const isOnline = useIsOnline();
   const { control, session } = helper;
   const [mode, prompt] = useWatch({ control, name: ['mode', 'prompt'] });
-  const isFree = isFreeFollowUp(session, cleanQuestionText(prompt));
+  const isFree = isFreeFollowUp(session, cleanInputText(prompt));
 
   return (
     <Screen

@@ -10,8 +10,8 @@ import { Note } from '@/components/Note';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { EssayRead } from '@/lib/api/generated';
+import { useBackOverride } from '@/lib/useBackOverride';
 import { ReportButton } from '@/modules/reports/ui/ReportButton';
-import { useBackOverride } from '@/modules/scan/ui/useBackOverride';
 import { SupportBanner } from '@/modules/tutor/ui/Support';
 
 import { EssayHeader } from './EssayHeader';

@@ -10,7 +10,7 @@ import { Illustration } from '@/components/Illustration';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useIsOnline } from '@/lib/api/connectivity';
-import { useBackOverride } from '@/modules/scan/ui/useBackOverride';
+import { useBackOverride } from '@/lib/useBackOverride';
 
 import { EssayHeader } from './EssayHeader';
 import { RequestBanner } from './RequestBanner';

@@ -4,7 +4,7 @@ import type { HistoryItem } from './history';
 
 const SPACED_OPERATOR_PATTERN = /\s*([-+=*/<>×÷≤≥])\s*/g;
 
-export type SearchIndex = { item: HistoryItem; text: string }[];
+type SearchIndex = { item: HistoryItem; text: string }[];
 
 /** Makes "Ｘ² − 2x" equal to "x^2-2x". NFKC turns "²" into "2", so "^" is dropped. */
 function normalizeSearchText(text: string): string {

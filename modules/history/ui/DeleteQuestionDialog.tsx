@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/Dialog';
 import { showToast } from '@/components/Toast';
-import { getErrorMessage } from '@/lib/api/errors';
 
 import { useDeleteQuestionMutation } from '../data/queries';
 
@@ -36,7 +35,7 @@ export function DeleteQuestionDialog({
       message={t('history.deletion.message')}
       confirmLabel={t('common.delete')}
       isLoading={deletion.isPending}
-      error={deletion.error ? getErrorMessage(deletion.error, t) : undefined}
+      error={deletion.error}
       onConfirm={() => questionId && deletion.mutate(questionId, { onSuccess: finishDeletion })}
       onClose={() => {
         deletion.reset();

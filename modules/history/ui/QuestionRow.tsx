@@ -9,12 +9,12 @@ import ReanimatedSwipeable, {
 
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
+import { ListGroupRow, type RowPosition } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 import { InlineRichText } from '@/components/math/InlineRichText';
 import { formatClockTime, formatDate } from '@/lib/i18n/dates';
-import { mergeClasses } from '@/lib/theme/classNames';
 import { SUBJECT_STYLES } from '@/modules/ask/ui/subjects';
 import { useSolveState } from '@/modules/solution/data/solve';
 import { useLocale } from '@/state/preferences';
@@ -79,23 +79,14 @@ function DeleteAction({ onPress }: { onPress: () => void }) {
   );
 }
 
-interface QuestionRowProps {
+interface QuestionRowProps extends RowPosition {
   item: HistoryItem;
-  isFirst: boolean;
-  isLast: boolean;
   now: Date;
   searchTerms: string[];
   onDelete: (questionId: string) => void;
 }
 
-export function QuestionRow({
-  item,
-  isFirst,
-  isLast,
-  now,
-  searchTerms,
-  onDelete,
-}: QuestionRowProps) {
+export function QuestionRow({ item, now, searchTerms, onDelete, ...position }: QuestionRowProps) {
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipedRef = useRef(false);
@@ -117,14 +108,7 @@ export function QuestionRow({
   }
 
   return (
-    <View
-      className={mergeClasses(
-        'mx-4 overflow-hidden border-x border-border bg-surface',
-        isFirst && 'rounded-t-card border-t',
-        isLast && 'rounded-b-card border-b',
-      )}
-    >
-      {!isFirst && <View className="mx-4 h-px bg-border" />}
+    <ListGroupRow {...position}>
       <ReanimatedSwipeable
         ref={swipeableRef}
         overshootRight={false}
@@ -152,6 +136,6 @@ export function QuestionRow({
           />
         </View>
       </ReanimatedSwipeable>
-    </View>
+    </ListGroupRow>
   );
 }

@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
 import { Dialog } from '@/components/Dialog';
-import { getErrorMessage } from '@/lib/api/errors';
 import type { PracticeItem } from '@/lib/api/generated';
 
 import { ProgressBadges } from './ProgressBadges';
@@ -52,7 +51,7 @@ export function SubmitDialog({ run, isVisible, onClose }: SubmitDialogProps) {
       confirmLabel={t('papers.submit.confirm')}
       cancelLabel={t('papers.keepWorking')}
       isLoading={isPending}
-      error={error ? getErrorMessage(error, t) : undefined}
+      error={error}
       onConfirm={submitRun}
       onClose={onClose}
     >

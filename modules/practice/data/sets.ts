@@ -1,9 +1,17 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAccountScope, type AccountScope } from '@/lib/account/accountScope';
-import type { ItemOrigin, Locale, PracticeItem, PracticeTopic, TopicId } from '@/lib/api/generated';
+import type {
+  CreateAttemptAction,
+  ItemOrigin,
+  Locale,
+  PracticeItem,
+  PracticeTopic,
+  TopicId,
+} from '@/lib/api/generated';
+import { defineLocalRecords } from '@/lib/storage/localRecords';
 import { completePlanTask } from '@/modules/studyPlan/data/completion';
 import { useInvalidateUsage } from '@/modules/usage/data/queries';
 import { useLocale } from '@/state/preferences';
@@ -11,22 +19,17 @@ import { useLocale } from '@/state/preferences';
 import { takeBankItems } from './savedItems';
 import { isSetFinished, type MarkedAnswer, type PracticeSet } from '../logic/practiceSet';
 
-const SET_PREFIX = 'practice-sets/';
 const REQUESTED_SET_PREFIX = 'requested-sets/';
 
-function buildSetsOptions({ storage }: AccountScope) {
-  return queryOptions({
-    queryKey: ['practice-sets'],
-    queryFn: async () => (await storage.readEntries<PracticeSet>(SET_PREFIX)).map(([, set]) => set),
-    networkMode: 'always',
-    staleTime: 'static',
-  });
-}
+const {
+  useRecordsQuery,
+  readRecords: readSets,
+  saveRecord: saveSet,
+  deleteRecord: deleteSet,
+} = defineLocalRecords<PracticeSet>('practice-sets');
 
-/** Returns the sets on this phone: the unfinished ones, and any finished since the last start. */
-export function useSetsQuery() {
-  return useQuery(buildSetsOptions(useAccountScope()));
-}
+/** Returns the sets on this phone: the unfinished ones, and the last finished ones. */
+export const useSetsQuery = useRecordsQuery;
 
 export function useUnfinishedSets(topicId: TopicId | undefined): PracticeSet[] {
   const { data: sets = [] } = useSetsQuery();
@@ -46,16 +49,27 @@ export function useCreateSetMutation() {
   });
 }
 
+/** An item is asked again if saving its set failed, and its first attempt is the one that counts. */
+async function enqueueAttempt(
+  { outbox }: AccountScope,
+  attempt: Omit<CreateAttemptAction, 'kind'>,
+) {
+  const isQueued = outbox.store
+    .getState()
+    .entries.some(
+      ({ action }) =>
+        action.kind === 'attempt.create' &&
+        action.setId === attempt.setId &&
+        action.itemId === attempt.itemId,
+    );
+  if (!isQueued) await outbox.enqueueAction({ kind: 'attempt.create', ...attempt });
+}
+
 export function useAnswerMutation(set: PracticeSet, item: PracticeItem) {
   const scope = useAccountScope();
   return useMutation({
     mutationFn: async (markedAnswer: MarkedAnswer) => {
-      await scope.outbox.enqueueAction({
-        kind: 'attempt.create',
-        setId: set.id,
-        itemId: item.id,
-        ...markedAnswer,
-      });
+      await enqueueAttempt(scope, { setId: set.id, itemId: item.id, ...markedAnswer });
       await saveSet(scope, { ...set, answers: [...set.answers, markedAnswer], draft: '' });
       if (item.id === set.items.at(-1)?.id) {
         await completePlanTask(scope, { kind: 'practice', topicId: set.topic.id });
@@ -84,7 +98,7 @@ async function createSet(
   origin: ItemOrigin,
   locale: Locale,
 ): Promise<PracticeSet> {
-  const { api, storage, queryClient } = scope;
+  const { api, storage } = scope;
   // The ID is reused until a set arrives, so that a lost response is not charged a second time.
   const requestKey = `${REQUESTED_SET_PREFIX}${origin}/${topic.id}`;
   const id = (await storage.readValue<string>(requestKey)) ?? randomUUID();
@@ -95,23 +109,20 @@ async function createSet(
       ? (await api.createAiSet({ body: { id, topicId: topic.id, locale } })).items
       : await takeBankItems(scope, topic.id, locale);
   if (items.length === 0) throw new Error(`No verified items: topicId=${topic.id}`);
+
+  const set = await storeNewSet(scope, { id, topic, origin, items, answers: [], draft: '' });
   await storage.deleteValues([requestKey]);
-
-  const earlierSets = await queryClient.ensureQueryData(buildSetsOptions(scope));
-  // An abandoned request for the same ID may finish after the student has started its set.
-  const startedSet = earlierSets.find((set) => set.id === id);
-  if (startedSet) return startedSet;
-
-  const set = { id, topic, origin, items, answers: [], draft: '' };
-  await saveSet(scope, set);
-  await storage.deleteValues(earlierSets.filter(isSetFinished).map(({ id }) => SET_PREFIX + id));
   return set;
 }
 
-async function saveSet(scope: AccountScope, set: PracticeSet): Promise<void> {
-  await scope.storage.writeValue(SET_PREFIX + set.id, set);
-  scope.queryClient.setQueryData(buildSetsOptions(scope).queryKey, (sets = []) => [
-    ...sets.filter(({ id }) => id !== set.id),
-    set,
-  ]);
+async function storeNewSet(scope: AccountScope, set: PracticeSet): Promise<PracticeSet> {
+  const earlierSets = await readSets(scope);
+  // An abandoned request for the same ID may finish after the student has started its set.
+  const startedSet = earlierSets.find(({ id }) => id === set.id);
+  if (startedSet) return startedSet;
+
+  // The newest finished set stays, because its summary may still be on screen.
+  for (const { id } of earlierSets.filter(isSetFinished).slice(0, -1)) await deleteSet(scope, id);
+  await saveSet(scope, set);
+  return set;
 }

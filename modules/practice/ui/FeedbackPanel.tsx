@@ -26,7 +26,7 @@ function omitDiagramSteps(steps: Step[]): Step[] {
     .map((step, index) => ({ ...step, index }));
 }
 
-/** The mark and the short steps. `children` are small buttons, which wrap below the steps. */
+/** The mark and the short steps. `children` are small buttons, above steps of any length. */
 export function FeedbackPanel({ item, isCorrect, children }: FeedbackPanelProps) {
   const { t } = useTranslation();
   const mark = isCorrect ? 'correct' : 'incorrect';
@@ -48,8 +48,10 @@ export function FeedbackPanel({ item, isCorrect, children }: FeedbackPanelProps)
             />
           </View>
         </View>
+        {children && (
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">{children}</View>
+        )}
         <CompactStepList steps={omitDiagramSteps(item.solutionSteps)} />
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">{children}</View>
       </View>
     </FadeInView>
   );

@@ -50,3 +50,15 @@ test('an unchecked answer is restored when the set is opened again', async () =>
 
   expect(await screen.findByDisplayValue('3 +')).toBeOnTheScreen();
 });
+
+test('an item that is answered again after a crash is recorded once', async () => {
+  await submitAnswer('4');
+  await screen.findByText('Not quite');
+  await screen.unmountAsync();
+
+  // This restores the unanswered set, as if the app had stopped before saving it.
+  const outboxStore = await submitAnswer('4');
+  await screen.findByText('Not quite');
+
+  expect(outboxStore.getState().entries).toHaveLength(1);
+});

@@ -1,27 +1,20 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Footer } from '@/components/Footer';
 import { ProgressHeader } from '@/components/Header';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
-import { getErrorMessage } from '@/lib/api/errors';
 import type { PracticeItem } from '@/lib/api/generated';
-import { playHaptic } from '@/lib/theme/haptics';
 import { useLocale } from '@/state/preferences';
 
 import { ItemFeedback } from './ItemFeedback';
 import { ItemPrompt } from './ItemPrompt';
+import { signalVerdict } from './signalVerdict';
 import { useAnswerInput } from './useAnswerInput';
 import { useAnswerMutation, useDraftAnswer } from '../data/sets';
 import { markAnswer } from '../logic/marking';
@@ -59,11 +52,9 @@ export function SetQuestion({ set, item, itemIndex, onNext }: SetQuestionProps) 
   function checkAnswer() {
     if (isPending || markedAnswer) return;
     const verdict = markAnswer(item, answer);
-    playHaptic(verdict === 'correct' ? 'success' : 'warning');
-    if (verdict === 'invalid') return setUnreadableAnswer(answer);
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(t(`practice.feedback.${verdict}.title`));
-    saveAnswer({ answer, correct: verdict === 'correct' });
+    signalVerdict(verdict, t);
+    if (verdict === 'invalid') setUnreadableAnswer(answer);
+    else saveAnswer({ answer, correct: verdict === 'correct' });
   }
 
   function scrollToFeedback({ nativeEvent }: LayoutChangeEvent) {
@@ -89,7 +80,7 @@ export function SetQuestion({ set, item, itemIndex, onNext }: SetQuestionProps) 
     </Footer>
   ) : (
     <Footer accessory={mathKeyRow}>
-      {error && <Banner tone="danger" message={getErrorMessage(error, t)} />}
+      <ErrorBanner error={error} />
       <Button
         label={t('practice.checkAnswer')}
         isDisabled={answer.trim() === ''}

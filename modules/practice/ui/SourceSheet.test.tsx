@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTopic } from '@/tests/factories/practice';
 import { buildUsage } from '@/tests/factories/usage';
@@ -9,8 +10,9 @@ import { SourceSheet } from './SourceSheet';
 
 async function renderSheet(topic = buildTopic()) {
   mockEndpoint('get', '/usage', buildUsage());
-  await renderScreen(<SourceSheet topic={topic} onClose={jest.fn()} />);
+  const view = await renderScreen(<SourceSheet topic={topic} onClose={jest.fn()} />);
   await screen.findByText('3 left');
+  return view;
 }
 
 test.each([
@@ -34,4 +36,14 @@ test('a failed AI set is requested again with the same ID', async () => {
 
   await waitFor(() => expect(requests).toHaveLength(2));
   expect(await requests[1]?.json()).toEqual(await requests[0]?.json());
+});
+
+test('starting an AI set offline opens the offline screen', async () => {
+  const { getPathname } = await renderSheet();
+  await act(async () => onlineManager.setOnline(false));
+  fireEvent.press(screen.getByText('AI-generated'));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Start 5 questions' }));
+
+  expect(getPathname()).toBe('/ai-offline');
 });

@@ -54,7 +54,7 @@ export function SourceSheet({ topic, onClose }: SourceSheetProps) {
 
   const origin = chosenOrigin ?? unfinishedSets[0]?.origin ?? 'bank';
   const unfinishedSet = unfinishedSets.find((set) => set.origin === origin);
-  const needsConnection = origin === 'ai' || !isSaved;
+  const needsDownload = origin === 'bank' && !isSaved;
   const questionCount = origin === 'ai' ? SET_SIZE : Math.min(SET_SIZE, topic?.itemCount ?? 0);
 
   function openSet(setId: string) {
@@ -80,12 +80,12 @@ export function SourceSheet({ topic, onClose }: SourceSheetProps) {
     />
   ) : (
     <View className="gap-2">
-      {needsConnection && <OfflineBanner message={t(`practice.source.offline.${origin}`)} />}
+      {needsDownload && <OfflineBanner message={t('practice.source.notSaved')} />}
       {statusView}
       <Button
         label={t('practice.source.start', { count: questionCount || SET_SIZE })}
         isLoading={isStarting}
-        isDisabled={questionCount === 0 || (needsConnection && !isOnline)}
+        isDisabled={questionCount === 0 || (needsDownload && !isOnline)}
         onPress={() => topic && startSet(topic, origin)}
       />
     </View>

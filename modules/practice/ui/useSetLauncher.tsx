@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { useIsOnline } from '@/lib/api/connectivity';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import type { ItemOrigin, PracticeTopic } from '@/lib/api/generated';
 import { useQuotaGuard } from '@/modules/usage/ui/useQuotaGuard';
@@ -10,6 +12,7 @@ import { useCreateSetMutation } from '../data/sets';
 /** Starts a new set. The caller renders the returned `statusView` above its start button. */
 export function useSetLauncher(onCreated: (setId: string) => void) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { mutate, isPending, error, variables, reset } = useCreateSetMutation();
   const { guardAction, handleQuotaError, quotaSheet } = useQuotaGuard('aiSets');
 
@@ -19,8 +22,9 @@ export function useSetLauncher(onCreated: (setId: string) => void) {
         { topic, origin },
         { onSuccess: ({ id }) => onCreated(id), onError: handleQuotaError },
       );
-    if (origin === 'ai') guardAction(createSet);
-    else createSet();
+    if (origin === 'bank') createSet();
+    else if (isOnline) guardAction(createSet);
+    else router.navigate('/ai-offline');
   }
 
   const statusView = (

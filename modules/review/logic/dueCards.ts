@@ -1,4 +1,5 @@
-import { compareAsc, isAfter, isSameDay } from 'date-fns';
+import { sort } from 'd3-array';
+import { isAfter, isSameDay } from 'date-fns';
 
 import type { CardRead } from '@/lib/api/generated';
 
@@ -8,8 +9,10 @@ export function isCardDue(card: CardRead, now: Date): boolean {
 }
 
 export function sortByDueTime(cards: CardRead[]): CardRead[] {
-  return [...cards].sort(
-    (left, right) => compareAsc(left.dueAt, right.dueAt) || left.id.localeCompare(right.id),
+  return sort(
+    cards,
+    (card) => Date.parse(card.dueAt),
+    (card) => card.id,
   );
 }
 

@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { AnswerText } from '@/components/math/AnswerText';
 import { RichText } from '@/components/math/RichText';
 import type { CardRead } from '@/lib/api/generated';
+import { useHistoryQuery } from '@/modules/history/data/queries';
 
 import { CardHeading } from './CardHeading';
 import { splitCardBack } from '../logic/cardFaces';
@@ -16,6 +17,24 @@ import { splitCardBack } from '../logic/cardFaces';
 const QUESTION_FORMULA_SIZE = 23;
 const ANSWER_FORMULA_SIZE = 28;
 const WORKING_FORMULA_SIZE = 18;
+
+/** Renders nothing once the question has been deleted; its card outlives it. */
+function AllStepsButton({ questionId }: { questionId: string }) {
+  const { t } = useTranslation();
+  const isInHistory = useHistoryQuery().data?.some(({ id }) => id === questionId);
+  if (!isInHistory) return null;
+
+  return (
+    <Button
+      variant="text"
+      size="medium"
+      label={t('review.seeAllSteps')}
+      trailingIcon="chevron-forward"
+      className="-my-2"
+      onPress={() => router.navigate(`/solutions/${questionId}`)}
+    />
+  );
+}
 
 export function CardBack({ card, now }: { card: CardRead; now: Date }) {
   const { t } = useTranslation();
@@ -44,16 +63,7 @@ export function CardBack({ card, now }: { card: CardRead; now: Date }) {
           />
         )}
       </View>
-      {card.sourceQuestionId !== null && (
-        <Button
-          variant="text"
-          size="medium"
-          label={t('review.seeAllSteps')}
-          trailingIcon="chevron-forward"
-          className="-my-2"
-          onPress={() => router.navigate(`/solutions/${card.sourceQuestionId}`)}
-        />
-      )}
+      {card.sourceQuestionId !== null && <AllStepsButton questionId={card.sourceQuestionId} />}
     </Card>
   );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/Button';
-import { showToast } from '@/components/Toast';
-import { getErrorMessage } from '@/lib/api/errors';
+import { showErrorToast } from '@/components/Toast';
 import type { Step } from '@/lib/api/generated';
 import { useEnqueueMutation } from '@/lib/sync/useEnqueueMutation';
 import { playHaptic } from '@/lib/theme/haptics';
@@ -47,7 +46,7 @@ export function MakeCardButton({
       },
       {
         onSuccess: () => playHaptic('success'),
-        onError: (error) => showToast({ message: getErrorMessage(error, t), isError: true }),
+        onError: showErrorToast,
       },
     );
   }

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { CardRead } from '@/lib/api/generated';
 import { StorageWriteError } from '@/lib/storage/errors';
+import { buildQuestionSummary, QUESTION_ID } from '@/tests/factories/questions';
 import { buildCard } from '@/tests/factories/review';
 import { mockEndpoint } from '@/tests/mockServer';
 import { renderScreen } from '@/tests/renderScreen';
@@ -39,4 +40,20 @@ test('a grade that cannot be stored keeps the card on screen', async () => {
 
   expect(await screen.findByText(/storage|space/i)).toBeOnTheScreen();
   expect(screen.getByText('Forty-two')).toBeOnTheScreen();
+});
+
+test('"See all steps" is removed when the question is deleted', async () => {
+  mockEndpoint('get', '/questions', {
+    items: [buildQuestionSummary()],
+    deletedIds: [],
+    cursor: 1,
+    hasMore: false,
+  });
+  const { scope } = await renderReview([buildCard({ sourceQuestionId: QUESTION_ID })]);
+  fireEvent.press(await screen.findByRole('button', { name: 'Show answer' }));
+  await screen.findByText('See all steps');
+
+  await act(() => scope.outbox.enqueueAction({ kind: 'question.delete', questionId: QUESTION_ID }));
+
+  expect(screen.queryByText('See all steps')).toBeNull();
 });

@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Footer } from '@/components/Footer';
 import { ProgressHeader } from '@/components/Header';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
-import { getErrorMessage } from '@/lib/api/errors';
 import type { CardRead } from '@/lib/api/generated';
 import { playHaptic } from '@/lib/theme/haptics';
 import { useNow } from '@/lib/useNow';
@@ -32,7 +31,7 @@ export function ReviewSession({ cards }: { cards: CardRead[] }) {
   const banners = (
     <>
       <OfflineBanner />
-      {saveError && <Banner tone="danger" message={getErrorMessage(saveError, t)} />}
+      <ErrorBanner error={saveError} />
     </>
   );
   const undoButton = gradedCount > 0 && (

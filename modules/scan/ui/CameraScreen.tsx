@@ -3,7 +3,7 @@ import { CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -24,7 +24,7 @@ import { PhotoStage } from './PhotoStage';
 import { computeFrameSize, Viewfinder } from './Viewfinder';
 import { loadPhoto } from '../data/photos';
 import type { CroppedPhoto } from '../data/upload';
-import { mapFrameToPhoto, type Size } from '../logic/crop';
+import { mapFrameToPhoto, rotateSize, type Size } from '../logic/crop';
 
 export interface CameraScreenProps {
   title: string;
@@ -45,7 +45,10 @@ async function capturePhoto(
   if (camera === null || viewSize === null) throw new Error('The camera view is not mounted');
   const picture = await camera.takePictureAsync({ shutterSound: false });
   const photo = await loadPhoto(picture.uri);
-  const rect = mapFrameToPhoto(computeFrameSize(viewSize), viewSize, photo);
+  // Android turns the photo with the phone, although the screen stays in portrait.
+  const viewTurns = Platform.OS === 'android' && photo.width > photo.height ? 1 : 0;
+  const frameSize = rotateSize(computeFrameSize(viewSize), viewTurns);
+  const rect = mapFrameToPhoto(frameSize, rotateSize(viewSize, viewTurns), photo);
   return { photo, crop: { rect, quarterTurns: 0 } };
 }
 

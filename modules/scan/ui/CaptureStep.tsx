@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/Header';
 import { showToast } from '@/components/Toast';
 import { useIsOnline } from '@/lib/api/connectivity';
+import { OfflineScreen } from '@/modules/offline/ui/OfflineScreen';
 
 import { CameraScreen, type CameraScreenProps } from './CameraScreen';
 import { NoCameraScreen } from './NoCameraScreen';
-import { OfflineScreen } from './OfflineScreen';
 import { useCameraAccess } from '../data/cameraPermission';
 import { pickPhoto } from '../data/photos';
 import { WHOLE_PHOTO } from '../logic/crop';

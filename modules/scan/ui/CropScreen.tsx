@@ -12,10 +12,10 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { ThemeScope } from '@/lib/theme/ThemeScope';
+import { useBackOverride } from '@/lib/useBackOverride';
 
 import { CropFrame, HANDLE_SIZE } from './CropFrame';
 import { PhotoStage } from './PhotoStage';
-import { useBackOverride } from './useBackOverride';
 import type { CroppedPhoto } from '../data/upload';
 import { fitSize, rotateCrop, rotateSize, WHOLE_PHOTO, type Crop, type Size } from '../logic/crop';
 
@@ -31,7 +31,7 @@ interface CropScreenProps extends CroppedPhoto {
 }
 
 function getUploadErrorMessage(error: Error, t: TFunction): string {
-  const isImageError = IMAGE_ERROR_CODES.some((code) => hasErrorCode(error, code));
+  const isImageError = hasErrorCode(error, ...IMAGE_ERROR_CODES);
   return isImageError ? t('scan.invalidImage') : getErrorMessage(error, t);
 }
 

@@ -5,8 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Footer } from '@/components/Footer';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-
-import { useBackOverride } from './useBackOverride';
+import { useBackOverride } from '@/lib/useBackOverride';
 
 interface NoTextScreenProps {
   title: string;

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { useBackOverride } from '@/lib/useBackOverride';
+
 import { CaptureStep, type CaptureStepProps } from './CaptureStep';
 import { CropScreen } from './CropScreen';
 import { NoTextScreen } from './NoTextScreen';
-import { useBackOverride } from './useBackOverride';
 import {
   useScanMutation,
   type CroppedPhoto,

@@ -12,12 +12,12 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { InlineRichText } from '@/components/math/InlineRichText';
 import type { RecognizedText } from '@/lib/api/generated';
+import { escapeRichText } from '@/lib/math/richText';
+import { useBackOverride } from '@/lib/useBackOverride';
 import { useQuestionPreview } from '@/modules/ask/data/preview';
-import { escapeRichText } from '@/modules/ask/logic/questionForm';
 
 import { CropPreview } from './CropPreview';
 import type { ReadingProps } from './PhotoReader';
-import { useBackOverride } from './useBackOverride';
 import { hasLowConfidence } from '../logic/confidence';
 
 interface QuestionOptionProps {

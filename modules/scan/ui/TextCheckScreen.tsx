@@ -10,6 +10,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import type { RecognizedText } from '@/lib/api/generated';
+import { useBackOverride } from '@/lib/useBackOverride';
 import { EMPTY_QUESTION } from '@/modules/ask/logic/questionForm';
 import { QuestionActions } from '@/modules/ask/ui/QuestionActions';
 import { QuestionPreview } from '@/modules/ask/ui/QuestionPreview';
@@ -19,7 +20,6 @@ import { useQuestionForm } from '@/modules/ask/ui/useQuestionForm';
 import { ConfidenceBanner } from './ConfidenceBanner';
 import { CropPreview } from './CropPreview';
 import type { ReadingProps } from './PhotoReader';
-import { useBackOverride } from './useBackOverride';
 import { useFieldVisibility } from './useFieldVisibility';
 import { hasLowConfidence } from '../logic/confidence';
 

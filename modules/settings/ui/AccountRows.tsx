@@ -5,7 +5,6 @@ import { Banner } from '@/components/Banner';
 import { Dialog } from '@/components/Dialog';
 import { ListItem } from '@/components/ListItem';
 import { showToast } from '@/components/Toast';
-import { getErrorMessage } from '@/lib/api/errors';
 import { useUnsentCount } from '@/lib/sync/useUnsentCount';
 
 import { useDeleteAccountMutation, useSignOutMutation } from '../data/account';
@@ -74,7 +73,7 @@ export function DeleteAccountRow() {
         confirmLabel={t('settings.deletion.confirm')}
         cancelLabel={t('settings.deletion.cancel')}
         isLoading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error, t) : undefined}
+        error={deletion.error}
         onConfirm={deletion.mutate}
         onClose={() => setIsOpen(false)}
       >

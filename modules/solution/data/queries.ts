@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAccountScope } from '@/lib/account/accountScope';
 import type { QuestionDetail } from '@/lib/api/generated';
-import { StorageWriteError } from '@/lib/storage/errors';
 import { createEvictableCopy, type LocalCopy } from '@/lib/sync/localCopy';
 import { buildRefreshOptions, type StoredQuery } from '@/lib/sync/storedQuery';
 import { useStoredQuery, type StoredQueryResult } from '@/lib/sync/useStoredQuery';
@@ -19,12 +18,7 @@ const readySolutionCopy: LocalCopy<QuestionDetail> = {
   ...evictableCopy,
   async writeSnapshot(storage, key, snapshot, previousData) {
     if (snapshot.data.solution.status !== 'ready') return;
-    try {
-      await evictableCopy.writeSnapshot(storage, key, snapshot, previousData);
-    } catch (error) {
-      // The server keeps the solution, so full storage must not stop it from being shown.
-      if (!(error instanceof StorageWriteError)) throw error;
-    }
+    await evictableCopy.writeSnapshot(storage, key, snapshot, previousData);
   },
 };
 

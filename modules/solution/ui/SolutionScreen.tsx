@@ -8,7 +8,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
-import { ApiError } from '@/lib/api/errors';
+import { hasErrorCode } from '@/lib/api/errors';
 import { useHistoryQuery } from '@/modules/history/data/queries';
 import { StepListSkeleton } from '@/modules/steps/ui/StepListSkeleton';
 import { FollowUpActions } from '@/modules/working/ui/FollowUpActions';
@@ -76,8 +76,7 @@ export function SolutionScreen({ questionId }: { questionId: string }) {
   const solvedQuestion = view.kind === 'ready' ? view.question : undefined;
   const tryFirst = useTryFirst(solvedQuestion);
 
-  const isUnknown =
-    query.error instanceof ApiError && MISSING_ERROR_CODES.includes(query.error.code);
+  const isUnknown = hasErrorCode(query.error, ...MISSING_ERROR_CODES);
   if (isUnknown && historyItem === undefined) return <MissingQuestionScreen />;
 
   const header = (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { IconButton } from '@/components/IconButton';
-import { getErrorMessage } from '@/lib/api/errors';
 import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 
 import { useRegeneratePlanMutation } from '../data/mutations';
@@ -40,7 +39,7 @@ export function RegenerateButton() {
         message={t('studyPlan.regenerate.message')}
         confirmLabel={t('studyPlan.regenerate.confirm')}
         isLoading={isPending}
-        error={error ? getErrorMessage(error, t) : undefined}
+        error={error}
         onConfirm={() => regeneratePlan(undefined, { onSuccess: closeDialog })}
         onClose={closeDialog}
       />

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { zWorkingLines } from '@/lib/api/generated/zod.gen';
-import { cleanQuestionText } from '@/modules/ask/logic/questionForm';
+import { cleanInputText } from '@/lib/inputText';
 
 const linesSchema = zWorkingLines.shape.stepLines;
 
@@ -11,7 +11,7 @@ export const MAX_LINE_LENGTH = linesSchema.element.maxLength;
 export function splitLines(text: string): string[] {
   return text
     .split(/[\r\n]/)
-    .map(cleanQuestionText)
+    .map(cleanInputText)
     .filter(Boolean);
 }
 

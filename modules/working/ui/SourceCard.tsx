@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { escapeRichText } from '@/lib/math/richText';
 import { useServices } from '@/lib/services/services';
 import { buildPreviewOptions } from '@/modules/ask/data/preview';
-import { escapeRichText } from '@/modules/ask/logic/questionForm';
 import { QuestionCard } from '@/modules/solution/ui/QuestionCard';
 
 import type { QuestionSource, WorkingSource } from '../logic/draft';

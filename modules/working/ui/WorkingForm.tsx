@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Footer } from '@/components/Footer';
 import { Header } from '@/components/Header';
 import { MathKeyRow } from '@/components/MathKeyRow';
@@ -14,7 +15,6 @@ import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { useMathInput } from '@/components/useMathInput';
 import { useIsOnline } from '@/lib/api/connectivity';
-import { getErrorMessage } from '@/lib/api/errors';
 import type { RecognizedText } from '@/lib/api/generated';
 import { hasLowConfidence } from '@/modules/scan/logic/confidence';
 import { ConfidenceBanner } from '@/modules/scan/ui/ConfidenceBanner';
@@ -101,7 +101,7 @@ export function WorkingForm({
   return (
     <Screen header={<Header title={t('working.form.title')} actions={badge} />} footer={footer}>
       <OfflineBanner message={t('working.form.offline')} />
-      {error && isOnline && <Banner tone="danger" message={getErrorMessage(error, t)} />}
+      {isOnline && <ErrorBanner error={error} />}
       <SourceCard source={source} />
       {reading && <ReadingBanner reading={reading} />}
       <TextField

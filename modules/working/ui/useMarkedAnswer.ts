@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { playHaptic } from '@/lib/theme/haptics';
 import type { MarkableItem, Verdict } from '@/modules/practice/logic/answers/types';
 import { markAnswer } from '@/modules/practice/logic/marking';
+import { signalVerdict } from '@/modules/practice/ui/signalVerdict';
 import { useAnswerInput } from '@/modules/practice/ui/useAnswerInput';
 
 /** An answer that is marked on the phone and not recorded. With `allowsRetry`, a miss stays editable. */
@@ -24,10 +23,7 @@ export function useMarkedAnswer(item: MarkableItem, { allowsRetry = false } = {}
   function checkAnswer() {
     const newVerdict = markAnswer(item, answer);
     setAttempt({ answer, verdict: newVerdict });
-    playHaptic(newVerdict === 'correct' ? 'success' : 'warning');
-    if (newVerdict === 'invalid') return;
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(t(`practice.feedback.${newVerdict}.title`));
+    signalVerdict(newVerdict, t);
   }
 
   return {

@@ -40,27 +40,27 @@ export function OfflineScreen({ header }: { header: ReactNode }) {
       <EmptyState
         illustration="offline"
         title={t('components.offline.title')}
-        message={t('scan.offline.message')}
+        message={t('offline.message')}
       >
         <ListGroup>
           <ListItem
             icon="layers"
             tone="review"
-            title={t('scan.offline.review')}
-            subtitle={t('scan.offline.dueCount', { total: dueCardCount })}
+            title={t('offline.review')}
+            subtitle={t('offline.dueCount', { total: dueCardCount })}
             onPress={() => router.replace('/review')}
           />
           <ListItem
             icon="barbell"
             tone="practice"
-            title={t('scan.offline.practice')}
-            subtitle={t('scan.offline.savedCount', { total: savedTopicCount })}
+            title={t('offline.practice')}
+            subtitle={t('offline.savedCount', { total: savedTopicCount })}
             onPress={() => router.dismissTo('/practice')}
           />
           <ListItem
             icon="time"
             title={t('history.title')}
-            subtitle={t('scan.offline.historyDetail')}
+            subtitle={t('offline.historyDetail')}
             onPress={() => router.dismissTo('/history')}
           />
         </ListGroup>
@@ -68,7 +68,7 @@ export function OfflineScreen({ header }: { header: ReactNode }) {
           <Banner
             icon="cloud-upload-outline"
             title={t('components.offline.unsent', { count: unsentCount })}
-            message={t('scan.offline.syncLater')}
+            message={t('offline.syncLater')}
             className="-mt-2"
           />
         )}
