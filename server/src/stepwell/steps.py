@@ -3,9 +3,9 @@
 "Rich text" is Markdown with inline `$…$` and display `$$…$$` LaTeX; a literal dollar sign is `\\$`.
 """
 
-from typing import Annotated
+from typing import Annotated, Any
 
-from pydantic import Field, JsonValue
+from pydantic import Field
 
 from stepwell.curriculum import TopicId
 from stepwell.schemas import ApiModel
@@ -14,7 +14,8 @@ from stepwell.schemas import ApiModel
 class Visual(ApiModel):
     # `kind` and `spec` are free-form so that one invalid visual cannot reject a whole response.
     kind: str
-    spec: dict[str, JsonValue]
+    # JsonValue would call a Python discriminator for every nested value.
+    spec: dict[str, Any]
 
 
 class Step(ApiModel):
