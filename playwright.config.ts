@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import {
@@ -6,8 +8,12 @@ import {
   findChromiumPath,
   PREVIEW_PORT,
   RUNNING_PREVIEW_URL,
+  TIMEZONE,
 } from './e2e/support/environment';
 import type { AppOptions } from './e2e/support/fixtures';
+
+/** Every worker shares one API process. */
+const MAX_WORKER_COUNT = 4;
 
 const apiServer = {
   command: `.venv/bin/python -m dev.serve_temporary ${API_PORT}`,
@@ -20,7 +26,7 @@ const apiServer = {
 } as const;
 
 const previewServer = {
-  command: `npx expo export --platform web && npx serve dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+  command: `npx expo export --platform web && npx serve dist --single --no-clipboard --no-compression --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
   cwd: 'dev',
   url: `http://127.0.0.1:${PREVIEW_PORT}`,
   env: { EXPO_OFFLINE: '1', NO_UPDATE_CHECK: '1' },
@@ -31,13 +37,15 @@ export default defineConfig<AppOptions>({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  reporter: 'list',
+  reporter: 'dot',
+  reportSlowTests: null,
   use: {
     baseURL: RUNNING_PREVIEW_URL ?? previewServer.url,
     viewport: { width: 390, height: 844 },
-    timezoneId: 'UTC',
+    timezoneId: TIMEZONE,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromiumPath() },

@@ -15,19 +15,20 @@ async function requestPlan(page: Page, prompt: string) {
   await getButton(page, 'Get a plan').click();
 }
 
-test('a request for an essay is refused, with Plan, Outline and Feedback offered', async ({
-  page,
-  signIn,
-}) => {
-  await signIn();
+test(
+  'a request for an essay is refused, with Plan, Outline and Feedback offered',
+  { tag: '@acceptance' },
+  async ({ page, signIn }) => {
+    await signIn();
 
-  await requestPlan(page, GHOSTWRITING_PROMPT);
+    await requestPlan(page, GHOSTWRITING_PROMPT);
 
-  await expect(page.getByRole('heading', { name: 'I can’t write it for you' })).toBeVisible();
-  for (const name of ['Plan', 'Outline', 'Feedback']) {
-    await expect(getButton(page, name)).toBeVisible();
-  }
-});
+    await expect(page.getByRole('heading', { name: 'I can’t write it for you' })).toBeVisible();
+    for (const name of ['Plan', 'Outline', 'Feedback']) {
+      await expect(getButton(page, name)).toBeVisible();
+    }
+  },
+);
 
 test('a refusal that used the last message still gets its follow-up', async ({ page, signIn }) => {
   await signIn({ usage: { tutorMessages: 4 } });

@@ -6,7 +6,7 @@ import type { TFunction } from 'i18next';
 
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { answerItems, fetchPapers, SETUP_PATH, startPaper } from './support/papers';
+import { answerItems, fetchPapers, SETUP_PATH, startPaper, submitPaper } from './support/papers';
 import { enterAnswer } from './support/practice';
 
 async function setVisibility(page: Page, state: DocumentVisibilityState) {
@@ -30,11 +30,6 @@ async function openRunner(page: Page, t: TFunction) {
   return startPaper(page, t);
 }
 
-async function submitPaper(page: Page) {
-  await page.getByRole('button', { name: 'Submit', exact: true }).click();
-  await page.getByRole('button', { name: 'Submit paper' }).click();
-}
-
 async function leavePaper(page: Page) {
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('heading', { name: 'The timer keeps running' })).toBeVisible();
@@ -42,36 +37,40 @@ async function leavePaper(page: Page) {
   await expect(page).toHaveURL('/');
 }
 
-test('a 15-minute paper is submitted on return after 16 minutes in the background', async ({
-  page,
-  signIn,
-  t,
-}) => {
-  const student = await signIn();
-  await page.clock.install();
-  const paper = await openRunner(page, t);
-  await answerItems(page, t, paper.items.slice(0, 2));
+test(
+  'a 15-minute paper is submitted on return after 16 minutes in the background',
+  { tag: '@acceptance' },
+  async ({ page, signIn, t }) => {
+    const student = await signIn();
+    await page.clock.install();
+    const paper = await openRunner(page, t);
+    await answerItems(page, t, paper.items.slice(0, 2));
 
-  await suspendApp(page, 16);
+    await suspendApp(page, 16);
 
-  await expect(page.getByText('0 wrong, 8 blank')).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Fractions' })).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Linear equations' })).toBeVisible();
-  await expect.poll(() => fetchPapers(student)).toMatchObject([{ state: 'submitted' }]);
-  const [stored] = await fetchPapers(student);
-  expect(differenceInSeconds(stored!.submittedAt!, paper.startedAt)).toBe(900);
-});
+    await expect(page.getByText('0 wrong, 8 blank')).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: 'Fractions' })).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: 'Linear equations' })).toBeVisible();
+    await expect.poll(() => fetchPapers(student)).toMatchObject([{ state: 'submitted' }]);
+    const [stored] = await fetchPapers(student);
+    expect(differenceInSeconds(stored!.submittedAt!, paper.startedAt)).toBe(900);
+  },
+);
 
-test('an eleventh paper is blocked for a Plus student', async ({ page, signIn }) => {
-  const student = await signIn({ tier: 'plus', usage: { papers: 10 } });
-  await page.goto('/papers');
+test(
+  'an eleventh paper is blocked for a Plus student',
+  { tag: '@acceptance' },
+  async ({ page, signIn }) => {
+    const student = await signIn({ tier: 'plus', usage: { papers: 10 } });
+    await page.goto('/papers');
 
-  await page.getByRole('button', { name: 'Start a paper' }).click();
+    await page.getByRole('button', { name: 'Start a paper' }).click();
 
-  await expect(page.getByRole('dialog')).toContainText('That’s all 10 papers for today');
-  await expect(page.getByRole('button', { name: 'See plans' })).toBeHidden();
-  expect(await fetchPapers(student)).toEqual([]);
-});
+    await expect(page.getByRole('dialog')).toContainText('That’s all 10 papers for today');
+    await expect(page.getByRole('button', { name: 'See plans' })).toBeHidden();
+    expect(await fetchPapers(student)).toEqual([]);
+  },
+);
 
 test('a paper finished offline shows its results and syncs on reconnection', async ({
   page,
@@ -85,7 +84,7 @@ test('a paper finished offline shows its results and syncs on reconnection', asy
   await page.reload();
 
   await answerItems(page, t, items.slice(0, 3));
-  await submitPaper(page);
+  await submitPaper(page, t);
   await expect(page.getByText('3 correct')).toBeVisible();
   await page.goto('/papers');
   await expect(page.getByRole('button', { name: '2 topics' })).toContainText('3/10');
@@ -110,7 +109,7 @@ test('answers, including an unconfirmed one, and flags survive a restart', async
   await expect(page.getByRole('heading', { name: 'Question 2 of 10' })).toBeVisible();
   await page.getByRole('button', { name: 'All questions' }).click();
   await page.getByRole('button', { name: 'Question 1, answered, flagged' }).click();
-  await submitPaper(page);
+  await submitPaper(page, t);
   await expect(page.getByText('2 correct')).toBeVisible();
 });
 
@@ -184,7 +183,7 @@ test('a paper started on another phone can be answered on this one', async ({ pa
 test('results start a practice set on a weak topic', async ({ page, signIn, t }) => {
   await signIn();
   await openRunner(page, t);
-  await submitPaper(page);
+  await submitPaper(page, t);
 
   await page.getByRole('button', { name: 'Practise Fractions' }).click();
   await page.getByRole('button', { name: t('practice.source.start', { count: 5 }) }).click();

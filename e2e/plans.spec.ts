@@ -1,15 +1,19 @@
 import { chooseFakeStoreOption, reportOrder } from './support/account';
 import { expect, test } from './support/fixtures';
 
-test('Restore on a new device shows Plus until the original expiry', async ({ page, signIn }) => {
-  await reportOrder(await signIn(), 'active');
-  await page.goto('/plans');
+test(
+  'Restore on a new device shows Plus until the original expiry',
+  { tag: '@acceptance' },
+  async ({ page, signIn }) => {
+    await reportOrder(await signIn(), 'active');
+    await page.goto('/plans');
 
-  await page.getByRole('button', { name: 'Restore' }).click();
+    await page.getByRole('button', { name: 'Restore' }).click();
 
-  await expect(page.getByText('Purchase restored')).toBeVisible();
-  await expect(page.getByText('Plus until 2 September 2099')).toBeVisible();
-});
+    await expect(page.getByText('Purchase restored')).toBeVisible();
+    await expect(page.getByText('Plus until 2 September 2099')).toBeVisible();
+  },
+);
 
 test('buying a plan raises the daily limits', async ({ page, signIn }) => {
   const { api } = await signIn();

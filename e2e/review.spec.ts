@@ -10,44 +10,48 @@ async function gradeCard(page: Page, grade: string) {
   await page.getByRole('button', { name: grade }).click();
 }
 
-test('grading a new card Good makes it due in 2.5 days', async ({ page, signIn }) => {
-  const student = await signIn();
-  await createCards(student, 1);
-  await page.goto('/review');
+test(
+  'grading a new card Good makes it due in 2.5 days',
+  { tag: '@acceptance' },
+  async ({ page, signIn }) => {
+    const student = await signIn();
+    await createCards(student, 1);
+    await page.goto('/review');
 
-  await gradeCard(page, 'Good 2.5 days');
+    await gradeCard(page, 'Good 2.5 days');
 
-  await expect(page.getByText('Next card due')).toBeVisible();
-  await expect
-    .poll(async () => {
-      const [card] = await fetchCards(student);
-      return (Date.parse(card!.dueAt) - Date.now()) / MS_PER_DAY;
-    })
-    .toBeCloseTo(2.5);
-});
+    await expect(page.getByText('Next card due')).toBeVisible();
+    await expect
+      .poll(async () => {
+        const [card] = await fetchCards(student);
+        return (Date.parse(card!.dueAt) - Date.now()) / MS_PER_DAY;
+      })
+      .toBeCloseTo(2.5);
+  },
+);
 
-test('four due cards work offline, and their grades sync on reconnection', async ({
-  page,
-  signIn,
-  setOffline,
-}) => {
-  const student = await signIn();
-  await createCards(student, 4);
-  await page.goto('/review');
-  await expect(page.getByText('1 of 4')).toBeVisible();
-  await setOffline(true);
-  await page.reload();
+test(
+  'four due cards work offline, and their grades sync on reconnection',
+  { tag: '@acceptance' },
+  async ({ page, signIn, setOffline }) => {
+    const student = await signIn();
+    await createCards(student, 4);
+    await page.goto('/review');
+    await expect(page.getByText('1 of 4')).toBeVisible();
+    await setOffline(true);
+    await page.reload();
 
-  for (const grade of ['Again', 'Hard', 'Good', 'Easy']) await gradeCard(page, grade);
-  await expect(page.getByRole('heading', { name: 'No cards due' })).toBeVisible();
-  await page.reload();
-  await expect(page.getByRole('alert')).toContainText('4 changes are waiting to sync.');
-  await setOffline(false);
+    for (const grade of ['Again', 'Hard', 'Good', 'Easy']) await gradeCard(page, grade);
+    await expect(page.getByRole('heading', { name: 'No cards due' })).toBeVisible();
+    await page.reload();
+    await expect(page.getByRole('alert')).toContainText('4 changes are waiting to sync.');
+    await setOffline(false);
 
-  await expect
-    .poll(async () => (await fetchCards(student)).map((card) => card.intervalDays).sort())
-    .toEqual([1, 1.2, 2.5, 3.25]);
-});
+    await expect
+      .poll(async () => (await fetchCards(student)).map((card) => card.intervalDays).sort())
+      .toEqual([1, 1.2, 2.5, 3.25]);
+  },
+);
 
 test('an undone grade is replaced by the next one', async ({ page, signIn }) => {
   const student = await signIn();

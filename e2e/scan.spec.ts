@@ -22,49 +22,50 @@ async function dragCorner(page: Page, name: string, deltaX: number, deltaY: numb
   await page.mouse.up();
 }
 
-test('with 3 scans used, Scan shows the quota and a link to Plans, and uploads nothing', async ({
-  page,
-  signIn,
-}) => {
-  await signIn({ usage: { scans: 3 } });
-  const requestedUrls: string[] = [];
-  page.on('request', (request) => requestedUrls.push(request.url()));
-  await page.goto('/');
+test(
+  'with 3 scans used, Scan shows the quota and a link to Plans, and uploads nothing',
+  { tag: '@acceptance' },
+  async ({ page, signIn }) => {
+    await signIn({ usage: { scans: 3 } });
+    const requestedUrls: string[] = [];
+    page.on('request', (request) => requestedUrls.push(request.url()));
+    await page.goto('/');
 
-  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+    await page.getByRole('button', { name: 'Scan', exact: true }).click();
 
-  await expect(page.getByText('That’s all 3 scans for today')).toBeVisible();
-  await page.getByRole('button', { name: 'See plans' }).click();
-  await expect(page).toHaveURL('/plans');
-  expect(requestedUrls).not.toContain(`${API_URL}/scans`);
-});
+    await expect(page.getByText('That’s all 3 scans for today')).toBeVisible();
+    await page.getByRole('button', { name: 'See plans' }).click();
+    await expect(page).toHaveURL('/plans');
+    expect(requestedUrls).not.toContain(`${API_URL}/scans`);
+  },
+);
 
-test('a photographed, cropped and corrected question is solved for one scan', async ({
-  page,
-  signIn,
-  setCameraImage,
-}) => {
-  await signIn();
-  await setCameraImage('2x + 3 = 7');
-  await page.goto('/');
-  await page.getByRole('button', { name: 'Scan', exact: true }).click();
-  await takePhoto(page);
-  await dragCorner(page, 'Bottom right corner', -20, 10);
-  await page.getByRole('button', { name: 'Confirm' }).click();
+test(
+  'a photographed, cropped and corrected question is solved for one scan',
+  { tag: '@acceptance' },
+  async ({ page, signIn, setCameraImage }) => {
+    await signIn();
+    await setCameraImage('2x + 3 = 7');
+    await page.goto('/');
+    await page.getByRole('button', { name: 'Scan', exact: true }).click();
+    await takePhoto(page);
+    await dragCorner(page, 'Bottom right corner', -20, 10);
+    await page.getByRole('button', { name: 'Confirm' }).click();
 
-  const textBox = page.getByRole('textbox', { name: 'Recognised text' });
-  await expect(textBox).toHaveValue(/^2x ?\+ ?3 ?= ?7$/);
-  await textBox.fill('2x+5=7');
-  await page.getByRole('button', { name: 'Solve' }).click();
+    const textBox = page.getByRole('textbox', { name: 'Recognised text' });
+    await expect(textBox).toHaveValue(/^2x ?\+ ?3 ?= ?7$/);
+    await textBox.fill('2x+5=7');
+    await page.getByRole('button', { name: 'Solve' }).click();
 
-  await expect(page.getByText('Checked', { exact: true })).toBeVisible();
-  await expect(page.getByRole('math', { name: '2x + 5 = 7', exact: true }).first()).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Ask about this step' }).nth(1)).toBeVisible();
-  await expect(page.getByRole('math', { name: 'x = 1', exact: true }).last()).toBeVisible();
+    await expect(page.getByText('Checked', { exact: true })).toBeVisible();
+    await expect(page.getByRole('math', { name: '2x + 5 = 7', exact: true }).first()).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Ask about this step' }).nth(1)).toBeVisible();
+    await expect(page.getByRole('math', { name: 'x = 1', exact: true }).last()).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await expect(page.getByText('1 of 3 used')).toBeVisible();
-});
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await expect(page.getByText('1 of 3 used')).toBeVisible();
+  },
+);
 
 test('the crop frame stops at a tenth of the photo', async ({ page, signIn, setCameraImage }) => {
   await signIn();

@@ -1,18 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { buildEmail, fetchSignInCode } from './support/account';
+import { buildEmail, fetchSignInCode, requestCode, submitCode } from './support/account';
 import { expect, test } from './support/fixtures';
-
-async function requestCode(page: Page, email: string) {
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await page.getByRole('button', { name: 'Send me a code' }).click();
-  await expect(page.getByRole('heading', { name: 'Check your inbox' })).toBeVisible();
-}
-
-async function submitCode(page: Page, code: string) {
-  await page.getByRole('textbox', { name: 'Six-digit code' }).fill(code);
-  await page.getByRole('button', { name: 'Verify' }).click();
-}
 
 async function openProviderPopup(page: Page, provider: string) {
   await page.goto('/sign-in');

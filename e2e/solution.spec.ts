@@ -23,30 +23,35 @@ test('a draft is previewed and survives a restart', async ({ page, signIn }) => 
   await expect(page.getByRole('radio', { name: 'Physics' })).toBeChecked();
 });
 
-test('an uncertain solution shows the banner above its steps', async ({ page, signIn }) => {
-  const questionId = await solveQuestion(await signIn(), MODEL_QUESTION, 'physics');
+test(
+  'an uncertain solution shows the banner above its steps',
+  { tag: '@acceptance' },
+  async ({ page, signIn }) => {
+    const questionId = await solveQuestion(await signIn(), MODEL_QUESTION, 'physics');
 
-  await page.goto(`/solutions/${questionId}`);
+    await page.goto(`/solutions/${questionId}`);
 
-  const banner = page.getByRole('alert').filter({ hasText: 'I’m not sure about this one' });
-  await expect(banner).toBeInViewport();
-  const firstStep = page.getByRole('heading', { name: 'find the force' });
-  expect((await banner.boundingBox())!.y).toBeLessThan((await firstStep.boundingBox())!.y);
-  await expect(page.getByText('Please verify')).toBeVisible();
-});
+    const banner = page.getByRole('alert').filter({ hasText: 'I’m not sure about this one' });
+    await expect(banner).toBeInViewport();
+    const firstStep = page.getByRole('heading', { name: 'find the force' });
+    expect((await banner.boundingBox())!.y).toBeLessThan((await firstStep.boundingBox())!.y);
+    await expect(page.getByText('Please verify')).toBeVisible();
+  },
+);
 
-test('an invalid visual shows "Diagram unavailable" and other steps render', async ({
-  page,
-  signIn,
-}) => {
-  await signIn();
+test(
+  'an invalid visual shows "Diagram unavailable" and other steps render',
+  { tag: '@acceptance' },
+  async ({ page, signIn }) => {
+    await signIn();
 
-  await submitQuestion(page, `${MODEL_QUESTION} [invalid visual]`);
+    await submitQuestion(page, `${MODEL_QUESTION} [invalid visual]`);
 
-  await expect(page.getByText('Diagram unavailable')).toHaveCount(1);
-  await expect(page.getByRole('button', { name: 'Ask about this step' })).toHaveCount(2);
-  await expect(page.getByRole('img', { name: 'Speed against time' })).toBeVisible();
-});
+    await expect(page.getByText('Diagram unavailable')).toHaveCount(1);
+    await expect(page.getByRole('button', { name: 'Ask about this step' })).toHaveCount(2);
+    await expect(page.getByRole('img', { name: 'Speed against time' })).toBeVisible();
+  },
+);
 
 test('a failed solve uses no scan, and Retry solves it', async ({ page, signIn }) => {
   const student = await signIn();

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { enterAnswer, startSet } from './support/practice';
+import { completeSet } from './support/practice';
 import type { Student } from './support/student';
 import { addSampleStudy, startDrag } from './support/study';
 
@@ -74,11 +74,7 @@ test('a task opens its practice set and ticks itself at the end', async ({ page,
   await page.goto('/plan');
   await page.getByRole('button', { name: 'Fractions Practice' }).first().click();
 
-  for (const item of (await startSet(page, t)).slice(0, 5)) {
-    await enterAnswer(page, t, item);
-    await page.getByRole('button', { name: 'Check answer' }).click();
-    await page.getByRole('button', { name: /Next question|See results/ }).click();
-  }
+  await completeSet(page, t);
   await page.getByRole('button', { name: 'Done', exact: true }).click();
   await page.getByRole('tab', { name: 'Plan' }).click();
 

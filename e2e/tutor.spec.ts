@@ -3,21 +3,22 @@ import { expect, test } from './support/fixtures';
 import { solveQuestion } from './support/questions';
 import { openThread, sendMessage } from './support/tutor';
 
-test('with 5 messages used, sending is blocked and the reset time is shown', async ({
-  page,
-  signIn,
-}) => {
-  const student = await signIn({ usage: { tutorMessages: 5 } });
-  await page.goto(`/solutions/${await solveQuestion(student, '2x+5=7')}`);
+test(
+  'with 5 messages used, sending is blocked and the reset time is shown',
+  { tag: '@acceptance' },
+  async ({ page, signIn }) => {
+    const student = await signIn({ usage: { tutorMessages: 5 } });
+    await page.goto(`/solutions/${await solveQuestion(student, '2x+5=7')}`);
 
-  await page.getByRole('button', { name: 'Ask about this step' }).nth(1).click();
+    await page.getByRole('button', { name: 'Ask about this step' }).nth(1).click();
 
-  await expect(page.getByText(/^Resets at \d/)).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Ask about step 2' })).not.toBeEditable();
-  await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
-  await page.getByRole('button', { name: 'See plans' }).click();
-  await expect(page).toHaveURL(/\/plans$/);
-});
+    await expect(page.getByText(/^Resets at \d/)).toBeVisible();
+    await expect(page.getByRole('textbox', { name: 'Ask about step 2' })).not.toBeEditable();
+    await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
+    await page.getByRole('button', { name: 'See plans' }).click();
+    await expect(page).toHaveURL(/\/plans$/);
+  },
+);
 
 test('a reply follows the typing indicator, with its doubt and count', async ({
   page,

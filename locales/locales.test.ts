@@ -1,14 +1,9 @@
-import { readFileSync } from 'node:fs';
-
-import { Converter } from 'opencc-js';
-import { parse } from 'opentype.js';
+import { isSimplifiedOnly, loadMissingGlyphCheck } from '@/tests/traditionalChinese';
 
 import { en } from './en';
 import { zhHans } from './zh-Hans';
 import { zhHant } from './zh-Hant';
 
-/** OpenCC changes these when they stand alone, but Taiwan writes them too, as in 游泳 and 公里. */
-const SHARED_CHARACTERS = '台里后准游干采范群床峰斗划占余伙';
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 
 function listMessages(tree: object, prefix = ''): [key: string, message: string][] {
@@ -52,10 +47,6 @@ test('every English plural has a singular form', () => {
 });
 
 describe('zh-Hant', () => {
-  const convertToTraditional = Converter({ from: 'cn', to: 'tw' });
-  const isSimplifiedOnly = (character: string) =>
-    convertToTraditional(character) !== character && !SHARED_CHARACTERS.includes(character);
-
   test('the Simplified check detects a Simplified character', () => {
     expect(findCharacters({ title: '解题步驟' }, isSimplifiedOnly)).toEqual(['title: 题']);
   });
@@ -64,15 +55,12 @@ describe('zh-Hant', () => {
     expect(findCharacters(zhHant, isSimplifiedOnly)).toEqual([]);
   });
 
-  test.each(['400Regular', '700Bold'])(
+  test.each(['400Regular', '700Bold'] as const)(
     'has no character missing from Noto Sans TC %s',
     (weight) => {
-      const path = `node_modules/@expo-google-fonts/noto-sans-tc/${weight}/NotoSansTC_${weight}.ttf`;
-      const font = parse(new Uint8Array(readFileSync(path)).buffer, { lowMemory: true });
-
       const missingCharacters = findCharacters(
         { ...zhHant, control: '题' },
-        (character) => character !== '\n' && font.charToGlyphIndex(character) === 0,
+        loadMissingGlyphCheck(weight),
       );
 
       expect(missingCharacters).toEqual(['control: 题']);

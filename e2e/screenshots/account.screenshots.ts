@@ -4,11 +4,11 @@ import {
   denyReminderPermission,
   reportOrder,
 } from '../support/account';
+import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 
 test('onboarding', async ({ page, t, captureScreen, setOffline }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   async function captureState(name: string, expectedText: string) {
     await page.getByText(expectedText).waitFor();
     await captureScreen(name);
@@ -16,20 +16,20 @@ test('onboarding', async ({ page, t, captureScreen, setOffline }) => {
 
   await page.goto('/');
   await captureState('welcome', t('onboarding.welcome.title'));
-  await pressButton(t('onboarding.welcome.start'));
+  await pressButton(page, t('onboarding.welcome.start'));
   await captureState('honesty', t('onboarding.honesty.title'));
-  await pressButton(t('onboarding.honesty.accept'));
+  await pressButton(page, t('onboarding.honesty.accept'));
   await captureState('sign-in', t('onboarding.signIn.google'));
 
   await page.getByRole('textbox').fill('mia.chen@');
-  await pressButton(t('onboarding.signIn.sendCode'));
+  await pressButton(page, t('onboarding.signIn.sendCode'));
   await captureState('sign-in-invalid', t('onboarding.errors.invalidEmail'));
   await page.getByRole('textbox').fill(buildEmail());
   await setOffline(true);
-  await pressButton(t('onboarding.signIn.sendCode'));
+  await pressButton(page, t('onboarding.signIn.sendCode'));
   await captureState('sign-in-offline', t('errors.offline'));
   await setOffline(false);
-  await pressButton(t('onboarding.signIn.sendCode'));
+  await pressButton(page, t('onboarding.signIn.sendCode'));
 
   const codeInput = page.getByLabel(t('onboarding.code.label'));
   await codeInput.fill('4827');
@@ -46,7 +46,7 @@ test('onboarding', async ({ page, t, captureScreen, setOffline }) => {
     await codeInput.press('Enter');
     await captureState(code.replace('_', '-'), message);
   }
-  await pressButton(t('onboarding.code.resend'));
+  await pressButton(page, t('onboarding.code.resend'));
   await captureState('code-resent', t('onboarding.code.resent'));
 });
 

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
@@ -6,14 +7,13 @@ const DRAFT =
   'Some people disagree, but they are wrong.';
 
 test('essay refusal and results', async ({ page, signIn, t, captureScreen }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await signIn({ usage: { tutorMessages: 3 } });
   await page.goto('/essay');
   await expect(page.getByText(t('essay.hero.title'))).toBeVisible();
   await captureScreen('essay-empty');
 
   await page.getByLabel(t('essay.prompt.label')).fill('write my 500-word essay on cars');
-  await pressButton(t('essay.modes.plan.action'));
+  await pressButton(page, t('essay.modes.plan.action'));
   await expect(page.getByText(t('essay.refusal.title'))).toBeVisible();
   await captureScreen('essay-refusal');
 
@@ -22,21 +22,21 @@ test('essay refusal and results', async ({ page, signIn, t, captureScreen }) => 
     (route) => captureScreen('essay-loading').then(() => route.fallback()),
     { times: 1 },
   );
-  await pressButton(t('essay.modes.plan.name'));
+  await pressButton(page, t('essay.modes.plan.name'));
   await expect(page.getByRole('heading', { name: t('essay.result.plan') })).toBeVisible();
   await captureScreen('essay-plan');
 
-  await pressButton(t('essay.writeDraft'));
+  await pressButton(page, t('essay.writeDraft'));
   await page.getByRole('radio', { name: t('essay.modes.feedback.name') }).click();
   await page.getByLabel(t('essay.draft.label')).fill(DRAFT);
   await captureScreen('essay-filled');
 
-  await pressButton(t('essay.modes.feedback.action'));
+  await pressButton(page, t('essay.modes.feedback.action'));
   await expect(page.getByText(t('essay.result.notice'))).toBeVisible();
   await captureScreen('essay-feedback');
 
-  await pressButton(t('essay.editDraft'));
-  await pressButton(t('essay.modes.feedback.action'));
+  await pressButton(page, t('essay.editDraft'));
+  await pressButton(page, t('essay.modes.feedback.action'));
   await expect(page.getByRole('button', { name: t('usage.seePlans') })).toBeVisible();
   await captureScreen('essay-quota');
 });

@@ -1,5 +1,6 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
+import { pressFirstButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { answerItems, SETUP_PATH, startPaper } from '../support/papers';
@@ -14,10 +15,6 @@ const PAST_PAPERS = [
   { topicIds: ['simultaneous-equations'], correctCount: null, ageDays: 12 },
 ];
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
-
 test('paper list states', async ({ page, signIn, captureScreen, t }) => {
   const { token } = await signIn({ usage: { papers: 1 } });
   const routePromise = new Promise<Route>(
@@ -30,19 +27,47 @@ test('paper list states', async ({ page, signIn, captureScreen, t }) => {
   await captureScreen('papers-error');
 
   await page.unrouteAll();
-  await pressButton(page, t('common.retry'));
+  await pressFirstButton(page, t('common.retry'));
   await expect(page.getByText(t('papers.list.empty.title'))).toBeVisible();
   await captureScreen('papers-empty');
-  await pressButton(page, t('papers.list.start'));
+  await pressFirstButton(page, t('papers.list.start'));
   await captureScreen('papers-quota');
 
   for (const paper of PAST_PAPERS) await postDevRoute('/papers', paper, token);
   await page.reload();
   await expect(page.getByText(t('papers.list.past'))).toBeVisible();
   await captureScreen('papers-list');
-  await pressButton(page, t('papers.list.states.expired'));
+  await pressFirstButton(page, t('papers.list.states.expired'));
   await expect(page.getByText(t('papers.unsubmitted.overdue.title'))).toBeVisible();
   await captureScreen('paper-expired');
+});
+
+test('setup loading', async ({ page, signIn, captureScreen, t }) => {
+  await signIn();
+  await page.route(`${API_URL}/practice/topics`, () => {});
+  await page.goto(SETUP_PATH);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('paper-setup-loading');
+
+  await page.unrouteAll();
+  await page.route(`${API_URL}/papers`, () => {});
+  await page.reload();
+  await pressFirstButton(page, t('papers.setup.start'));
+  await captureScreen('paper-starting');
+});
+
+test('results loading', async ({ page, signIn, captureScreen, t }) => {
+  const { token } = await signIn();
+  await postDevRoute('/papers', PAST_PAPERS[0]!, token);
+  await page.route(`${API_URL}/papers/*`, () => {});
+  await page.goto('/papers');
+  await pressFirstButton(page, t('papers.list.topicCount', { count: 4 }));
+  await captureScreen('paper-results-loading');
+
+  await page.route(`${API_URL}/papers/*`, (route) => route.fulfill({ status: 503, json: {} }));
+  await page.reload();
+  await expect(page.getByText(t('components.loadFailed'))).toBeVisible();
+  await captureScreen('paper-results-error');
 });
 
 test('setup failures', async ({ page, signIn, setOffline, captureScreen, t }) => {
@@ -55,10 +80,10 @@ test('setup failures', async ({ page, signIn, setOffline, captureScreen, t }) =>
   await captureScreen('paper-setup-offline');
 
   await setOffline(false);
-  await pressButton(page, t('papers.setup.start'));
+  await pressFirstButton(page, t('papers.setup.start'));
   await expect(page.getByText(t('papers.setup.failed'))).toBeVisible();
   await captureScreen('paper-setup-error');
-  await pressButton(page, t('papers.setup.allTopics', { count: 29 }));
+  await pressFirstButton(page, t('papers.setup.allTopics', { count: 29 }));
   await captureScreen('paper-setup-topics');
 });
 
@@ -77,13 +102,13 @@ test('paper from setup to answers', async ({ page, signIn, setOffline, captureSc
   await page.getByRole('checkbox', { name: t('papers.runner.flag') }).click();
   await page.clock.fastForward('25:00');
   await captureScreen('paper-runner-warning');
-  await pressButton(page, t('papers.grid.title'));
+  await pressFirstButton(page, t('papers.grid.title'));
   await captureScreen('paper-grid');
-  await pressButton(page, t('papers.grid.cells.blank', { number: 20 }));
-  await pressButton(page, t('papers.runner.finish'));
+  await pressFirstButton(page, t('papers.grid.cells.blank', { number: 20 }));
+  await pressFirstButton(page, t('papers.runner.finish'));
   await captureScreen('paper-submit');
-  await pressButton(page, t('papers.keepWorking'));
-  await pressButton(page, t('common.close'));
+  await pressFirstButton(page, t('papers.keepWorking'));
+  await pressFirstButton(page, t('common.close'));
   await captureScreen('paper-leave');
 
   await page.clock.fastForward('05:00');
@@ -92,9 +117,9 @@ test('paper from setup to answers', async ({ page, signIn, setOffline, captureSc
   await setOffline(true);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen('paper-results-offline');
-  await pressButton(page, t('papers.results.openAnswers'));
+  await pressFirstButton(page, t('papers.results.openAnswers'));
   await captureScreen('paper-answers');
-  await pressButton(page, t('practice.summary.seeSteps'));
+  await pressFirstButton(page, t('practice.summary.seeSteps'));
   await captureScreen('paper-answer-steps');
 });
 
@@ -108,7 +133,7 @@ test('running paper states', async ({ page, signIn, setOffline, captureScreen, t
   await expect(page.getByText(t('papers.offline'))).toBeVisible();
   await captureScreen('papers-running-offline');
 
-  await pressButton(page, t('papers.resume'));
+  await pressFirstButton(page, t('papers.resume'));
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new DOMException('Storage is full', 'QuotaExceededError');

@@ -5,6 +5,7 @@ import type { Route } from '@playwright/test';
 import type { TopicId } from '@/lib/api/generated';
 
 import { sendActions } from '../support/actions';
+import { pressFirstButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { enterAnswer, startSet } from '../support/practice';
@@ -57,7 +58,6 @@ test('topic list states', async ({ page, signIn, captureScreen, t }) => {
 });
 
 test('bank set', async ({ page, signIn, setOffline, captureScreen, t }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name }).first().click();
   await seedMastery(await signIn());
   await page.goto('/practice?topicId=quadratic-equations');
   await expect(page.getByText(t('practice.source.subtitle'))).toBeVisible();
@@ -68,25 +68,32 @@ test('bank set', async ({ page, signIn, setOffline, captureScreen, t }) => {
     const isFirstOfType = item === items.find(({ answerType }) => answerType === item.answerType);
     await enterAnswer(page, t, item, !isFirstOfType);
     if (isFirstOfType) await captureScreen(`practice-${item.answerType}`);
-    await pressButton(t('practice.checkAnswer'));
+    await pressFirstButton(page, t('practice.checkAnswer'));
     if (isFirstOfType) await captureScreen(`practice-${item.answerType}-incorrect`);
-    await pressButton(t(item === items.at(-1) ? 'practice.seeResults' : 'practice.nextQuestion'));
+    await pressFirstButton(
+      page,
+      t(item === items.at(-1) ? 'practice.seeResults' : 'practice.nextQuestion'),
+    );
   }
   await expect(page.getByText(t('practice.masteryChange.up.title'))).toBeVisible();
   await captureScreen('practice-summary');
-  await pressButton(t('practice.summary.seeSteps'));
+  await pressFirstButton(page, t('practice.summary.seeSteps'));
   await captureScreen('practice-explanation');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: t('components.dismiss') })
     .click();
-  await pressButton(t('common.done'));
+  await pressFirstButton(page, t('common.done'));
   await captureScreen('practice-topics');
 
   await setOffline(true);
-  await pressButton(t('practice.practiseNow'));
-  await expect(page.getByText(t('practice.source.offline.bank'))).toBeVisible();
+  await pressFirstButton(page, t('practice.practiseNow'));
+  await expect(page.getByText(t('practice.source.notSaved'))).toBeVisible();
   await captureScreen('practice-offline');
+  await page.getByRole('radio', { name: t('practice.origins.ai') }).click();
+  await pressFirstButton(page, t('practice.source.start', { count: 5 }));
+  await expect(page.getByText(t('offline.message'))).toBeVisible();
+  await captureScreen('practice-ai-offline');
 });
 
 test('AI set', async ({ page, signIn, captureScreen, t }) => {

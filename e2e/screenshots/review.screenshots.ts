@@ -1,27 +1,27 @@
 import type { Route } from '@playwright/test';
 
+import { pressFirstButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createCards } from '../support/review';
 
 test('review session', async ({ page, signIn, setOffline, captureScreen, t }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name }).click();
   await createCards(await signIn(), 4);
   await page.goto('/review');
 
-  await pressButton(t('review.showAnswer'));
-  await pressButton(t('review.grades.again'));
+  await pressFirstButton(page, t('review.showAnswer'));
+  await pressFirstButton(page, t('review.grades.again'));
   await captureScreen('review-front');
-  await pressButton(t('review.showAnswer'));
+  await pressFirstButton(page, t('review.showAnswer'));
   await captureScreen('review-revealed');
-  await pressButton(t('review.allCards'));
+  await pressFirstButton(page, t('review.allCards'));
   await captureScreen('review-cards');
   await page
     .getByRole('button', { name: t('review.dueNow') })
     .first()
     .click();
   await captureScreen('review-editor');
-  await pressButton(t('review.editor.delete.confirm'));
+  await pressFirstButton(page, t('review.editor.delete.confirm'));
   await captureScreen('review-delete');
 
   await setOffline(true);
@@ -29,8 +29,8 @@ test('review session', async ({ page, signIn, setOffline, captureScreen, t }) =>
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen('review-offline');
   for (const grade of ['again', 'good', 'easy'] as const) {
-    await pressButton(t('review.showAnswer'));
-    await pressButton(t(`review.grades.${grade}`));
+    await pressFirstButton(page, t('review.showAnswer'));
+    await pressFirstButton(page, t(`review.grades.${grade}`));
   }
   await setOffline(false);
   await expect(page.getByRole('alert')).toBeHidden();

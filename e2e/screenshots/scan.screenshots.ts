@@ -1,6 +1,7 @@
 import type { ScanRead } from '@/lib/api/generated';
 
 import { test } from '../support/camera';
+import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
 
@@ -10,7 +11,6 @@ const WORKSHEET = `
   <p>7. Factorise fully.<br>&emsp;2x<sup>2</sup> − 18</p>`;
 
 test('camera, crop and text check', async ({ page, signIn, t, setCameraImage, captureScreen }) => {
-  const clickButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await signIn({ usage: { scans: 1 } });
   await setCameraImage(`<div style="font-size: 44px">${WORKSHEET}</div>`);
   await page.goto('/scan');
@@ -19,7 +19,7 @@ test('camera, crop and text check', async ({ page, signIn, t, setCameraImage, ca
   await page.addStyleTag({ content: 'video { transform: none !important }' });
   await captureScreen('scan-camera');
 
-  await clickButton(t('scan.camera.shutter'));
+  await pressButton(page, t('scan.camera.shutter'));
   await expect(page.getByRole('heading', { name: t('scan.crop.title') })).toBeVisible();
   await captureScreen('scan-crop');
 
@@ -31,16 +31,16 @@ test('camera, crop and text check', async ({ page, signIn, t, setCameraImage, ca
     },
     { times: 1 },
   );
-  await clickButton(t('scan.crop.confirm'));
+  await pressButton(page, t('scan.crop.confirm'));
   await expect(page.getByText(t('scan.crop.failed'))).toBeVisible();
   await captureScreen('scan-upload-error');
 
-  await clickButton(t('common.retry'));
+  await pressButton(page, t('common.retry'));
   await expect(page.getByRole('math')).toBeVisible();
   await captureScreen('scan-text-check');
 
-  await clickButton(t('scan.recrop'));
-  await clickButton(t('scan.crop.wholePhoto'));
+  await pressButton(page, t('scan.recrop'));
+  await pressButton(page, t('scan.crop.wholePhoto'));
   await page.route(`${API_URL}/scans`, async (route) => {
     const texts = ['5. Expand and simplify.\n(x+4)(x-2)', '6. Solve by factorising.\nx^2-2x=8'];
     const questions = texts.map((ocrText, index) => ({
@@ -51,7 +51,7 @@ test('camera, crop and text check', async ({ page, signIn, t, setCameraImage, ca
     const json: ScanRead = { ...questions[1]!, id: crypto.randomUUID(), questions };
     await route.fulfill({ json });
   });
-  await clickButton(t('scan.crop.confirm'));
+  await pressButton(page, t('scan.crop.confirm'));
   await expect(page.getByText(t('scan.picker.message'))).toBeVisible();
   await captureScreen('scan-picker');
 
@@ -80,7 +80,7 @@ test('denied, blank and offline', async ({
 
   await setOffline(true);
   await page.getByRole('button', { name: t('scan.retake') }).click();
-  await expect(page.getByText(t('scan.offline.message'))).toBeVisible();
+  await expect(page.getByText(t('offline.message'))).toBeVisible();
   await captureScreen('scan-offline');
 });
 

@@ -3,8 +3,9 @@ import { expect, test } from '../support/fixtures';
 import { MODEL_QUESTION, solveQuestion } from '../support/questions';
 
 const QUESTION = 'Solve by factorising.\nx^2 - 2x = 3';
+const CHINESE_QUESTION = '用因式分解法解方程式。\nx^2 - 2x = 3';
 
-test('type and solve', async ({ page, signIn, t, setOffline, captureScreen }) => {
+test('type and solve', async ({ page, signIn, t, appLocale, setOffline, captureScreen }) => {
   const solveButton = page.getByRole('button', { name: t('ask.solve'), exact: true });
   await signIn({ usage: { scans: 1 } });
   await page.goto('/type');
@@ -15,7 +16,7 @@ test('type and solve', async ({ page, signIn, t, setOffline, captureScreen }) =>
   await solveButton.click();
   await captureScreen('type-error');
 
-  await page.getByRole('textbox').fill(QUESTION);
+  await page.getByRole('textbox').fill(appLocale === 'en' ? QUESTION : CHINESE_QUESTION);
   await expect(page.getByRole('math', { name: /x²/ })).toBeVisible();
   await captureScreen('type-filled');
 
@@ -42,8 +43,7 @@ test('type and solve', async ({ page, signIn, t, setOffline, captureScreen }) =>
   await expect(page.getByText(t('solution.finalAnswer'))).toBeVisible();
   await captureScreen('solution-steps');
 
-  await page.getByText(t('solution.reminders.solver')).scrollIntoViewIfNeeded();
-  await captureScreen('solution-answer');
+  await captureScreen('solution-answer', page.getByText(t('solution.reminders.solver')));
 
   await page.getByRole('button', { name: t('solution.menu') }).click();
   await captureScreen('solution-menu');
@@ -55,8 +55,7 @@ test('uncertain, failed and missing', async ({ page, signIn, t, captureScreen })
   await page.goto(`/solutions/${uncertainId}`);
   await expect(page.getByText(t('solution.uncertain.title'))).toBeVisible();
   await captureScreen('solution-uncertain');
-  await page.getByText(t('solution.reminders.model')).scrollIntoViewIfNeeded();
-  await captureScreen('solution-uncertain-answer');
+  await captureScreen('solution-uncertain-answer', page.getByText(t('solution.reminders.model')));
 
   await page.goto(`/solutions/${await solveQuestion(student, `${MODEL_QUESTION} [fail]`)}`);
   await expect(page.getByText(t('solution.charges.free'))).toBeVisible();

@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
 import { addWeeks } from 'date-fns';
 
+import { pressFirstButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { solveQuestion } from '../support/questions';
@@ -8,25 +8,21 @@ import { addSampleStudy, gradeCards, startDrag } from '../support/study';
 
 test.use({ dismissesCelebrations: false });
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
-
 test('Home after three weeks', async ({ page, signIn, setOffline, captureScreen, t }) => {
   await addSampleStudy(await signIn());
   await page.goto('/');
   await expect(page.getByText(t('quests.title'))).toBeVisible();
   await captureScreen('home-filled');
-  await pressButton(page, t('quests.streak.label', { count: 12 }));
+  await pressFirstButton(page, t('quests.streak.label', { count: 12 }));
   await captureScreen('home-streak');
-  await pressButton(page, t('quests.keepGoing'));
+  await pressFirstButton(page, t('quests.keepGoing'));
 
   await setOffline(true);
-  await pressButton(page, t('home.dueCount', { count: 4 }));
+  await pressFirstButton(page, t('home.dueCount', { count: 4 }));
   await gradeCards(page, t, 4);
-  await pressButton(page, t('common.back'));
+  await pressFirstButton(page, t('common.back'));
   await captureScreen('home-quest-complete');
-  await pressButton(page, t('quests.keepGoing'));
+  await pressFirstButton(page, t('quests.keepGoing'));
   await captureScreen('home-offline');
 });
 
@@ -38,15 +34,15 @@ test('Home and plan of a new user', async ({ page, signIn, captureScreen, t }) =
   for (const text of ['2x = 4', '2x = 6', '2x = 8']) await solveQuestion(student, text);
   await expect(page.getByText(t('quests.complete'))).toBeVisible();
   await captureScreen('home-streak-extended');
-  await pressButton(page, t('quests.keepGoing'));
-  await pressButton(page, t('home.scan'));
+  await pressFirstButton(page, t('quests.keepGoing'));
+  await pressFirstButton(page, t('home.scan'));
   await captureScreen('home-quota');
 
   await page.goto('/plan');
   await expect(page.getByText(t('studyPlan.settings.message'))).toBeVisible();
   await captureScreen('plan-empty');
-  await pressButton(page, t('studyPlan.settings.start'));
-  await pressButton(page, t('studyPlan.settings.create'));
+  await pressFirstButton(page, t('studyPlan.settings.start'));
+  await pressFirstButton(page, t('studyPlan.settings.create'));
   await captureScreen('plan-settings-invalid');
 });
 
@@ -63,11 +59,11 @@ test('study plan', async ({ page, signIn, setOffline, captureScreen, t }) => {
   await page.mouse.up();
   await handle.click();
   await captureScreen('plan-move');
-  await pressButton(page, t('components.dismiss'));
-  await pressButton(page, t('studyPlan.regenerate.action'));
+  await pressFirstButton(page, t('components.dismiss'));
+  await pressFirstButton(page, t('studyPlan.regenerate.action'));
   await captureScreen('plan-regenerate');
-  await pressButton(page, t('common.cancel'));
-  await pressButton(page, t('studyPlan.settings.summary', { count: 4, minutes: 30 }));
+  await pressFirstButton(page, t('common.cancel'));
+  await pressFirstButton(page, t('studyPlan.settings.summary', { count: 4, minutes: 30 }));
   await expect(page.getByRole('slider')).toBeVisible();
   await captureScreen('plan-settings');
 

@@ -16,8 +16,10 @@ test('diagrams', async ({ page, signIn, captureScreen }) => {
     const { solution } = await student.api.getQuestion({ path: { questionId } });
     const visual = solution.steps.find((step) => step.visual?.kind === kind)?.visual;
     await page.goto(`/solutions/${questionId}`);
-    await page.getByRole('img', { name: String(visual?.spec.alt) }).scrollIntoViewIfNeeded();
-    await captureScreen(`visual-${kind}`);
+    await captureScreen(
+      `visual-${kind}`,
+      page.getByRole('img', { name: String(visual?.spec.alt) }),
+    );
   }
 });
 

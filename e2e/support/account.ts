@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { REMINDER_KEY, REMINDER_PERMISSION_KEY } from '@/dev/browser/storageKeys';
 import type { OrderStatus } from '@/lib/api/generated';
@@ -13,6 +13,17 @@ export function buildEmail(): string {
 
 export function fetchSignInCode(email: string): Promise<string> {
   return postDevRoute<string>('/mail/code', { email });
+}
+
+export async function requestCode(page: Page, email: string) {
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await expect(page.getByRole('heading', { name: 'Check your inbox' })).toBeVisible();
+}
+
+export async function submitCode(page: Page, code: string) {
+  await page.getByRole('textbox', { name: 'Six-digit code' }).fill(code);
+  await page.getByRole('button', { name: 'Verify' }).click();
 }
 
 /** Reports a yearly order that ends on 2 September 2099, as the store's server would. */

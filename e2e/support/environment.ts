@@ -7,6 +7,20 @@ export const PREVIEW_PORT = 8190;
 /** The address of an already running `npm run dev` preview, which skips the static export. */
 export const RUNNING_PREVIEW_URL = process.env.E2E_APP_URL;
 
+/** The sign of an `Etc/GMT` name is the opposite of its UTC offset. */
+function findNoonTimezone(): string {
+  const hoursAfterNoon = new Date().getUTCHours() - 12;
+  if (hoursAfterNoon === 0) return 'UTC';
+  return `Etc/GMT${hoursAfterNoon > 0 ? '+' : ''}${hoursAfterNoon}`;
+}
+
+/**
+ * The zone of the browser, its student and the test process. A run starts there at about noon, so
+ * that no quota or quest resets during it. Workers inherit the first process's value.
+ */
+export const TIMEZONE = (process.env.E2E_TIMEZONE ??= findNoonTimezone());
+process.env.TZ = TIMEZONE;
+
 export function findChromiumPath(): string {
   const command =
     'command -v chromium || command -v chromium-browser || command -v google-chrome || true';

@@ -1,4 +1,4 @@
-import { test as base, type WebSocketRoute } from '@playwright/test';
+import { test as base, expect, type Locator, type WebSocketRoute } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { API_URL_KEY } from '@/dev/browser/storageKeys';
@@ -6,13 +6,8 @@ import type { Locale } from '@/lib/api/generated';
 import { i18n } from '@/lib/i18n/i18n';
 
 import { API_URL } from './environment';
+import { saveScreenshots } from './screenshots';
 import { createStudent, storeSession, type Student, type StudentOptions } from './student';
-
-const SCREENSHOT_VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
-const REPAINT_DELAY_MS = 600;
 
 export interface AppOptions {
   appLocale: Locale;
@@ -27,8 +22,8 @@ interface AppFixtures {
   signIn: (options?: StudentOptions) => Promise<Student>;
   /** Makes the API unreachable. The bundle still loads, so `page.reload` is an offline cold start. */
   setOffline: (isOffline: boolean) => Promise<void>;
-  /** Saves the screen in both themes and both sizes. */
-  captureScreen: (name: string) => Promise<void>;
+  /** Saves the screen in both themes and both sizes, scrolled down as far as `target`. */
+  captureScreen: (name: string, target?: Locator) => Promise<void>;
 }
 
 export const test = base.extend<AppOptions & AppFixtures>({
@@ -40,13 +35,18 @@ export const test = base.extend<AppOptions & AppFixtures>({
   context: async ({ context }, provide) => {
     await context.addInitScript(
       ([key, url]) => {
-        if (window === window.top) localStorage.setItem(key, url);
+        if (location.protocol !== 'about:') localStorage.setItem(key, url);
       },
       [API_URL_KEY, API_URL] as const,
     );
     // A running preview's Fast Refresh must not reload the page during a test.
     await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+    const uncaughtErrors: Error[] = [];
+    context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+
     await provide(context);
+
+    expect(uncaughtErrors, 'uncaught page errors').toEqual([]);
   },
 
   page: async ({ page, dismissesCelebrations, t }, provide) => {
@@ -83,18 +83,7 @@ export const test = base.extend<AppOptions & AppFixtures>({
   },
 
   captureScreen: ({ page, appLocale }, provide) =>
-    provide(async (name) => {
-      for (const viewport of SCREENSHOT_VIEWPORTS) {
-        await page.setViewportSize(viewport);
-        for (const colorScheme of ['dark', 'light'] as const) {
-          await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(REPAINT_DELAY_MS);
-          await page.screenshot({
-            path: `screenshots/${appLocale}-${colorScheme}-${viewport.width}/${name}.png`,
-          });
-        }
-      }
-    }),
+    provide((name, target) => saveScreenshots(page, appLocale, name, target)),
 });
 
-export { expect } from '@playwright/test';
+export { expect };

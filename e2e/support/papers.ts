@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { PaperRead, PaperSummary, PracticeItem } from '@/lib/api/generated';
 
+import { pressButton } from './controls';
 import { API_URL } from './environment';
 import { enterAnswer } from './practice';
 import type { Student } from './student';
@@ -30,6 +31,11 @@ export async function answerItems(
     await enterAnswer(page, t, item, isCorrect);
     await page.getByRole('button', { name: t('practice.nextQuestion') }).click();
   }
+}
+
+export async function submitPaper(page: Page, t: TFunction): Promise<void> {
+  await pressButton(page, t('papers.runner.submit'));
+  await pressButton(page.getByRole('dialog'), t('papers.submit.confirm'));
 }
 
 export async function fetchPapers({ api }: Student): Promise<PaperSummary[]> {

@@ -4,7 +4,7 @@ import { TOKEN_KEY } from '@/dev/browser/storageKeys';
 import { Api, type AccountRead, type Locale, type Tier, type UsageRead } from '@/lib/api/generated';
 import { createClient } from '@/lib/api/generated/client';
 
-import { API_URL } from './environment';
+import { API_URL, TIMEZONE } from './environment';
 
 export interface StudentOptions {
   locale?: Locale;
@@ -34,7 +34,8 @@ export async function postDevRoute<T>(path: string, body: object, token?: string
 }
 
 export async function createStudent(options: StudentOptions): Promise<Student> {
-  const { account, token } = await postDevRoute<Omit<Student, 'api'>>('/users', options);
+  const body = { ...options, timezone: TIMEZONE };
+  const { account, token } = await postDevRoute<Omit<Student, 'api'>>('/users', body);
   const client = createClient({ baseUrl: API_URL, auth: token, throwOnError: true });
   return { account, token, api: new Api({ client }) };
 }
@@ -44,7 +45,7 @@ export async function storeSession(page: Page, { account, token }: Student): Pro
   const items = { [TOKEN_KEY]: token, session: JSON.stringify({ state: { account }, version: 1 }) };
   await page.addInitScript(
     ([markerKey, storageItems]) => {
-      if (window !== window.top || sessionStorage.getItem(markerKey)) return;
+      if (location.protocol === 'about:' || sessionStorage.getItem(markerKey)) return;
       sessionStorage.setItem(markerKey, 'stored');
       for (const [key, value] of Object.entries(storageItems)) localStorage.setItem(key, value);
     },
