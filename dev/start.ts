@@ -31,7 +31,7 @@ function startProcess(command: string, args: string[], options: SpawnOptions): v
 
 async function main(): Promise<void> {
   if (!existsSync(PYTHON_PATH)) {
-    console.error("The server's packages are not installed. Run: poetry -C server install");
+    console.error("The server's packages are not installed. Run: poetry -P server install");
     process.exit(1);
   }
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopProcesses(0));
