@@ -30,11 +30,13 @@ def normalize_email(email: str) -> str:
     if "=?" in email:
         raise ValueError('email must not contain "=?"')
     try:
-        return str(
-            validate_email(email, allow_smtputf8=False, check_deliverability=False).ascii_email
-        ).lower()
+        # test_environment admits the .test domain, which staging mail servers use.
+        address = validate_email(
+            email, allow_smtputf8=False, check_deliverability=False, test_environment=True
+        )
     except EmailNotValidError as error:
         raise ValueError("email must be a valid e-mail address") from error
+    return str(address.ascii_email).lower()
 
 
 TypedValue = BeforeValidator(normalize_typed_value)
