@@ -19,6 +19,7 @@ from stepwell.solver.inequalities.family import INEQUALITY_FAMILY
 from stepwell.solver.lines.family import LINE_FAMILY
 from stepwell.solver.lines.segment_family import SEGMENT_FAMILY
 from stepwell.solver.question import Question
+from stepwell.solver.reading.word_order import reject_unsupported_order
 from stepwell.solver.solution import Solution
 from stepwell.solver.systems.family import SYSTEM_FAMILY
 
@@ -45,6 +46,7 @@ FAMILIES = (
 
 
 def dispatch_question(question: Question) -> Solution:
+    reject_unsupported_order(question.outline)
     for family in FAMILIES:
         if question.concepts <= family.concepts and (solution := family.solve(question)):
             return solution

@@ -9,14 +9,15 @@ from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.limits import MAX_QUESTION_LENGTH
 from stepwell.solver.reading.ambiguities import reject_ambiguous_text
 from stepwell.solver.reading.labels import remove_labels
+from stepwell.solver.reading.letter_runs import reject_words_in_maths
 from stepwell.solver.reading.normalization import normalize_text
 from stepwell.solver.reading.parser import parse_statement
-from stepwell.solver.reading.segments import split_segments
+from stepwell.solver.reading.segments import Segment, split_segments
 from stepwell.solver.reading.separators import (
     insert_missing_separators,
     remove_thousands_separators,
 )
-from stepwell.solver.reading.vocabulary import find_concepts
+from stepwell.solver.reading.vocabulary import find_concepts, split_words
 from stepwell.solver.tree import Node
 
 CONNECTIVES = frozenset({"and", "or", "of", "to", "from", "by", "for", "is", "when", "what", "as"})
@@ -53,11 +54,9 @@ def read_question(text: str) -> Question:
         remove_labels(insert_missing_separators(normalize_text(text)))
     )
     reject_ambiguous_text(text)
-    parts: list[str | Node] = []
-    for segment in split_segments(text):
-        parts += (
-            [parse_statement(segment.text)] if segment.is_maths else find_concepts(segment.text)
-        )
+    segments = split_segments(text)
+    reject_words_in_maths(segment.text for segment in segments if segment.is_maths)
+    parts = read_parts(segments)
     if parts[:1] == ["is"]:
         raise UnsupportedQuestionError("The question asks for yes or no")
     parts = remove_nouns(Question(tuple(parts)))
@@ -68,6 +67,22 @@ def read_question(text: str) -> Question:
             for part in parts
         ]
     return Question(tuple(parts), text)
+
+
+def read_parts(segments: list[Segment]) -> list[str | Node]:
+    """Decline "1 in 4" and "2, also 10": without the filler, the numbers would form one list."""
+    parts: list[str | Node] = []
+    follows_word = False
+    for segment in segments:
+        if not segment.is_maths:
+            parts += find_concepts(segment.text)
+            follows_word = bool(split_words(segment.text))
+            continue
+        parts.append(parse_statement(segment.text))
+        match parts[-2:]:
+            case [tree.Number(), tree.Number()] if follows_word:
+                raise UnsupportedQuestionError("A filler word relates two numbers")
+    return parts
 
 
 def parse_maths(text: str) -> Node:

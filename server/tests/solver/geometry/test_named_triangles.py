@@ -1,3 +1,5 @@
+import math
+
 import pytest
 
 from stepwell.locales import Locale
@@ -35,3 +37,24 @@ def test_vertex_names_determine_the_role_of_each_side(text, expected):
 def test_undetermined_or_different_question_is_declined(statement):
     with pytest.raises(UnsupportedQuestionError):
         solve_question(f"In right triangle ABC, {statement}", Locale.EN)
+
+
+@pytest.mark.parametrize(
+    ("givens", "expected_ratio"),
+    [
+        ("PQ = 3, QR = 4. Find PR", 0.75),
+        ("QR = 3, PQ = 6. Find PR", 2),
+        ("PR = 13, QR = 5. Find PQ", 2.4),
+        ("PQ = 3, QR = 4. Find the area", 0.75),
+        ("angle P = 30°, PR = 10. Find QR", 1.732),
+        ("PQ = 3, QR = 4. Find angle R", 0.75),
+    ],
+)
+def test_diagram_labels_the_vertices_to_match_the_lengths(givens, expected_ratio):
+    steps = solve_question(f"In triangle PQR, angle Q = 90°, {givens}", Locale.EN).steps
+    spec = next(step.visual.spec for step in steps if step.visual)
+    positions = {point["label"]: point["position"] for point in spec["points"]}
+
+    ratio = math.dist(positions["P"], positions["Q"]) / math.dist(positions["Q"], positions["R"])
+
+    assert ratio == pytest.approx(expected_ratio, abs=0.01)

@@ -1,6 +1,5 @@
 """Recognises a request for statistics of one list, and checks them with Python's own library."""
 
-import re
 import statistics
 from collections.abc import Callable, Sequence
 from fractions import Fraction
@@ -13,6 +12,7 @@ from stepwell.solver.applied.results import Working, conclude_working, format_qu
 from stepwell.solver.applied.units import UNITS
 from stepwell.solver.errors import require_check
 from stepwell.solver.question import Question
+from stepwell.solver.reading.separators import is_single_list
 from stepwell.solver.rounding import ROUNDING_CONCEPTS, Rounding, extract_rounding
 from stepwell.solver.solution import Family, PassedCheck, Phrase, Solution
 
@@ -21,14 +21,6 @@ IGNORED_WORDS = IGNORED_CONCEPTS | {"what", "and", "of", "for"}
 MEASURE = f"({'|'.join(MEASURES)})"
 REQUEST = (
     f"(is )?({MEASURE} )+[#%]( [#%])+( is)?|(when )?(is )?[#%]( [#%])+( is)?( {MEASURE})+( is)?"
-)
-# In "the mean of 3 scores: 7, 8, 9", the first number is not part of the data.
-ITEM_COUNT = re.compile(
-    r"\d\$? ?(?:[个個:]|(?:value|number|data|result|answer|score|test|mark|age)s?\b)", re.IGNORECASE
-)
-# "1, 2, 3 and 4, 5, 6" is two data sets.
-SECOND_LIST = re.compile(
-    r"\d\$? ?(?:[;\n。和与與]|\. |and (?:of )?)\D{0,3}[\d.]+\$? ?[,、]\D{0,3}\d"
 )
 REFERENCE_STATISTICS: dict[str, Callable[[list[Fraction]], list[Fraction]]] = {
     "mean": lambda values: [statistics.mean(values)],
@@ -45,7 +37,7 @@ def solve_average_question(question: Question) -> Solution | None:
     names = list(
         dict.fromkeys(part for part in question.parts if isinstance(part, str) and part in MEASURES)
     )
-    if not names or ITEM_COUNT.search(question.text) or SECOND_LIST.search(question.text):
+    if not names or not is_single_list(question.text):
         return None
     question, rounding = extract_rounding(question)
     phrasing = read_phrasing(question, IGNORED_WORDS)

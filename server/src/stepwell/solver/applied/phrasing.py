@@ -57,7 +57,20 @@ def read_phrasing(question: Question, ignored_concepts: Collection[str]) -> Phra
                 tokens[-1] = Quantity(amount, UNITS[name])
             case _:
                 tokens.append(token)
-    return Phrasing(tuple(token for token in tokens if token not in ignored_concepts))
+    kept_tokens = (
+        token
+        for index, token in enumerate(tokens)
+        if token not in ignored_concepts or is_multiplication(tokens[index - 1 : index + 2])
+    )
+    return Phrasing(tuple(kept_tokens))
+
+
+def is_multiplication(tokens: list[str | Quantity]) -> bool:
+    """True for "1/2 of 8", which would read as two separate amounts without "of"."""
+    match tokens:
+        case [Quantity(), "of", Quantity()]:
+            return True
+    return False
 
 
 def list_tokens(question: Question) -> Iterator[str | Quantity]:

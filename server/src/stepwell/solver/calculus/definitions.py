@@ -1,6 +1,5 @@
 """Reads the function and the variable of a calculus question."""
 
-import re
 from dataclasses import dataclass, replace
 
 from stepwell.solver import tree
@@ -15,12 +14,6 @@ NON_EXPRESSION_TYPES = (
     *(tree.Relation, tree.Point, tree.Ratio, tree.PlusMinus, tree.Percent, tree.Degrees),
     *(tree.Application, tree.Derivative, tree.Integral),
 )
-OPERATION = "(derivative|integral)"
-# "The derivative is 2x" and "the function with derivative 2x" give the result, not the input.
-INDIRECT_REQUEST = re.compile(
-    rf"{OPERATION}( of function)? is #|(?<!for )function \w*{OPERATION} #"
-    rf"|{OPERATION} of \w*{OPERATION}"
-)
 
 
 @dataclass(frozen=True)
@@ -28,10 +21,6 @@ class Definition:
     name: Variable | tree.Application | None
     """`y` in y = x², `f(x)` in f(x) = x², and None for a bare expression."""
     body: Node
-
-
-def is_indirect_request(question: Question) -> bool:
-    return INDIRECT_REQUEST.search(question.outline) is not None
 
 
 def extract_named_variable(question: Question) -> tuple[Question, Variable | None]:

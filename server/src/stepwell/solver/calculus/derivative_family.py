@@ -5,7 +5,7 @@ from functools import partial
 from stepwell.curriculum import TopicId
 from stepwell.solver import tree
 from stepwell.solver.calculus import checks
-from stepwell.solver.calculus.definitions import SHARED_CONCEPTS, is_indirect_request
+from stepwell.solver.calculus.definitions import SHARED_CONCEPTS
 from stepwell.solver.calculus.derivative_request import ORDERS, DerivativeRequest, read_request
 from stepwell.solver.calculus.derivative_rules import DERIVATIVE_RULES, split_sum
 from stepwell.solver.calculus.graphs import VERTICAL_AXIS, draw_tangent
@@ -30,7 +30,7 @@ METHOD_RULE_KEYS = {
 
 
 def solve_derivative_question(question: Question) -> Solution | None:
-    if is_indirect_request(question) or (request := read_request(question)) is None:
+    if (request := read_request(question)) is None:
         return None
     steps: list[SolverStep] = []
     function = result = request.definition.body

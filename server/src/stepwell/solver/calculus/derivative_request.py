@@ -13,7 +13,7 @@ from stepwell.solver.calculus.definitions import (
 from stepwell.solver.question import Question
 from stepwell.solver.tree import Application, Derivative, Node, Variable, get_variables
 
-ORDERS = {"derivative": 1, "second_derivative": 2}
+ORDERS = {"derivative": 1, "second_derivative": 2, "third_derivative": 3}
 MAX_ORDER = 3
 
 Notation = Application | Derivative

@@ -15,7 +15,6 @@ from stepwell.solver.calculus.definitions import (
     choose_variable,
     extract_named_variable,
     is_expression,
-    is_indirect_request,
     read_definition,
 )
 from stepwell.solver.calculus.integral_problem import Problem
@@ -50,7 +49,7 @@ METHOD_RULE_KEYS = {
 
 
 def solve_integral_question(question: Question) -> Solution | None:
-    if is_indirect_request(question) or (integral := read_integral(question)) is None:
+    if (integral := read_integral(question)) is None:
         return None
     derivation = find_antiderivative(integral)
     check_named_methods(question.concepts, METHOD_RULE_KEYS, derivation.steps)

@@ -10,6 +10,7 @@ from stepwell.solver.equations.reading import (
     SOLVING_CONCEPTS,
     asks_for_solutions,
     list_equations,
+    prefers_decimals,
     read_assignment,
 )
 from stepwell.solver.equations.solving import rearrange_formula, solve_equation
@@ -110,8 +111,7 @@ def build_context(question: Question, equation: Relation, variable: Variable) ->
         clearing = Method.CLEARING_DECIMALS if "decimal" in concepts else Method.CLEARING_FRACTIONS
         return Context(variable, has_decimals(equation), clearing)
     method = next((method for concept, method in METHODS.items() if concept in concepts), None)
-    as_decimal = "decimal" in concepts or (has_decimals(equation) and "fraction" not in concepts)
-    return Context(variable, as_decimal, method)
+    return Context(variable, prefers_decimals(question, equation), method)
 
 
 def classify_equation(solution: Solution) -> Solution:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from stepwell.solver import tree
-from stepwell.solver.equations.structure import is_algebraic
+from stepwell.solver.equations.structure import has_decimals, is_algebraic
 from stepwell.solver.question import Question
 from stepwell.solver.tree import Node, Relation, Variable
 
@@ -69,3 +69,9 @@ def equate_to_zero(statement: Node) -> Node:
 def read_assignment(equation: Relation) -> tuple[Node, Node] | None:
     name, value = equation.sides
     return (name, value) if isinstance(name, Variable) and not tree.get_variables(value) else None
+
+
+def prefers_decimals(question: Question, *statements: Node) -> bool:
+    """A form that `question` names overrides the notation of `statements`."""
+    concepts = question.concepts
+    return "decimal" in concepts or (has_decimals(*statements) and "fraction" not in concepts)

@@ -29,13 +29,15 @@ CONVERSIONS: dict[str, Callable[[Node], Derivation]] = {
 }
 FORM_CONCEPTS = frozenset({*CONVERSIONS, "standard_form"})
 FORM = f"({'|'.join(sorted(FORM_CONCEPTS))})"
-SEVERAL_FORMS = re.compile(f"(as|to|convert) {FORM} and (as |to )?{FORM}")
+SEVERAL_FORMS = re.compile(
+    f"(as|to|convert) {FORM} and (as |to )?{FORM}|{FORM} (for|of|from|is) {FORM}"
+)
 
 
 def find_answer_form(question: Question, expression: Node) -> str | None:
     """Return a key of CONVERSIONS. In "convert the fraction to a decimal" it is "decimal"."""
     if SEVERAL_FORMS.search(question.outline):
-        raise UnsupportedQuestionError("The question asks for the answer in several forms")
+        raise UnsupportedQuestionError("The question does not name exactly one answer form")
     clauses = reversed(re.split(r"\b(?:to|as|convert)\b", question.outline))
     named = next(filter(None, (FORM_CONCEPTS & set(clause.split()) for clause in clauses)), None)
     if named is None:

@@ -20,6 +20,7 @@ from stepwell.solver.polynomials import (
     read_factored_form,
 )
 from stepwell.solver.question import Question
+from stepwell.solver.reading.separators import is_single_list
 from stepwell.solver.rules.shapes import (
     attach_sign,
     build_multiplication,
@@ -42,7 +43,7 @@ def solve_divisibility(question: Question) -> Solution | None:
         items = tuple(get_fraction_parts(item)[1] for item in items)
     if not all(map(is_polynomial, items)) or not re.fullmatch(ITEM_LIST, question.outline):
         return None
-    if len(tasks) == 1 and len(items) > 1:
+    if len(tasks) == 1 and len(items) > 1 and is_single_list(question.text):
         if "common_factor" in tasks:
             return find_highest_common_factor(items)
         return find_lowest_common_multiple(items, "list_multiples" in question.concepts)

@@ -2,7 +2,7 @@
 
 import math
 from collections.abc import Callable, Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from stepwell.solver.applied.phrasing import Quantity
 from stepwell.solver.applied.results import label_quantity
@@ -10,7 +10,7 @@ from stepwell.solver.drawing.builders import draw_within_limits, prepare_visual
 from stepwell.solver.drawing.graphs import round_coordinate
 from stepwell.solver.equations.truth import evaluate_constant
 from stepwell.solver.solution import Phrase, VisualBuilder
-from stepwell.visuals import Angle, Circle, GeometrySpec, Polygon, Segment, Tone
+from stepwell.visuals import Angle, Circle, GeometryPoint, GeometrySpec, Polygon, Segment, Tone
 
 ORIGIN = (0.0, 0.0)
 # Where the height meets the base, as a fraction of the base, when the question leaves it open.
@@ -29,6 +29,7 @@ class Drawing:
     circles: list[Circle] = field(default_factory=list)
     segments: list[Segment] = field(default_factory=list)
     angles: list[Angle] = field(default_factory=list)
+    points: list[GeometryPoint] = field(default_factory=list)
 
 
 def measure_length(quantity: Quantity, label: str | None = None) -> Length:
@@ -115,6 +116,15 @@ def draw_right_triangle(
     if angle_label:
         angles.append(Angle(vertex=corner, start=apex, end=ORIGIN, label=angle_label))
     return Drawing([Polygon(vertices=[ORIGIN, corner, apex], side_labels=labels)], angles=angles)
+
+
+def label_vertices(triangle: Drawing, names: Sequence[str]) -> Drawing:
+    """`names` is empty, or has one letter for each vertex in drawing order."""
+    points = [
+        GeometryPoint(position=triangle.polygons[0].vertices[index], label=name)
+        for index, name in enumerate(names)
+    ]
+    return replace(triangle, points=points)
 
 
 def add_side_squares(triangle: Drawing, area_labels: Sequence[str]) -> Drawing:

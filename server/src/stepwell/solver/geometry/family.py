@@ -1,9 +1,10 @@
 """Questions about one plainly stated figure."""
 
+import re
 from dataclasses import replace
 
 from stepwell.curriculum import TopicId
-from stepwell.solver.applied.results import conclude_working
+from stepwell.solver.applied.results import conclude_working, format_quantity
 from stepwell.solver.applied.units import UNITS
 from stepwell.solver.geometry import figures
 from stepwell.solver.geometry.mensuration import apply_formula
@@ -14,6 +15,7 @@ from stepwell.solver.question import Question
 from stepwell.solver.rounding import ROUNDING_CONCEPTS, extract_rounding
 from stepwell.solver.solution import Family, Solution
 
+EXACT_FORM = re.compile("exact|in terms of|surd|radical form", re.IGNORECASE)
 METHODS = {TopicId.AREA_AND_PERIMETER: apply_formula}
 RIGHT_TRIANGLE_METHODS = METHODS | {
     TopicId.PYTHAGORAS: find_third_side,
@@ -33,6 +35,9 @@ def solve_geometry_question(question: Question) -> Solution | None:
     for topic_id, solve in methods.items():
         if working := solve(figure):
             working = replace(working, steps=[*opening_steps, *working.steps])
+            if rounding is None and EXACT_FORM.search(question.text):
+                answer = format_quantity(working.answer)
+                return Solution(working.steps, answer, working.check, topic_id)
             return conclude_working(working, rounding, topic_id)
     return None
 

@@ -48,6 +48,13 @@ class Figure:
     pi_value: Node
     labels: tuple[str, ...] = ()
     """The question's own names, such as "AB", for the givens and then for the target."""
+    vertex_names: str = ""
+    """The letters of a named triangle, starting with its right angle."""
+
+    def order_vertices(self, base_label: str) -> list[str]:
+        """Return the right angle's letter, then the other letter in `base_label`, then the last."""
+        acute_names = sorted(self.vertex_names[1:], key=lambda name: name not in base_label)
+        return [*self.vertex_names[:1], *acute_names]
 
     @property
     def given_names(self) -> tuple[str, ...]:

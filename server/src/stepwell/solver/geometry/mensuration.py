@@ -108,7 +108,10 @@ def state_formula(figure: Figure, formula: Formula, equation: Node) -> SolverSte
     alt = Phrase(
         "mensuration.figure_alt", {"shape": shape, "lengths": tuple(item.label for item in lengths)}
     )
-    visual = diagrams.prepare_drawing(lambda: formula.draw(*lengths), alt)
+    vertex_names = figure.order_vertices(figure.labels[0]) if figure.labels else []
+    visual = diagrams.prepare_drawing(
+        lambda: diagrams.label_vertices(formula.draw(*lengths), vertex_names), alt
+    )
     return SolverStep(f"mensuration.{formula.name}", {"shape": shape}, equation, visual)
 
 

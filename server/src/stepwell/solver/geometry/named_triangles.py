@@ -43,8 +43,10 @@ def read_named_triangle(question: Question, vertices: str) -> tuple[Figure, Solv
     )
     givens = tuple((roles[name], amount) for name in names if (amount := amounts[name]))
     unit = check_lengths([amount for role, amount in givens if role != "angle"])
-    figure = Figure("right_triangle", givens, roles[target], unit, PI, (*names, target))
-    arguments = {"vertex": f"${corner}$", "hypotenuse": f"${vertices.replace(corner, '')}$"}
+    hypotenuse = vertices.replace(corner, "")
+    labels = (*names, target)
+    figure = Figure("right_triangle", givens, roles[target], unit, PI, labels, corner + hypotenuse)
+    arguments = {"vertex": f"${corner}$", "hypotenuse": f"${hypotenuse}$"}
     return figure, SolverStep("right_triangles.find_hypotenuse", arguments, None)
 
 

@@ -69,7 +69,7 @@ def find_third_side(figure: Figure) -> Working | None:
         "right_triangles.state_pythagoras",
         dict(zip("abc", letters, strict=True)),
         state_theorem(*letters),
-        draw_sides(letters, sides, result),
+        draw_sides(letters, sides, result, figure.order_vertices(letters[1].name)),
     )
     check = check_relations("right_triangles.check_pythagoras", state_theorem(*all_sides))
     return Working([first_step, *steps], Quantity(result, figure.unit), check)
@@ -114,7 +114,7 @@ def list_solving_steps(
 
 
 def draw_sides(
-    letters: Sequence[Node], sides: dict[Node, Node], result: Node
+    letters: Sequence[Node], sides: dict[Node, Node], result: Node, vertex_names: Sequence[str]
 ) -> VisualBuilder | None:
     letters = [*letters[1:], letters[0]]
     shown = [sides.get(letter, letter) for letter in letters]
@@ -133,6 +133,8 @@ def draw_sides(
     def draw_figure() -> diagrams.Drawing:
         triangle = diagrams.draw_right_triangle(base, height, hypotenuse.label)
         is_narrow = min(base.size, height.size) < MIN_LEG_RATIO * max(base.size, height.size)
-        return triangle if is_narrow else diagrams.add_side_squares(triangle, areas)
+        if is_narrow or vertex_names:
+            return diagrams.label_vertices(triangle, vertex_names)
+        return diagrams.add_side_squares(triangle, areas)
 
     return diagrams.prepare_drawing(draw_figure, Phrase("right_triangles.sides_alt", labels))

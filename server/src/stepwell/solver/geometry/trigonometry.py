@@ -143,9 +143,13 @@ def draw_triangle(figure: Figure, unknown: Node, angle: Node) -> VisualBuilder |
         )
         for name, label in labels.items()
     )
+    angle_name = next((label for label in figure.labels if len(label) == 1), "")
     return diagrams.prepare_drawing(
-        lambda: diagrams.draw_right_triangle(
-            base, height, labels.get("hypotenuse", ""), labels["angle"]
+        lambda: diagrams.label_vertices(
+            diagrams.draw_right_triangle(
+                base, height, labels.get("hypotenuse", ""), labels["angle"]
+            ),
+            figure.order_vertices(angle_name),
         ),
         Phrase("right_triangles.triangle_alt", {"parts": parts}),
     )

@@ -15,8 +15,9 @@ from stepwell.solver.equations.reading import (
     SOLVING_CONCEPTS,
     asks_for_solutions,
     list_words_between,
+    prefers_decimals,
 )
-from stepwell.solver.equations.structure import get_degree, has_decimals, is_algebraic
+from stepwell.solver.equations.structure import get_degree, is_algebraic
 from stepwell.solver.equations.truth import evaluate_constant, is_satisfied
 from stepwell.solver.errors import require_check
 from stepwell.solver.inequalities import diagrams, intervals
@@ -55,7 +56,7 @@ def solve_inequality_question(question: Question) -> Solution | None:
     if connective is None or not asks_for_solutions(question):
         return None
     method = Method.GRAPHING if "graphing" in question.concepts else None
-    context = Context(letters[0], has_decimals(*inequalities), method)
+    context = Context(letters[0], prefers_decimals(question, *inequalities), method)
     if not all(domain.is_piecewise_rational(item, context) for item in inequalities):
         return None
     reduction = reduce_compound(inequalities, connective, context)

@@ -37,8 +37,19 @@ from stepwell.visuals import SampledCurve
 RELATIONSHIPS = {"parallel", "perpendicular"}
 DIRECTIONS = {"horizontal": tree.ZERO, "vertical": None}
 INTERCEPT_AXES = {"x_intercept": (X,), "y_intercept": (Y,), "intercepts": (X, Y)}
-SLOPE_AND_EQUATION = re.compile(r"^((what|is|calculate) )*slope .*equation|equation and slope\b")
-REQUESTED_INTERCEPT = re.compile("((what|is|calculate) )*[xy]_intercept of (?!#)")
+REQUEST_START = "^((what|is|calculate) )*"
+SLOPE_AND_EQUATION = re.compile(rf"{REQUEST_START}slope .*equation|equation and slope\b")
+REQUESTED_INTERCEPT = re.compile(
+    f"{REQUEST_START}[xy]_intercept (of (?!#)|and)|and [xy]_intercept( of (?!#)|$)"
+)
+REQUESTED_EQUATION = re.compile(
+    f"{REQUEST_START}equation (?!(of line )?(is )?#)|and (convert )?(equation|slope_intercept_form)"
+)
+# Alternatives, a point on a line, a line through an intercept, and the slopes of two lines.
+UNSUPPORTED_REQUEST = re.compile(
+    rf"# or |{REQUEST_START}point (line|# slope$)|point \w*intercepts? of"
+    "|slope of (line )?# and (slope of )?(line )?(parallel|perpendicular)"
+)
 EQUATION_CONCEPTS = {"equation", "slope_intercept_form"}
 CONCEPTS = frozenset(
     {
@@ -61,16 +72,17 @@ def solve_line_question(question: Question) -> Solution | None:
     concepts = question.concepts
     has_template = any(item in SLOPE_INTERCEPT_TEMPLATES for item in question.statements)
     givens = read_givens(question) if has_template or concepts - {"calculate"} else None
-    if givens is None:
+    if givens is None or UNSUPPORTED_REQUEST.search(question.outline):
         return None
+    needs_equation = REQUESTED_EQUATION.search(question.outline) is not None
     axes = [axis for axis in (X, Y) if any(axis in INTERCEPT_AXES.get(c, ()) for c in concepts)]
     qualifiers = sorted(concepts & {*RELATIONSHIPS, *DIRECTIONS})
     if givens.counts == (0, 0, 1) and not qualifiers:
         if axes:
-            return find_intercepts(givens, axes, "slope" in concepts)
+            return None if needs_equation else find_intercepts(givens, axes, "slope" in concepts)
         if "slope" not in concepts and (has_template or "slope_intercept_form" in concepts):
             return rewrite_equation(givens)
-    if REQUESTED_INTERCEPT.match(question.outline):
+    if REQUESTED_INTERCEPT.search(question.outline):
         return None
     derivation = derive_slope(givens, qualifiers)
     if derivation is None or not all(is_intercept_given(givens, axis) for axis in axes):
@@ -81,7 +93,7 @@ def solve_line_question(question: Question) -> Solution | None:
         if SLOPE_AND_EQUATION.search(question.outline) and not givens.slopes:
             return replace(solution, final_answer=(state_slope(slope), solution.final_answer))
         return solution
-    if "slope" not in concepts or axes or check is None:
+    if "slope" not in concepts or axes or needs_equation or check is None:
         return None
     lines = givens.lines or [rules.derive_equation(givens.points[0], slope, givens.as_decimal)[1]]
     return conclude_with_graph(steps, state_slope(slope), check, lines, givens.points)

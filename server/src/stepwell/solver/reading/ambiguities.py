@@ -4,6 +4,7 @@ import re
 
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.reading.labels import BRACKETED_LABEL
+from stepwell.solver.reading.segments import NAME_PATTERN
 
 STATEMENT_START = r"(?:^|(?<=[\n,;:.。、\u4e00-\u9fff])|(?<=[\w,;:.。)}$] ))"
 POWER_OF_TEN = r"\d\.\d+ ?[×x*] ?10"
@@ -46,6 +47,19 @@ AMBIGUOUS_TEXTS = {
         "operand or start of the expression, as in multiply by 2 x + 3": (
             r"(?i:multiply by|divide by|subtract from|add to) (?![A-Za-z]{2})"
         ),
+        "space that separates two expressions, as in x+3 x+2": (
+            rf"^(?!.*[=<>≤≥$\\]).*\w[-+][^\s^]*[\w)] (?!{NAME_PATTERN})\w\S*[-+]\w"
+        ),
+        "pronoun as an operand, as in 1/2 of it": (
+            r"[\d%]\$? of (?:it|this|that|these|them|each|both)(?: and\b|[.,;?]|$)"
+        ),
+        "range or two terms, as in sum 1 to 100": r"(?i:\bsum) \S+ to ",
+        "reference or amount, as in 3 and 5 for question 4": (
+            r"(?i:question|exercise|problem|method) \d+(?: [a-z]{2}|[,.?]?(?:$|\s[A-Z]))"
+        ),
+        "statement to verify or to solve": r"^(?i:verify|check)\b",
+        "unit or variable, as in 12 V / 4 A": r"^(?!.*=).*\d ?(?:[JNV]|m/s)\b",
+        "E notation or the constant e, as in 1e-3": r"^(?!.*=).*\d[eE]-\d+(?![\w^])",
         "base or factor, as in log3x": r"log\d+[a-z]",
         "letter or multiplication sign, as in 2x(3 + 4)": r"\d[xX]\([-+\d. ]+\)",
     }.items()

@@ -62,7 +62,7 @@ AMBIGUOUS_NOTATIONS = {
     ),
     "radicand without brackets, as in √4x": re.compile(r"√ ?[\d.a-z]*\d[a-hj-z]|√ ?[a-z]{2}"),
     "letter or multiplication sign, as in y^2 x y^3": re.compile(
-        r"(?:[\d)}]|(?<![a-z])[a-z]) x (?:\d*|\(\d*)[a-z](?![a-z])"
+        r"^[^∫]*(?:[\d)}]|(?<![a-z])[a-z]) x (?:\d*|\(\d*)[a-z](?![a-z])"
     ),
     "label or factor, as in x = 5 (2)": re.compile(
         r"(?:(?<![_\d])\d+|(?<![a-z_])[a-z]|[-+]\w+\)) \(\d\) ?$"

@@ -20,12 +20,15 @@ BARE_EXPRESSION = re.compile(
     r"((add|subtract|difference|multiply|divide|number|integers|and|or|of|to|as|from|by|for) )*"
     r"#( (of|to|as|and))*"
 )
+ADDITIVE_INSTRUCTION = re.compile("(add|subtract|difference) (of )?#")
 
 
-def build_fraction_of(fraction: Node, amount: Node) -> Node | None:
-    """ "3 of 5" could mean 3/5, so only a fraction or a decimal multiplies."""
-    value = tree.get_number_value(fraction)
-    return build_multiplication(fraction, amount) if value and value.denominator != 1 else None
+def build_fraction_of(*factors: Node) -> Node | None:
+    """Read "3/4 of 12" and "12的3/4", but not "3 of 5", which could mean 3/5."""
+    has_fraction = any(
+        value and value.denominator != 1 for value in map(tree.get_number_value, factors)
+    )
+    return build_multiplication(*factors) if has_fraction else None
 
 
 WORDED_OPERATIONS: dict[str, Callable[..., Node | None]] = {
@@ -68,7 +71,10 @@ def read_expression(question: Question) -> Node | None:
     words = INTERROGATIVE.sub("", question.outline).split()
     outline = " ".join(word for word in words if word in STRUCTURAL_WORDS)
     if BARE_EXPRESSION.fullmatch(outline):
-        return statements[0]
+        lacks_term = ADDITIVE_INSTRUCTION.match(outline) and not tree.contains_type(
+            statements[0], tree.Sum
+        )
+        return None if lacks_term else statements[0]
     if has_ambiguous_operand(outline, statements):
         return None
     for pattern, build_expression in WORDED_OPERATIONS.items():
@@ -81,8 +87,16 @@ def has_ambiguous_operand(outline: str, statements: tuple[Node, ...]) -> bool:
     """True for "2 + 3 times 4", "-3 squared", "the square root of 16 + 9" and "x less than 5"."""
     if "_than" in outline and tree.get_variables(*statements):
         return True
+    # In "12 divided by 2 × 3", the words may apply to the first number of the calculation only.
+    if sum(map(is_plain_calculation, statements)) == 1:
+        return True
     if re.match("#.*(squared|cubed|power_of)", outline):
         compound_types = (tree.Sum, tree.Negation, tree.Product, tree.Quotient)
         return any(isinstance(item, compound_types) for item in statements)
     is_delimited = len(statements) > 1 and not outline.startswith("#")
     return not is_delimited and any(isinstance(item, tree.Sum) for item in statements)
+
+
+def is_plain_calculation(node: Node) -> bool:
+    numbers = (tree.get_number_value(child) for child in tree.get_children(node))
+    return isinstance(node, tree.Sum | tree.Product | tree.Division) and None not in numbers

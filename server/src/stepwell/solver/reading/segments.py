@@ -39,7 +39,7 @@ TOKEN = re.compile(
         (?<![\w^])\d+(?:st|nd|rd|th)\b(?=\ [a-z]{2})       # 2nd
         | (?:[ckm]m|kg)\b(?:\^\{?[23]\}?)?                 # cm^2
         | [A-Za-z]{2,}'[a-z]+ | I'[a-z]+                   # Pascal's
-        | (?<=in\ terms\ of\ )i\b
+        | (?<=in\ terms\ of\ )i\b | (?<=\bdo\ )i(?=\ [a-z]{2}) | (?<=\b[Cc]an\ )u(?=\ [a-z]{2})
         | \b[xy]-(?=\ and\ [xy]-) | [xy](?=\ ?(?:轴|軸|截距))  # x- and y-intercepts
         | (?:[a-z]\.){2,}                                  # d.p.
     )

@@ -14,10 +14,11 @@ MAX_PHRASE_WORD_COUNT = 12
 WORD = re.compile(
     rf"""[a-z]+(?:'[a-z]+)?|[^\s.,;:?!"'()\[\]。、「」{CIRCLED_LABELS}-]|(?<![a-z])-"""
 )
+CONTRACTION = re.compile(r"\bwhat'?s\b")
 
 
 def split_words(text: str) -> tuple[str, ...]:
-    return tuple(WORD.findall(text.lower()))
+    return tuple(WORD.findall(CONTRACTION.sub("what is", text.lower())))
 
 
 def list_entries() -> list[tuple[tuple[str, ...], str]]:

@@ -14,9 +14,10 @@ from stepwell.solver.equations.reading import (
     asks_for_solutions,
     list_equations,
     list_words_between,
+    prefers_decimals,
     read_assignment,
 )
-from stepwell.solver.equations.structure import get_degree, has_decimals
+from stepwell.solver.equations.structure import get_degree
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.question import Question
 from stepwell.solver.solution import (
@@ -115,7 +116,7 @@ def read_system(question: Question) -> System | None:
     degrees = [get_degree(item, variable) for item in equations for variable in variables]
     if not asks_for_common_solution(question, equations) or not set(degrees) <= {0, 1, 2}:
         return None
-    system = System(equations, variables, has_decimals(*equations))
+    system = System(equations, variables, prefers_decimals(question, *equations))
     is_supported = all(
         0 < polynomial.total_degree() <= MAX_DEGREES_BY_SIZE[len(variables)]
         and all(coefficient.is_Rational for coefficient in polynomial.coeffs())

@@ -22,7 +22,7 @@ per: [per]
 # Averages
 mean: [mean, average, arithmetic mean, 平均数, 平均數, 平均值, 算术平均数, 算術平均數]
 median: [median, 中位数, 中位數]
-mode: [mode, modes, 众数, 眾數]
+mode: [mode, modes, modal value, 众数, 眾數]
 range: [range, 极差, 全距]
 data: [
   data, dataset, list, scores, test scores, marks, ages,

@@ -3,8 +3,11 @@ derivative: [
   differentiate, differential coefficient, differential coefficients,
   gradient function, formula for the derivative, 导数, 導數, 导函数, 導函數, 求导, 求導, 求导数, 求導數, 求導函數,
   求导函数, 一阶导数, 一階導數, 一階導函數,
+  gradient of the curve, slope of the curve, gradient of the tangent to, slope of the tangent to,
+  gradient of the tangent to the curve, slope of the tangent line to,
 ]
 second_derivative: [second derivative, 2nd derivative, 二阶导数, 二階導數, 二階導函數]
+third_derivative: [third derivative, 3rd derivative, 三阶导数, 三階導數, 三階導函數]
 with_respect_to: [with respect to, wrt, w.r.t., 对, 對]
 chain_rule: [chain rule, 链式法则, 連鎖律]
 product_rule: [product rule]

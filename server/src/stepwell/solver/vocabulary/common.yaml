@@ -11,6 +11,9 @@ filler: [
   if possible, when possible, where possible, if necessary, when necessary, as necessary,
   if needed, as needed, when needed, check, verify, indicated, various, how do i, how to,
   without a calculator, without using a calculator, do not use a calculator,
+  pls, plz, thanks, thank you, thx, hi, hey, hello, can u, how do you, i need help, homework,
+  here is, here are,
+  谢谢, 謝謝, 怎么, 怎麼, 怎么做, 怎麼做, 如何, 一下, 这道题, 这题, 這題,
   请, 請, 求, 求出, 试, 試, 下列, 下面, 以下, 各, 式, 各式, 题, 題, 式子, 算式, 代数式, 代數式, 值, 的值, 之值,
   结果, 結果, 答案, 写出, 寫出, 用, 利用, 使用, 运用, 運用, 时, 時, 则, 則, 那么, 那麼, 先, 再, 帮我, 幫我,
   过程, 過程, 步骤, 步驟, 检验, 檢驗, 验算, 驗算, 把, 将, 將, 问, 問, 中,
@@ -27,9 +30,9 @@ for: [for]
 as: [as]
 is: [is, are, equals, equal to, is equal to, 是, 为, 為, 等于, 等於]
 when: [when, if, where, at, let, given that, 当, 當, 若, 如果, 已知, 其中, 设, 設]
-what: [what, what's, how much, 多少, 几, 幾, 何, 什么, 什麼]
+what: [what, wat, how much, 多少, 几, 幾, 何, 什么, 什麼]
 
-calculate: [calculate, compute, work out, evaluate, perform, 计算, 計算, 算, 算出, 求值]
+calculate: [calculate, calc, compute, work out, evaluate, perform, 计算, 計算, 算, 算出, 求值]
 simplify: [
   simplify, simplifying, simplified, simplification, simplest, lowest terms, simplest terms, reduce,
   化简, 化簡, 简化, 簡化, 最简, 最簡, 约分, 約分,

@@ -146,7 +146,12 @@ def collect_like_terms(relation: Relation, context: Context) -> Rewrite | None:
         return None
     sides = (add_terms(tree.get_terms(side)) for side in relation.sides)
     equalities = tuple(tree.build_equation(tree.Sum(group), add_terms(group)) for group in groups)
-    return rewrite_sides("linear.collect_like_terms", relation, sides, equalities=equalities)
+    # "s = 6 + 6" is a calculation, with no other term to tell the like terms from.
+    is_calculation = not any(
+        tree.get_variables(side) for side in relation.sides if list_combinable_groups(side)
+    )
+    message_key = "linear.simplify_terms" if is_calculation else "linear.collect_like_terms"
+    return rewrite_sides(message_key, relation, sides, equalities=equalities)
 
 
 def list_combinable_groups(side: Node) -> list[tuple[Node, ...]]:
