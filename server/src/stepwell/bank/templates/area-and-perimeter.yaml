@@ -61,12 +61,12 @@ circle-area:
   difficulty: 2
   parameters: {r: 3..12}
   prompt:
-    en: A circle has a diameter of <2*r> cm. What is its area?
+    en: A circle has a diameter of <2*r> cm. What is its area, in terms of $\pi$?
     zh-Hans: 一个圆的直径是 <2*r> 厘米，它的面积是多少？
     zh-Hant: 一個圓的直徑是 <2*r> 公分，它的面積是多少？
   math: π * (<2*r>/2)^2
   check: value
-  question: Find the area of a circle with diameter <2*r> cm
+  question: Find the exact area of a circle with diameter <2*r> cm
   type: choice
   answer: <r^2>π
   mistakes:
@@ -79,7 +79,7 @@ wheel-circumference:
   difficulty: 2
   parameters: {r: 20..36}
   prompt:
-    en: A bicycle wheel has a radius of <r> cm. How many cm does it roll in one full turn? Use $\pi = 3.14$.
+    en: A bicycle wheel has a radius of <r> cm. How far does it roll in one full turn, in cm? Use $\pi = 3.14$.
     zh-Hans: 自行车车轮的半径是 <r> 厘米。车轮滚动一圈，前进多少厘米？$\pi$ 取 $3.14$。
     zh-Hant: 腳踏車車輪的半徑是 <r> 公分。車輪滾動一圈，前進多少公分？$\pi$ 取 $3.14$。
   setup:

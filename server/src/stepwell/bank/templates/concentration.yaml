@@ -38,9 +38,9 @@ moles-in-a-sample:
   difficulty: 2
   parameters: {c: [0.2, 0.4, 0.5, 2], v: [50, 200, 250, 400]}
   prompt:
-    en: How much solute is in <v> mL of a solution with a concentration of <c> mol/L?
+    en: How many moles of solute are in <v> mL of a solution with a concentration of <c> mol/L?
     zh-Hans: <v> 毫升浓度为 <c> mol/L 的溶液中，含有多少溶质？
-    zh-Hant: <v> 毫升濃度為 <c> mol/L 的溶液中，含有多少溶質？
+    zh-Hant: <v> 毫升濃度為 <c> mol/L 的溶液中，含有多少莫耳溶質？
   setup:
     en: The amount, $n$, is the concentration times the volume in litres. <v> mL is <v/1000> L.
     zh-Hans: 物质的量 $n$ 等于浓度乘体积，体积要以升为单位：<v> 毫升是 <v/1000> 升。

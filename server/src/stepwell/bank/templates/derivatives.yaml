@@ -40,7 +40,7 @@ increasing-or-decreasing:
   cases: [{g: -4, trend: decreasing}, {g: 5, trend: increasing}, {g: 2, trend: increasing}, {g: -6, trend: decreasing}]
   parameters: {x: [-3, -2, 2, 3], c: 1..9, b: 3*x^2 - g}
   prompt:
-    en: Is $f(x) = x^{3} - <b>x + <c>$ increasing or decreasing at $x = <x>$? Type one word.
+    en: Is $f(x) = x^{3} - <b>x + <c>$ increasing or decreasing at $x = <x>$? Type “increasing” or “decreasing”.
     zh-Hans: 函数 $f(x) = x^{3} - <b>x + <c>$ 在 $x = <x>$ 附近是递增还是递减？请填“递增”或“递减”。
     zh-Hant: 函數 $f(x) = x^{3} - <b>x + <c>$ 在 $x = <x>$ 附近是遞增還是遞減？請填「遞增」或「遞減」。
   math: d/dx (x^3 - <b>x + <c>), x = <x>

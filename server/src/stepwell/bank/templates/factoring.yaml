@@ -41,7 +41,7 @@ rectangle-sides:
   parameters: {a: 1..6, b: 2..9}
   require: [a < b]
   prompt:
-    en: A rectangle has area $x^{2} + <a+b>x + <a*b>$. Factorise this to write the area as its width times its length.
+    en: A rectangle has area $x^{2} + <a+b>x + <a*b>$. Factorise this to write the area as a product of two side lengths.
     zh-Hans: 一个长方形的面积是 $x^{2} + <a+b>x + <a*b>$。用因式分解把面积写成宽与长的乘积。
     zh-Hant: 一個長方形的面積是 $x^{2} + <a+b>x + <a*b>$。用因式分解把面積寫成寬與長的乘積。
   setup:

@@ -66,6 +66,10 @@ subtract-mixed-numbers:
   parameters: {w: 4..6, v: 1..2, a: 1..3, b: 2..6, c: 1..5, d: 3..8}
   require: [c < d, a/b < c/d, b ≠ d]
   coprime: [a:b, c:d]
+  prompt:
+    en: Work this out. Give your answer as an improper fraction in its simplest form. <math>
+    zh-Hans: 计算，结果用最简的假分数表示。<math>
+    zh-Hant: 計算下式，答案以最簡的假分數表示。<math>
   math: <w> <a>/<b> - <v> <c>/<d>
   question: Calculate <math> as a fraction
   answer: <w+a/b-v-c/d>

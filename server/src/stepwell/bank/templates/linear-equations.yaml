@@ -61,7 +61,7 @@ ages:
   parameters: {x: 6..15, k: 3..6, n: (k - 2)*x}
   require: [(k - 1)*x > 21, (k - 1)*x < 38]
   prompt:
-    en: A father is <k> times as old as his daughter. In <n> years he will be twice as old as she is. How many years old is the daughter now?
+    en: A father is <k> times as old as his daughter. In <n> years he will be twice as old as she is. How old is the daughter now?
     zh-Hans: 今年爸爸的年龄是女儿的 <k> 倍，<n> 年后爸爸的年龄是女儿的 2 倍。女儿今年多少岁？
     zh-Hant: 今年爸爸的年齡是女兒的 <k> 倍，<n> 年後爸爸的年齡是女兒的 2 倍。女兒今年幾歲？
   setup:

@@ -90,12 +90,12 @@ surd-answer:
   cases: [{p: 1, q: 2}, {p: 1, q: 3}, {p: 2, q: 3}]
   parameters: {k: 2..5, a: k*p, b: k*q}
   prompt:
-    en: The two shorter sides of a right-angled triangle are <a> and <b>. Find the exact length of the hypotenuse as a simplified surd.
+    en: The two shorter sides of a right-angled triangle have lengths <a> and <b>. Find the exact length of the hypotenuse as a simplified surd.
     zh-Hans: 直角三角形的两条直角边分别长 <a> 和 <b>。求斜边的长，用最简根式表示。
     zh-Hant: 直角三角形的兩股分別長 <a> 和 <b>。求斜邊的長，用最簡根式表示。
   math: sqrt(<a>^2 + <b>^2)
   check: value
-  question: *hypotenuse
+  question: Find the exact hypotenuse of a right triangle with legs <a> and <b>
   type: expression
   form: simplified
   answer: <k>sqrt(<p^2+q^2>)
@@ -113,7 +113,9 @@ distance-between-points:
     en: The differences in $x$ and in $y$ are the shorter sides of a right-angled triangle. The distance is its hypotenuse.
     zh-Hans: 两点的 $x$ 坐标之差与 $y$ 坐标之差是直角三角形的两条直角边，所求的距离是斜边。
     zh-Hant: 兩點的 $x$ 坐標之差與 $y$ 坐標之差是直角三角形的兩股，所求的距離是斜邊。
+  setup_shows_math: false
   math: sqrt((<x+a> - (<x>))^2 + (<y+b> - (<y>))^2)
+  question: Find the distance between (<x>, <y>) and (<x+a>, <y+b>)
   answer: <c>
 
 kind-of-triangle:

@@ -19,7 +19,7 @@ missing-term:
   parameters: {a: 2..7, b: 3..9, k: 3..9}
   coprime: [a:b]
   prompt:
-    en: Find the value of $x$ that makes the ratios equal. <math>
+    en: Find the value of $x$ in this proportion. <math>
     zh-Hans: 求比例式中 $x$ 的值。<math>
     zh-Hant: 求比例式中 $x$ 的值。<math>
   math: x/<b*k> = <a>/<b>
@@ -95,7 +95,7 @@ inverse-proportion:
   unit: days
 
 known-difference:
-  task: solve
+  task: calculate
   difficulty: 3
   parameters: {a: 2..5, b: 5..9, k: 3..9}
   require: [b > a + 1]
@@ -105,8 +105,8 @@ known-difference:
     zh-Hans: '袋中红球与蓝球的个数比是 $<a> : <b>$，蓝球比红球多 <(b-a)*k> 个。红球有多少个？'
     zh-Hant: '袋中紅球與藍球的個數比是 $<a> : <b>$，藍球比紅球多 <(b-a)*k> 個。紅球有多少個？'
   setup:
-    en: Let there be $x$ red marbles, so there are $x + <(b-a)*k>$ blue ones.
-    zh-Hans: 设红球有 $x$ 个，则蓝球有 $(x + <(b-a)*k>)$ 个。
-    zh-Hant: 設紅球有 $x$ 個，則藍球有 $(x + <(b-a)*k>)$ 個。
-  math: x/(x + <(b-a)*k>) = <a>/<b>
+    en: The <(b-a)*k> extra blue marbles are $<b> - <a>$ parts. Divide to find one part, then multiply by the <a> red parts.
+    zh-Hans: 蓝球多出的 <(b-a)*k> 个是 $(<b> - <a>)$ 份。先求出每份的个数，再乘红球的份数 <a>。
+    zh-Hant: 藍球多出的 <(b-a)*k> 個是 $(<b> - <a>)$ 份。先求出每份的個數，再乘以紅球的份數 <a>。
+  math: <(b-a)*k> ÷ (<b> - <a>) * <a>
   answer: <a*k>

@@ -16,8 +16,8 @@ cancel-a-bracket:
 factorise-and-cancel:
   task: simplify
   difficulty: 2
-  parameters: {a: 2..7, b: 1..6}
-  require: [a ≠ b]
+  parameters: {a: 2..7, b: 2..6}
+  coprime: [a:b]
   math: (x^2 - <a^2>)/(x^2 + <a+b>x + <a*b>)
   type: choice
   answer: (x - <a>)/(x + <b>)

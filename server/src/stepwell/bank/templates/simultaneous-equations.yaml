@@ -84,7 +84,7 @@ ticket-prices:
   parameters: {x: 20..50 by 5, y: 10..25 by 5, a: 2..3, b: 3..5, c: 3..5, d: 2..3}
   require: [x > y, a*d ≠ b*c]
   prompt:
-    en: At a theme park, tickets for <a> adults and <b> children cost £<a*x+b*y>. Tickets for <c> adults and <d> children cost £<c*x+d*y>. How many pounds is one adult ticket?
+    en: At a theme park, tickets for <a> adults and <b> children cost £<a*x+b*y>. Tickets for <c> adults and <d> children cost £<c*x+d*y>. What does one adult ticket cost, in pounds?
     zh-Hans: 某景区 <a> 张成人票和 <b> 张儿童票共 <a*x+b*y> 元，<c> 张成人票和 <d> 张儿童票共 <c*x+d*y> 元。一张成人票多少元？
     zh-Hant: 某展覽館 <a> 張全票和 <b> 張兒童票共 <a*x+b*y> 元，<c> 張全票和 <d> 張兒童票共 <c*x+d*y> 元。一張全票多少元？
   setup:

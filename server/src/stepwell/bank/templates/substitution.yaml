@@ -14,7 +14,7 @@ hire-cost:
   difficulty: 1
   parameters: {a: 20..60 by 10, b: 15..45 by 5, h: 2..6}
   prompt:
-    en: Hiring a boat for $h$ hours costs $<a> + <b>h$ pounds. How many pounds does it cost to hire the boat for <h> hours?
+    en: Hiring a boat for $h$ hours costs $(<a> + <b>h)$ pounds. What does it cost to hire the boat for <h> hours, in pounds?
     zh-Hans: 租一条小船 $h$ 小时的费用是 $(<a> + <b>h)$ 元。租 <h> 小时需要多少元？
     zh-Hant: 租一輛腳踏車 $h$ 小時的費用是 $(<a> + <b>h)$ 元。租 <h> 小時需要多少元？
   setup:
