@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { SHADOWS } from '@/lib/theme/tokens';
+import { useIsCompactHeight } from '@/lib/useIsCompactHeight';
 
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
@@ -40,6 +41,7 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactHeight();
   const tone = isDestructive ? 'danger' : 'primary';
 
   function requestClose() {
@@ -56,7 +58,7 @@ export function Dialog({
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-5">
             <View className="items-center gap-2 pb-2 pt-1">
-              {icon && <IconTile icon={icon} tone={tone} size={56} />}
+              {icon && !isCompact && <IconTile icon={icon} tone={tone} size={56} />}
               <Text role="heading" variant="title2" className="mt-1.5 text-center">
                 {title}
               </Text>

@@ -8,7 +8,7 @@ import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
 
 type EmptyStateProps = PropsWithChildren<{
-  illustration: IllustrationName;
+  illustration?: IllustrationName;
   title: string;
   message?: string;
   action?: ButtonProps;
@@ -29,7 +29,7 @@ export function EmptyState({
   return (
     <View className={mergeClasses('grow justify-center gap-5 py-4', className)}>
       <View className="items-center gap-2 px-3">
-        <Illustration name={illustration} />
+        {illustration && <Illustration name={illustration} />}
         <Text role="heading" variant="title1" className="mt-2 text-center">
           {title}
         </Text>

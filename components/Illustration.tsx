@@ -14,6 +14,7 @@ const ILLUSTRATIONS = {
   paper: require('@/assets/illustrations/paper.svg'),
   search: require('@/assets/illustrations/search.svg'),
   steps: require('@/assets/illustrations/steps.svg'),
+  support: require('@/assets/illustrations/support.svg'),
 };
 
 const ILLUSTRATION_ASPECT_RATIO = 200 / 160;

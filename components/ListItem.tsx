@@ -3,6 +3,7 @@ import { View, type AccessibilityProps } from 'react-native';
 
 import { mergeClasses } from '@/lib/theme/classNames';
 import type { Tone } from '@/lib/theme/tones';
+import { useHasLargeText } from '@/lib/useHasLargeText';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -45,6 +46,7 @@ export function ListItem({
   className,
   ...accessibilityProps
 }: ListItemProps) {
+  const isValueBelowTitle = useHasLargeText();
   const rowProps = {
     ...accessibilityProps,
     className: mergeClasses('min-h-[52px] flex-row items-center gap-3 px-4 py-2.5', className),
@@ -65,8 +67,9 @@ export function ListItem({
         <TextSlot variant="footnote" color="textMuted">
           {subtitle}
         </TextSlot>
+        {!!value && isValueBelowTitle && <Text color="textMuted">{value}</Text>}
       </View>
-      {!!value && (
+      {!!value && !isValueBelowTitle && (
         <Text color="textMuted" className="max-w-[40%] text-right">
           {value}
         </Text>

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { i18n } from '@/lib/i18n/i18n';
+
 import { buildEmail, fetchSignInCode, requestCode, submitCode } from './support/account';
 import { openTab, pressButton, pressFirstButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { answerItems, startPaper, submitPaper } from './support/papers';
+import { startSet } from './support/practice';
 import { solveQuestion } from './support/questions';
 import { createCards, fetchCards } from './support/review';
 import { gradeCards } from './support/study';
@@ -135,7 +138,7 @@ test('an offline grade outlasts an ended session, and syncs after the next sign-
   await expect(page.getByText('1 due')).toBeVisible();
 });
 
-test('a language change applies to the next solution and to saved practice', async ({
+test('a language change applies to the next solution and practice set', async ({
   page,
   signIn,
 }) => {
@@ -148,7 +151,10 @@ test('a language change applies to the next solution and to saved practice', asy
   await page.getByRole('radio', { name: 'Simplified Chinese' }).click();
   await pressButton(page, '返回');
 
-  await expect(page.getByRole('button', { name: '百分' }).first()).toBeVisible();
+  await pressFirstButton(page, '百分');
+  const [item] = await startSet(page, i18n.getFixedT('zh-Hans'));
+  expect(item?.prompt).toMatch(/\p{Script=Han}/u);
+  await pressButton(page, '关闭');
   await openTab(page, '首页');
   await pressButton(page, '输入');
   await page.getByRole('textbox').fill('2x + 5 = 7');

@@ -53,6 +53,20 @@ test(
   },
 );
 
+test('a long question starts collapsed, which keeps the banner on screen', async ({
+  page,
+  signIn,
+}) => {
+  const questionId = await solveQuestion(await signIn(), `${MODEL_QUESTION} `.repeat(30));
+  await page.goto(`/solutions/${questionId}`);
+  const banner = page.getByText('I’m not sure about this one');
+  await expect(banner).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Show the whole question' }).click();
+
+  await expect(banner).not.toBeInViewport();
+});
+
 test('a failed solve uses no scan, and Retry solves it', async ({ page, signIn }) => {
   const student = await signIn();
   await submitQuestion(page, `${MODEL_QUESTION} [fail once] ${student.account.id}`);

@@ -13,7 +13,7 @@ interface AnswerTextProps {
   align?: 'left' | 'center';
 }
 
-/** An answer as large display maths, or as emphasised text when it is a sentence. */
+/** An answer as large display maths, or as emphasised text when it is a sentence or a long sum. */
 export function AnswerText({ text, fontSize = 32, align = 'left' }: AnswerTextProps) {
   const lines = useMemo(() => buildAnswerLines(text), [text]);
   if (lines === null)

@@ -128,6 +128,8 @@ test('running paper states', async ({ page, signIn, setOffline, captureScreen, t
   await page.clock.install();
   await page.goto(SETUP_PATH);
   await startPaper(page, t);
+  await page.goto('/');
+  await captureScreen('home-running-paper', page.getByText(t('papers.resume')));
   await setOffline(true);
   await page.goto('/papers');
   await expect(page.getByText(t('papers.offline'))).toBeVisible();

@@ -66,6 +66,16 @@ test('uncertain, failed and missing', async ({ page, signIn, t, captureScreen })
   await captureScreen('solution-missing');
 });
 
+test('long question and long answer', async ({ page, signIn, t, captureScreen }) => {
+  const student = await signIn();
+  await page.goto(`/solutions/${await solveQuestion(student, `${MODEL_QUESTION} `.repeat(9))}`);
+  await captureScreen('solution-long-question', page.getByText(t('math.question.expand')));
+
+  const questionId = await solveQuestion(student, 'Expand (2x + 3y - 1)(4x^2 - 5xy + 2)');
+  await page.goto(`/solutions/${questionId}`);
+  await captureScreen('solution-long-answer', page.getByText(t('solution.reminders.solver')));
+});
+
 test('quota', async ({ page, signIn, t, captureScreen }) => {
   const student = await signIn({ usage: { scans: 2 } });
   const failedId = await solveQuestion(student, `${MODEL_QUESTION} [fail]`);

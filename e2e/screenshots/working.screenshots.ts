@@ -83,8 +83,7 @@ test('try it first', async ({ page, signIn, t, captureScreen }) => {
 test('similar question', async ({ page, signIn, t, setOffline, captureScreen }) => {
   const clickButton = (name: string) => page.getByRole('button', { name }).click();
   await page.goto(`/solutions/${await solveQuestion(await signIn(), 'Solve\n2x + 5 = 17')}`);
-  await page.getByRole('button', { name: t('working.title') }).scrollIntoViewIfNeeded();
-  await captureScreen('similar-entry');
+  await captureScreen('similar-entry', page.getByRole('button', { name: t('working.title') }));
 
   await requestSimilarItem(page, t('working.similar.action'));
   await captureScreen('similar-question');

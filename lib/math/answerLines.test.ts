@@ -21,3 +21,7 @@ test.each(['No solution', 'The block accelerates at $4.9$ metres per second squa
     expect(buildAnswerLines(text)).toBeNull();
   },
 );
+
+test('a long sum is left to wrap as text', () => {
+  expect(buildAnswerLines('$8x^3 + 2x^2y - xy^2 + 21y^3 - 4x^2 + 5xy - 7y^2 + 4x$')).toBeNull();
+});

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { FadeInView } from '@/components/FadeInView';
 import { Footer } from '@/components/Footer';
 import { Note } from '@/components/Note';
@@ -34,6 +35,7 @@ function ResultNotes({ result }: { result: EssayRead }) {
   const { t } = useTranslation();
   return (
     <>
+      {result.needsSupport && <SupportBanner />}
       <View className="gap-0.5 px-1">
         <Text role="heading" variant="title1">
           {formatHeadline(result, t)}
@@ -80,8 +82,16 @@ export function EssayResult({ result, onBack }: { result: EssayRead; onBack: () 
         )
       }
     >
-      {result.needsSupport && <SupportBanner />}
-      {hasNotes(result) && <ResultNotes result={result} />}
+      {hasNotes(result) ? (
+        <ResultNotes result={result} />
+      ) : (
+        <EmptyState
+          illustration="support"
+          title={t('tutor.support.title')}
+          message={t('tutor.support.message')}
+          action={{ variant: 'soft', label: t('essay.editRequest'), onPress: onBack }}
+        />
+      )}
       <ReportButton targetKind="essayResult" targetId={result.id} className="self-center" />
     </Screen>
   );

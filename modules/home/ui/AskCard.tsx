@@ -7,6 +7,8 @@ import { Icon } from '@/components/Icon';
 import { HeroArtwork } from '@/components/Illustration';
 import { Text } from '@/components/Text';
 import type { UsageRead } from '@/lib/api/generated';
+import { mergeClasses } from '@/lib/theme/classNames';
+import { useHasLargeText } from '@/lib/useHasLargeText';
 import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 import { getRemainingCount } from '@/modules/usage/logic/quota';
 
@@ -43,6 +45,7 @@ function UsageCounter({ usage, quota }: { usage: UsageRead; quota: keyof typeof 
 export function AskCard({ usage, onScan, onType }: AskCardProps) {
   const { t } = useTranslation();
   const { artworkWidth, buttonSize } = LAYOUTS[useIsCompactWidth() ? 'compact' : 'regular'];
+  const hasLargeText = useHasLargeText();
 
   return (
     <HeroCard className="p-0">
@@ -73,7 +76,9 @@ export function AskCard({ usage, onScan, onType }: AskCardProps) {
         />
       </View>
       {usage && (
-        <View className="flex-row gap-2 bg-surfaceMuted px-4 py-2">
+        <View
+          className={mergeClasses('gap-2 bg-surfaceMuted px-4 py-2', !hasLargeText && 'flex-row')}
+        >
           <UsageCounter usage={usage} quota="scans" />
           <UsageCounter usage={usage} quota="tutorMessages" />
         </View>

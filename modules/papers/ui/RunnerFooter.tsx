@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -10,11 +10,10 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
+import { useIsCompactHeight } from '@/lib/useIsCompactHeight';
 
 import type { PaperRun } from '../data/PaperRun';
 import { countAnswered } from '../logic/score';
-
-const MIN_REGULAR_HEIGHT = 660;
 
 interface RunnerFooterProps {
   run: PaperRun;
@@ -42,10 +41,9 @@ function GridRow({ answers, onPress }: { answers: string[]; onPress: () => void 
 /** Shrinks to one row when the keyboard, a short screen or large text leaves little height. */
 export function RunnerFooter({ run, mathKeyRow, onOpenGrid, onNext }: RunnerFooterProps) {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
   const { answers, itemIndex } = useStore(run.store, (state) => state.progress);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isCompact = isKeyboardVisible || height / fontScale < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsCompactHeight() || isKeyboardVisible;
   const isLastItem = itemIndex === answers.length - 1;
 
   return (

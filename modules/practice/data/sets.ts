@@ -31,9 +31,13 @@ const {
 /** Returns the sets on this phone: the unfinished ones, and the last finished ones. */
 export const useSetsQuery = useRecordsQuery;
 
+/** Leaves out a bank set in another language. An AI set stays, because a new one uses quota. */
 export function useUnfinishedSets(topicId: TopicId | undefined): PracticeSet[] {
   const { data: sets = [] } = useSetsQuery();
-  return sets.filter((set) => set.topic.id === topicId && !isSetFinished(set));
+  const locale = useLocale();
+  return sets
+    .filter((set) => set.topic.id === topicId && !isSetFinished(set))
+    .filter((set) => set.origin === 'ai' || set.locale === locale);
 }
 
 export function useCreateSetMutation() {
@@ -110,7 +114,15 @@ async function createSet(
       : await takeBankItems(scope, topic.id, locale);
   if (items.length === 0) throw new Error(`No verified items: topicId=${topic.id}`);
 
-  const set = await storeNewSet(scope, { id, topic, origin, items, answers: [], draft: '' });
+  const set = await storeNewSet(scope, {
+    id,
+    topic,
+    origin,
+    locale,
+    items,
+    answers: [],
+    draft: '',
+  });
   await storage.deleteValues([requestKey]);
   return set;
 }

@@ -1,4 +1,4 @@
-import type { ItemOrigin, PracticeItem, PracticeTopic } from '@/lib/api/generated';
+import type { ItemOrigin, Locale, PracticeItem, PracticeTopic } from '@/lib/api/generated';
 
 export const SET_SIZE = 5;
 
@@ -12,6 +12,8 @@ export interface PracticeSet {
   /** The topic as it was when the set started. */
   topic: PracticeTopic;
   origin: ItemOrigin;
+  /** The language of `items`. */
+  locale: Locale;
   items: PracticeItem[];
   /** The answers so far, in the order of `items`. */
   answers: MarkedAnswer[];

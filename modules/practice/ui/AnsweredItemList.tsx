@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { Text } from '@/components/Text';
 import { InlineRichText } from '@/components/math/InlineRichText';
+import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 
 import { ItemExplanationSheet, type AnsweredItem } from './ItemExplanationSheet';
 import { MarkIcon } from './MarkIcon';
@@ -18,7 +19,7 @@ function abbreviatePrompt(prompt: string): string {
 export function AnsweredItemList({ answeredItems }: { answeredItems: AnsweredItem[] }) {
   const { t } = useTranslation();
   const [openItem, setOpenItem] = useState<AnsweredItem>();
-  const stepsLabel = (
+  const stepsLabel = !useIsCompactWidth() && (
     <Text variant="footnote" weight="semibold" color="primary" className="max-w-[30%]">
       {t('practice.summary.seeSteps')}
     </Text>

@@ -15,6 +15,7 @@ const set: PracticeSet = {
   items: [buildPracticeItem({ answerKey: '3' })],
   answers: [],
   draft: '',
+  locale: 'en',
 };
 
 async function submitAnswer(answer: string) {

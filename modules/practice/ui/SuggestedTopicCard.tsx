@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { HeroCard } from '@/components/Card';
@@ -7,14 +7,16 @@ import { HeroArtwork } from '@/components/Illustration';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
 import type { PracticeTopic } from '@/lib/api/generated';
+import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 import { useLocale } from '@/state/preferences';
 
 import { useUnfinishedSets } from '../data/sets';
 import { convertMasteryToPercent } from '../logic/topicOrder';
 
-const NARROW_WINDOW_WIDTH = 360;
 const RING_SIZE = 104;
 const NARROW_RING_SIZE = 84;
+/** Keeps a word as long as "Differentiation" whole beside the ring. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 export function SuggestedTopicCard({
   topic,
@@ -25,7 +27,7 @@ export function SuggestedTopicCard({
 }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsCompactWidth();
   const hasUnfinishedSet = useUnfinishedSets(topic.id).length > 0;
   const { mastery } = topic;
   const ringSize = isNarrow ? NARROW_RING_SIZE : RING_SIZE;
@@ -37,7 +39,7 @@ export function SuggestedTopicCard({
         <Text variant="overline" color="textSecondary">
           {t(mastery === null ? 'practice.levels.notStarted' : 'practice.mostRoomToGrow')}
         </Text>
-        <Text role="heading" variant={titleVariant}>
+        <Text role="heading" variant={titleVariant} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {topic.name[locale]}
         </Text>
         <Button

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { AnswerText } from '@/components/math/AnswerText';
+import { QuestionText } from '@/components/math/QuestionText';
 import { RichText } from '@/components/math/RichText';
 import type { CardRead } from '@/lib/api/generated';
 import { useHistoryQuery } from '@/modules/history/data/queries';
@@ -47,7 +48,7 @@ export function CardBack({ card, now }: { card: CardRead; now: Date }) {
   return (
     <Card className="grow gap-4 rounded-hero p-5">
       <CardHeading caption={caption} />
-      <RichText text={card.front} align="center" formulaSize={QUESTION_FORMULA_SIZE} />
+      <QuestionText text={card.front} align="center" formulaSize={QUESTION_FORMULA_SIZE} />
       <View className="h-px bg-border" />
       <View className="grow justify-center gap-3">
         <Text role="heading" variant="overline" color="review" className="text-center">

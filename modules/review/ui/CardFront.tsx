@@ -7,10 +7,13 @@ import { PressableScale } from '@/components/PressableScale';
 import { Text } from '@/components/Text';
 import { RichText } from '@/components/math/RichText';
 import type { CardRead } from '@/lib/api/generated';
+import { convertToPlainText } from '@/lib/math/richText';
+import { useIsCompactHeight } from '@/lib/useIsCompactHeight';
 
 import { CardHeading } from './CardHeading';
 
 const FORMULA_SIZE = 34;
+const MAX_CENTRED_LENGTH = 160;
 
 function StepsPattern() {
   return (
@@ -27,19 +30,21 @@ function StepsPattern() {
 
 export function CardFront({ card, onPress }: { card: CardRead; onPress: () => void }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactHeight();
+  const isLong = convertToPlainText(card.front).length > MAX_CENTRED_LENGTH;
   return (
     <PressableScale onPress={onPress} className="grow">
       <HeroCard gradient="review" className="grow justify-between gap-5">
-        <StepsPattern />
+        {!isCompact && !isLong && <StepsPattern />}
         <CardHeading
           isOnGradient
           caption={t(card.lastReviewedAt === null ? 'review.newCard' : 'review.dueNow')}
         />
         <RichText
           text={card.front}
-          variant="title2"
+          variant={isLong ? 'headline' : 'title2'}
           weight="semibold"
-          align="center"
+          align={isLong ? 'left' : 'center'}
           formulaSize={FORMULA_SIZE}
         />
         <View className="flex-row items-center justify-center gap-1.5">

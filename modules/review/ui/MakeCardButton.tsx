@@ -5,6 +5,7 @@ import { showErrorToast } from '@/components/Toast';
 import type { Step } from '@/lib/api/generated';
 import { useEnqueueMutation } from '@/lib/sync/useEnqueueMutation';
 import { playHaptic } from '@/lib/theme/haptics';
+import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 
 import { useCardsQuery } from '../data/queries';
 import { buildCardBack, buildCardFront } from '../logic/cardFaces';
@@ -27,12 +28,14 @@ export function MakeCardButton({
   ...buttonProps
 }: MakeCardButtonProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWidth();
   const { data: cards } = useCardsQuery();
   const { mutate: enqueueAction, isPending, isSuccess } = useEnqueueMutation();
 
   const isFromQuestion = 'questionId' in source;
   const cardId = isFromQuestion ? source.questionId : source.itemId;
   const isSaved = cards?.some((card) => card.id === cardId) ?? isSuccess;
+  const icon = isSaved ? 'checkmark-circle' : 'layers';
 
   function makeCard() {
     enqueueAction(
@@ -54,7 +57,7 @@ export function MakeCardButton({
   return (
     <Button
       {...buttonProps}
-      icon={isSaved ? 'checkmark-circle' : 'layers'}
+      icon={isCompact ? undefined : icon}
       label={t(isSaved ? 'review.cardSaved' : 'review.makeCard')}
       isDisabled={isSaved}
       isLoading={isPending}

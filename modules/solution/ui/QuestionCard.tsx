@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
-import { RichText } from '@/components/math/RichText';
+import { QuestionText } from '@/components/math/QuestionText';
 import type { QuestionRead } from '@/lib/api/generated';
 import { SUBJECT_STYLES } from '@/modules/ask/ui/subjects';
 import { useLocale } from '@/state/preferences';
@@ -25,7 +25,7 @@ export function QuestionCard({ question: { richText, subject, topicName } }: Que
         <Text variant="caption" weight="semibold" color="textMuted">
           {[t(`ask.subjects.${subject}`), topicName?.[locale]].filter(Boolean).join(' · ')}
         </Text>
-        <RichText text={richText} weight="medium" align="left" formulaSize={FORMULA_SIZE} />
+        <QuestionText text={richText} weight="medium" align="left" formulaSize={FORMULA_SIZE} />
       </View>
       <IconTile icon={icon} tone={tone} size={36} />
     </Card>

@@ -9,11 +9,12 @@ import { MakeCardButton } from '@/modules/review/ui/MakeCardButton';
 export function SolutionFooter({ question }: { question: QuestionDetail }) {
   const { t } = useTranslation();
   return (
-    <Footer variant="bar" className="flex-row">
+    <Footer variant="bar" className="flex-row flex-wrap">
       {question.topicId !== null && (
         <Button
           variant="outline"
           label={t('solution.practise')}
+          className="grow"
           onPress={() => router.dismissTo(`/practice?topicId=${question.topicId}`)}
         />
       )}
@@ -22,7 +23,7 @@ export function SolutionFooter({ question }: { question: QuestionDetail }) {
         front={question.richText}
         back={question.solution.finalAnswer}
         steps={question.solution.steps}
-        className="flex-1"
+        className="grow-[8]"
       />
     </Footer>
   );

@@ -10,6 +10,7 @@ import { Note } from '@/components/Note';
 import { Screen } from '@/components/Screen';
 import { useIsOnline } from '@/lib/api/connectivity';
 import { ApiError, getErrorMessage, hasErrorCode } from '@/lib/api/errors';
+import { useIsCompactHeight } from '@/lib/useIsCompactHeight';
 import { useUsageQuery } from '@/modules/usage/data/queries';
 import { getRemainingCount } from '@/modules/usage/logic/quota';
 import { QuotaCard } from '@/modules/usage/ui/QuotaCard';
@@ -41,6 +42,7 @@ function UnsolvedNotice({
 }: Pick<UnsolvedScreenProps, 'reason' | 'requestError'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactHeight();
   const isLimited = requestError instanceof ApiError && requestError.status === TOO_MANY_REQUESTS;
   const cause = reason === 'unconfirmed' && !isOnline ? 'offline' : reason;
   const noticeName = isLimited ? 'limited' : cause;
@@ -48,7 +50,7 @@ function UnsolvedNotice({
 
   return (
     <EmptyState
-      illustration={illustration}
+      illustration={isCompact ? undefined : illustration}
       title={t(`solution.unsolved.${noticeName}.title`)}
       message={
         isLimited ? getErrorMessage(requestError, t) : t(`solution.unsolved.${cause}.message`)

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { CharacterCounter, TextField } from '@/components/TextField';
 import { formatClockTime } from '@/lib/i18n/dates';
 import { useLocalValue } from '@/lib/storage/localValue';
+import { useIsCompactWidth } from '@/lib/useIsCompactWidth';
 
 import { buildDraftValue, type ThreadId } from '../data/thread';
 import { MAX_MESSAGE_LENGTH, messageFormSchema } from '../logic/messageForm';
@@ -41,6 +42,7 @@ function ComposerForm({
     resolver: zodResolver(messageFormSchema),
   });
   const { field, fieldState } = useController({ control, name: 'text' });
+  const hasCounter = !useIsCompactWidth() && !lockedUntil;
   const label = t('tutor.inputLabel', { number: threadId.stepIndex + 1 });
 
   function changeText(text: string) {
@@ -67,7 +69,7 @@ function ComposerForm({
           value={field.value}
           onChangeText={changeText}
           trailing={
-            !lockedUntil && <CharacterCounter text={field.value} limit={MAX_MESSAGE_LENGTH} />
+            hasCounter && <CharacterCounter text={field.value} limit={MAX_MESSAGE_LENGTH} />
           }
           className="flex-1"
           boxClassName="rounded-hero"

@@ -6,6 +6,7 @@ import { Illustration } from '@/components/Illustration';
 import { Text } from '@/components/Text';
 import type { UsageRead } from '@/lib/api/generated';
 import { formatClockTime } from '@/lib/i18n/dates';
+import { useIsCompactHeight } from '@/lib/useIsCompactHeight';
 import { useNow } from '@/lib/useNow';
 
 import { getTimeUntilReset, type QuotaName } from '../logic/quota';
@@ -38,12 +39,15 @@ interface QuotaNoticeProps {
 export function QuotaNotice({ quota, usage, isCompact = false }: QuotaNoticeProps) {
   const { t } = useTranslation();
   const { limit, plusLimit } = usage[quota];
+  const isShortScreen = useIsCompactHeight();
   const isFreeTier = usage.tier === 'free';
 
   return (
     <View className="gap-4">
       <View className="items-center">
-        <Illustration name="limit" width={isCompact ? 130 : 176} />
+        {!(isCompact && isShortScreen) && (
+          <Illustration name="limit" width={isCompact ? 130 : 176} />
+        )}
         <Text
           role="heading"
           variant={isCompact ? 'title2' : 'title1'}
