@@ -14,14 +14,14 @@ export class ModalQueue {
 
   /** Calls `present` when its turn comes. Call the result when the modal starts to close. */
   requestPresentation(present: () => void): () => void {
-    const acquire = () => {
+    const acquireQueue = () => {
       this.isBusy = true;
       present();
     };
-    this.runWhenIdle(acquire);
+    this.runWhenIdle(acquireQueue);
 
     return () => {
-      const wasWaiting = this.waitingCallbacks.delete(acquire);
+      const wasWaiting = this.waitingCallbacks.delete(acquireQueue);
       if (!wasWaiting) setTimeout(() => this.finishDismissal(), DISMISSAL_DURATION_MS);
     };
   }

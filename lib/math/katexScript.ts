@@ -47,11 +47,11 @@ function encodeString(value: string): string {
 export function buildKatexScript(latex: string, appearance: FormulaAppearance): string {
   return String.raw`(() => {
     window.onload = window.onerror = null;
-    const create = (tagName, properties) => Object.assign(document.createElement(tagName), properties);
-    const formula = create('div', { id: 'formula' });
-    document.head.append(create('meta', { name: 'viewport', content: 'width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=1' }));
+    const createElement = (tagName, properties) => Object.assign(document.createElement(tagName), properties);
+    const formula = createElement('div', { id: 'formula' });
+    document.head.append(createElement('meta', { name: 'viewport', content: 'width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=1' }));
     document.body.textContent = '';
-    document.body.append(create('style', { textContent: ${encodeString(buildStyleSheet(appearance))} }), formula);
+    document.body.append(createElement('style', { textContent: ${encodeString(buildStyleSheet(appearance))} }), formula);
 
     katex.render(${encodeString(escapePercentSigns(latex))}, formula, {
       displayMode: true,

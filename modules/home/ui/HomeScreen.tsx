@@ -39,9 +39,9 @@ export function HomeScreen() {
   const { guardAction, quotaSheet } = useQuotaGuard('scans');
 
   function openActivity(activity: ActivityName) {
-    const navigate = () => router.navigate(ACTIVITIES[activity].href);
-    if (activity === 'scan') guardAction(navigate);
-    else navigate();
+    const openRoute = () => router.navigate(ACTIVITIES[activity].href);
+    if (activity === 'scan') guardAction(openRoute);
+    else openRoute();
   }
 
   const header = (

@@ -60,7 +60,7 @@ export function PaperQuestion({ run, item, itemIndex, onOpenGrid, onSubmit }: Pa
   const { answerInput, mathKeyRow } = useAnswerInput({
     item,
     value: answer,
-    verdict: answer === unreadableAnswer ? 'invalid' : undefined,
+    result: answer === unreadableAnswer ? 'invalid' : undefined,
     onChange: (value) => run.setAnswer(itemIndex, value),
     onSubmit: openNextItem,
   });

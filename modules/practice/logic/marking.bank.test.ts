@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { PracticeItem } from '@/lib/api/generated';
 
 import { getChoiceLetter } from './answers/choiceAnswer';
-import type { Verdict } from './answers/types';
+import type { MarkingResult } from './answers/types';
 import { markAnswer } from './marking';
 
 const items = execFileSync('.venv/bin/python', ['-m', 'dev.export_bank'], {
@@ -18,11 +18,11 @@ const items = execFileSync('.venv/bin/python', ['-m', 'dev.export_bank'], {
 
 function listMismatches(
   listAnswers: (item: PracticeItem) => string[],
-  expectedVerdicts: Verdict[],
+  expectedResults: MarkingResult[],
 ) {
   return items.flatMap((item) =>
     listAnswers(item)
-      .filter((answer) => !expectedVerdicts.includes(markAnswer(item, answer)))
+      .filter((answer) => !expectedResults.includes(markAnswer(item, answer)))
       .map((answer) => `${item.prompt} -> ${answer}`),
   );
 }

@@ -54,13 +54,13 @@ test.each<[Partial<MarkableItem>, string, string]>([
   [{ answerKey: '35', unit: 'Ω' }, '35 V', 'incorrect'],
   [{ answerType: 'text', answerKey: 'mean', acceptedAnswers: ['average'] }, 'Average', 'correct'],
   [{ answerType: 'choice', answerKey: 'A', choices: ['$b$', '$a$'] }, 'B', 'incorrect'],
-])('with the item fields %j, %j is %s', (fields, answer, expectedVerdict) => {
+])('with the item fields %j, %j is %s', (fields, answer, expectedResult) => {
   const item: MarkableItem = { answerType: 'number', answerKey: '', prompt: '', ...fields };
 
-  expect(markAnswer(item, answer)).toBe(expectedVerdict);
+  expect(markAnswer(item, answer)).toBe(expectedResult);
 });
 
-test('any sequence of maths keys gets the same verdict twice, without throwing', () => {
+test('any sequence of maths keys gets the same result twice, without throwing', () => {
   const keys = [...'0129xye+-*/^()|.,:=<% ±√²', 'sin', 'log', '\\frac{', '}{', '}', ' or ', '999'];
   const answers = fc.string({ unit: fc.constantFrom(...keys), maxLength: 12 });
   const item = { answerType: 'expression', answerKey: 'x/2', prompt: 'Simplify 2x/4.' } as const;

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +17,7 @@ const SLIDE_DISTANCE = 80;
 type FeedbackPanelProps = PropsWithChildren<{
   item: Pick<PracticeItem, 'answerType' | 'answerKey' | 'displayAnswer' | 'solutionSteps'>;
   isCorrect: boolean;
+  headingAction?: ReactNode;
 }>;
 
 /** The panel draws no diagrams, so a step that consists of one would refer to nothing. */
@@ -27,7 +28,7 @@ function omitDiagramSteps(steps: Step[]): Step[] {
 }
 
 /** The mark and the short steps. `children` are small buttons, above steps of any length. */
-export function FeedbackPanel({ item, isCorrect, children }: FeedbackPanelProps) {
+export function FeedbackPanel({ item, isCorrect, headingAction, children }: FeedbackPanelProps) {
   const { t } = useTranslation();
   const mark = isCorrect ? 'correct' : 'incorrect';
   const { icon, tone } = MARK_STYLES[mark];
@@ -47,6 +48,7 @@ export function FeedbackPanel({ item, isCorrect, children }: FeedbackPanelProps)
               color="textSecondary"
             />
           </View>
+          {headingAction}
         </View>
         {children && (
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">{children}</View>

@@ -15,7 +15,11 @@ export function ItemFeedback(answeredItem: AnsweredItem) {
   const { item, correct } = answeredItem;
   return (
     <>
-      <FeedbackPanel item={item} isCorrect={correct}>
+      <FeedbackPanel
+        item={item}
+        isCorrect={correct}
+        headingAction={<ReportButton isIconOnly targetKind="practiceItem" targetId={item.id} />}
+      >
         {!correct && <ItemWorkingButton item={item} />}
         {!correct && <ItemCardButton item={item} size="small" />}
         <Button
@@ -25,7 +29,6 @@ export function ItemFeedback(answeredItem: AnsweredItem) {
           label={t('practice.fullSteps')}
           onPress={() => setIsExplanationOpen(true)}
         />
-        <ReportButton targetKind="practiceItem" targetId={item.id} />
       </FeedbackPanel>
       <ItemExplanationSheet
         answeredItem={isExplanationOpen ? answeredItem : undefined}

@@ -14,7 +14,7 @@ import { useLocale } from '@/state/preferences';
 
 import { ItemFeedback } from './ItemFeedback';
 import { ItemPrompt } from './ItemPrompt';
-import { signalVerdict } from './signalVerdict';
+import { signalResult } from './signalResult';
 import { useAnswerInput } from './useAnswerInput';
 import { useAnswerMutation, useDraftAnswer } from '../data/sets';
 import { markAnswer } from '../logic/marking';
@@ -44,17 +44,17 @@ export function SetQuestion({ set, item, itemIndex, onNext }: SetQuestionProps) 
   const { answerInput, mathKeyRow } = useAnswerInput({
     item,
     value: markedAnswer?.answer ?? answer,
-    verdict: answer === unreadableAnswer ? 'invalid' : mark,
+    result: answer === unreadableAnswer ? 'invalid' : mark,
     onChange: setAnswer,
     onSubmit: checkAnswer,
   });
 
   function checkAnswer() {
     if (isPending || markedAnswer) return;
-    const verdict = markAnswer(item, answer);
-    signalVerdict(verdict, t);
-    if (verdict === 'invalid') setUnreadableAnswer(answer);
-    else saveAnswer({ answer, correct: verdict === 'correct' });
+    const result = markAnswer(item, answer);
+    signalResult(result, t);
+    if (result === 'invalid') setUnreadableAnswer(answer);
+    else saveAnswer({ answer, correct: result === 'correct' });
   }
 
   function scrollToFeedback({ nativeEvent }: LayoutChangeEvent) {

@@ -9,7 +9,7 @@ import { useMathInput } from '@/components/useMathInput';
 
 import { ChoiceList } from './ChoiceList';
 import { formatAnswerPreview } from '../logic/answerPreview';
-import type { MarkableItem, Verdict } from '../logic/answers/types';
+import type { MarkableItem, MarkingResult } from '../logic/answers/types';
 import { MAX_ANSWER_LENGTH } from '../logic/marking';
 
 const PREVIEW_FONT_SIZE = 18;
@@ -19,8 +19,8 @@ interface AnswerInputOptions {
   /** The typed text, or the selected choice's letter. */
   value: string;
   onChange: (value: string) => void;
-  /** "invalid" shows a message; the other verdicts mark the input and make it read-only. */
-  verdict?: Verdict;
+  /** "invalid" shows a message; the other results mark the input and make it read-only. */
+  result?: MarkingResult;
   /** Called for the keyboard's return key. */
   onSubmit?: () => void;
 }
@@ -45,12 +45,12 @@ function AnswerPreview({ item, value }: Pick<AnswerInputOptions, 'item' | 'value
 }
 
 /** Returns an item's options or text field, and the maths keys for the Footer's `accessory`. */
-export function useAnswerInput({ item, value, onChange, verdict, onSubmit }: AnswerInputOptions) {
+export function useAnswerInput({ item, value, onChange, result, onSubmit }: AnswerInputOptions) {
   const { t } = useTranslation();
   const { inputProps, insertKey } = useMathInput(value, (text) =>
     onChange(text.slice(0, MAX_ANSWER_LENGTH)),
   );
-  const mark = verdict === 'invalid' ? undefined : verdict;
+  const mark = result === 'invalid' ? undefined : result;
 
   if (item.answerType === 'choice') {
     const answerInput = (
@@ -70,7 +70,7 @@ export function useAnswerInput({ item, value, onChange, verdict, onSubmit }: Ans
         {...inputProps}
         label={t('practice.yourAnswer')}
         placeholder={t(`practice.placeholders.${item.answerType}`)}
-        error={verdict === 'invalid' ? t(`practice.unreadable.${item.answerType}`) : undefined}
+        error={result === 'invalid' ? t(`practice.unreadable.${item.answerType}`) : undefined}
         mark={mark}
         editable={mark === undefined}
         returnKeyType="done"

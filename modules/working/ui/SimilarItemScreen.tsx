@@ -21,8 +21,8 @@ interface SimilarItemScreenProps {
 
 export function SimilarItemScreen({ header, item, caption, onNext }: SimilarItemScreenProps) {
   const { t } = useTranslation();
-  const { answerInput, mathKeyRow, verdict, checkButtonProps } = useMarkedAnswer(item);
-  const isMarked = verdict === 'correct' || verdict === 'incorrect';
+  const { answerInput, mathKeyRow, result, checkButtonProps } = useMarkedAnswer(item);
+  const isMarked = result === 'correct' || result === 'incorrect';
 
   const footer = isMarked ? (
     <Footer variant="bar">
@@ -40,8 +40,8 @@ export function SimilarItemScreen({ header, item, caption, onNext }: SimilarItem
       {answerInput}
       {isMarked && (
         <View className="-mx-4 -mb-4 mt-auto pt-2">
-          <FeedbackPanel item={item} isCorrect={verdict === 'correct'}>
-            {verdict === 'incorrect' && (
+          <FeedbackPanel item={item} isCorrect={result === 'correct'}>
+            {result === 'incorrect' && (
               <MakeCardButton
                 variant="soft"
                 source={{ itemId: item.id }}

@@ -16,7 +16,7 @@ export function useTryFirst(question: QuestionDetail | undefined) {
   const { t } = useTranslation();
   const isEnabled = usePreferencesStore((preferences) => preferences.isTryFirstEnabled);
   const [isRevealed, setIsRevealed] = useState(false);
-  const { answerInput, mathKeyRow, verdict, clearAnswer, checkButtonProps } = useMarkedAnswer(
+  const { answerInput, mathKeyRow, result, clearAnswer, checkButtonProps } = useMarkedAnswer(
     {
       answerType: 'expression',
       answerKey: question?.solution.finalAnswer ?? '',
@@ -24,7 +24,7 @@ export function useTryFirst(question: QuestionDetail | undefined) {
     },
     { allowsRetry: true },
   );
-  const isSolutionHidden = isEnabled && !isRevealed && verdict !== 'correct';
+  const isSolutionHidden = isEnabled && !isRevealed && result !== 'correct';
 
   function setIsEnabled(isTryFirstEnabled: boolean) {
     usePreferencesStore.setState({ isTryFirstEnabled });
@@ -36,7 +36,7 @@ export function useTryFirst(question: QuestionDetail | undefined) {
   const content = (
     <>
       <TryFirstSwitch isChecked={isEnabled} onChange={setIsEnabled} />
-      {verdict === 'correct' && (
+      {result === 'correct' && (
         <Banner
           tone="primary"
           title={t('working.tryFirst.match.title')}
@@ -46,7 +46,7 @@ export function useTryFirst(question: QuestionDetail | undefined) {
       {question && isSolutionHidden && (
         <>
           {answerInput}
-          {verdict === 'incorrect' && (
+          {result === 'incorrect' && (
             <Banner icon="refresh" message={t(`working.tryFirst.mismatch.${author}`)} />
           )}
           <HintSteps solution={question.solution} />

@@ -1,6 +1,6 @@
 import { normalizeCharacters } from './notation';
 import { normalizeText } from './textAnswer';
-import type { MarkableItem, Verdict } from './types';
+import type { MarkableItem, MarkingResult } from './types';
 import { removeLeadIn } from './wording';
 
 const CHOICE_LETTERS = 'ABCDEFGH';
@@ -14,7 +14,10 @@ export function getChoiceLetter(index: number): string {
 }
 
 /** The key and the answer may each be an option's letter or its text. */
-export function markChoice({ answerKey, choices, prompt }: MarkableItem, answer: string): Verdict {
+export function markChoice(
+  { answerKey, choices, prompt }: MarkableItem,
+  answer: string,
+): MarkingResult {
   const optionTexts = choices ?? prompt.normalize('NFKC').split(PROMPT_OPTION_PATTERN).slice(1);
   const options = optionTexts.map(normalizeText);
   const answerIndex = findOptionIndex(answer, options);

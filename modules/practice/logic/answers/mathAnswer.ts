@@ -14,7 +14,7 @@ import {
   type TuplePart,
   type ValuePart,
 } from './statement';
-import type { MarkableItem, Question, Verdict } from './types';
+import type { MarkableItem, Question, MarkingResult } from './types';
 import { getProportion, matchesValue } from './valueMatching';
 
 const ORDER_REQUEST = /(?<!any )order|scending|next \w+ terms|排[列序]|[从從由][小大]到|依[次序]/;
@@ -22,7 +22,7 @@ const SOLVE_REQUEST = /solve|方程/;
 const SUBJECT_REQUEST = /subject|solve|in terms of|\bform\b|rearrange|表示|形式|斜截式|一般式/;
 
 /** Returns undefined when the item's key is not mathematics. */
-export function markMath(item: MarkableItem, answerText: string): Verdict | undefined {
+export function markMath(item: MarkableItem, answerText: string): MarkingResult | undefined {
   const key = parseAnswerKey(item);
   if (key === undefined) return undefined;
   const answer = parseAnswer(answerText, key);

@@ -1,5 +1,5 @@
 import { normalizeCharacters } from './notation';
-import type { MarkableItem, Verdict } from './types';
+import type { MarkableItem, MarkingResult } from './types';
 import { removeLeadIn } from './wording';
 
 /** Each pattern matches the wordings of one conclusion, after `normalizeText`. */
@@ -27,7 +27,7 @@ export function isConclusion(text: string): boolean {
   return CONCLUSION_PATTERNS.some((pattern) => pattern.test(normalizedText));
 }
 
-export function markText({ answerKey, prompt }: MarkableItem, answerText: string): Verdict {
+export function markText({ answerKey, prompt }: MarkableItem, answerText: string): MarkingResult {
   const key = normalizeText(answerKey);
   const answer = normalizeText(answerText);
   if (answer === '') return 'invalid';

@@ -1,6 +1,6 @@
 import type { PracticeItem } from '@/lib/api/generated';
 
-export type Verdict = 'correct' | 'incorrect' | 'invalid';
+export type MarkingResult = 'correct' | 'incorrect' | 'invalid';
 
 export type MarkableItem = Pick<PracticeItem, 'answerType' | 'answerKey' | 'prompt'> &
   Partial<Pick<PracticeItem, 'acceptedAnswers' | 'choices' | 'requiredForm' | 'unit'>>;
