@@ -66,6 +66,7 @@ def test_word_that_changes_the_task_is_followed(text, expected):
         ("Simplify -3 x -4", "$12$"),
         ("sin pi/6", r"$\frac{1}{2}$"),
         ("hi can u solve 3x=12 pls", "$x = 4$"),
+        ("計算 1又1/2 + 2/3", r"$2\frac{1}{6}$"),
         ("whats 15% of 80", "$12$"),
         ("2x+3=7怎麼解", "$x = 2$"),
         ("Solve $2(x+1)$ $=8$", "$x = 3$"),
@@ -152,6 +153,8 @@ OTHER_TASKS = [
     "Round to 1 d.p. and add: 1.26 + 1.26",
     "Verify 2(x+3)=2x+6",
     "Sum 1 to 100",
+    "f(x)=x^2, g(x)=√x, find f(g(-4))",
+    "Write down all the values of n such that -2<2n≤6",
     "Subtract 5x",
     "Find all factor pairs of 12",
 ]
@@ -170,6 +173,7 @@ MEANINGFUL_FILLERS = [
     "Find the mean of 5 of 10",
     "Find the mean of 3, 5, 10 for question 4",
     "Find the HCF of 12 and 18 using method 2",
+    "Solve question 3 x+1=7",
     "Find the mean. Values 1, 2, 3. Results 4, 5, 6",
 ]
 MEANINGFUL_WORD_ORDERS = [

@@ -7,6 +7,7 @@ from stepwell.solver.calculus.derivative_family import DERIVATIVE_FAMILY
 from stepwell.solver.calculus.integral_family import INTEGRAL_FAMILY
 from stepwell.solver.equations.family import EQUATION_FAMILY
 from stepwell.solver.errors import UnsupportedQuestionError
+from stepwell.solver.families.composition import COMPOSITION_FAMILY
 from stepwell.solver.families.divisibility import DIVISIBILITY_FAMILY
 from stepwell.solver.families.evaluation import EVALUATION_FAMILY
 from stepwell.solver.families.expressions import EXPRESSION_FAMILY
@@ -35,6 +36,7 @@ FAMILIES = (
     SYSTEM_FAMILY,
     LINE_FAMILY,
     SEGMENT_FAMILY,
+    COMPOSITION_FAMILY,
     EVALUATION_FAMILY,
     FACTORING_FAMILY,
     DIVISIBILITY_FAMILY,

@@ -45,6 +45,9 @@ from stepwell.solver.errors import UnsupportedQuestionError
         ("(x^2 + 1) ÷ (x - 5)", r"x + 5 + \frac{26}{x - 5}"),
         ("Evaluate 2x^2 y when x = 1/4 and y = -2/3", r"-\frac{1}{12}"),
         ("If f(x) = 5x^2 - 8x + 4, find f(-2)", "40"),
+        ("If f(x) = 2x + 1 and g(x) = x^2, find f(g(3))", "19"),
+        ("If f(x) = 2x + 1 and g(x) = x^2, find (g∘f)(3)", "49"),
+        ("已知f(x)=2x+1，求f(f(2))的值", "11"),
         ("先化简，再求值：(a+b)(a-b)+b^2，其中a=2，b=-1", "4"),
     ],
 )

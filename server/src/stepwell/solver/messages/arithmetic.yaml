@@ -87,19 +87,19 @@ rules:
     example: 5 + 15% × 80
     en:
       title: Write the percentage as a decimal
-      body: 'Divide by $100$: <working>.'
+      body: 'Divide by $100$, so <working>.'
       why: Per cent means out of one hundred.
       simple: Move the decimal point two places to the left and drop the % sign.
       hint: What does per cent mean?
     zh-Hans:
       title: 把百分数化成小数
-      body: 除以 $100$：<working>。
+      body: 除以 $100$，所以 <working>。
       why: 百分数表示一百份中的几份。
       simple: 把小数点向左移两位，再去掉百分号。
       hint: 百分号表示什么？
     zh-Hant:
       title: 把百分率化成小數
-      body: 除以 $100$：<working>。
+      body: 除以 $100$，所以 <working>。
       why: 百分率表示一百份中的幾份。
       simple: 把小數點向左移兩位，再去掉百分號。
       hint: 百分號表示什麼？
@@ -177,13 +177,13 @@ rules:
       hint: Will you end up above or below $0$?
     zh-Hans:
       title: 相减
-      body: 在数轴上从 <start> 向左移动 <distance>：<working>。
+      body: 在数轴上从 <start> 向左移动 <distance>，所以 <working>。
       why: 减去一个正数，在数轴上总是向左移动，可以越过 $0$。
       simple: 想想温度计：温度下降时，可能降到零下。
       hint: 结果会比 $0$ 大还是比 $0$ 小？
     zh-Hant:
       title: 相減
-      body: 在數線上從 <start> 向左移動 <distance>：<working>。
+      body: 在數線上從 <start> 向左移動 <distance>，所以 <working>。
       why: 減去一個正數，在數線上總是向左移動，可以越過 $0$。
       simple: 想想溫度計：溫度下降時，可能降到零下。
       hint: 結果會比 $0$ 大還是比 $0$ 小？
@@ -198,13 +198,13 @@ rules:
       hint: Do you move far enough to pass $0$?
     zh-Hans:
       title: 相加
-      body: 在数轴上从 <start> 向右移动 <distance>：<working>。
+      body: 在数轴上从 <start> 向右移动 <distance>，所以 <working>。
       why: 不管从哪里出发，加上一个正数都是在数轴上向右移动。
       simple: 想想温度计从零下开始升温。
       hint: 移动的距离够不够越过 $0$？
     zh-Hant:
       title: 相加
-      body: 在數線上從 <start> 向右移動 <distance>：<working>。
+      body: 在數線上從 <start> 向右移動 <distance>，所以 <working>。
       why: 不管從哪裡出發，加上一個正數都是在數線上向右移動。
       simple: 想想溫度計從零下開始升溫。
       hint: 移動的距離夠不夠越過 $0$？
@@ -234,19 +234,19 @@ rules:
     example: 99 × 0
     en:
       title: Multiply by zero
-      body: 'Anything times $0$ is $0$: <working>.'
+      body: 'Anything times $0$ is $0$, so <working>.'
       why: Zero groups of any amount contain nothing.
       simple: However many empty boxes you have, there is nothing in them.
       hint: Is one of the factors $0$?
     zh-Hans:
       title: 乘以零
-      body: 任何数乘以 $0$ 都得 $0$：<working>。
+      body: 任何数乘以 $0$ 都得 $0$，所以 <working>。
       why: 不管每组有多少，零组就是没有。
       simple: 空盒子再多，里面也没有东西。
       hint: 有没有一个因数是 $0$？
     zh-Hant:
       title: 乘以零
-      body: 任何數乘以 $0$ 都得 $0$：<working>。
+      body: 任何數乘以 $0$ 都得 $0$，所以 <working>。
       why: 不管每組有多少，零組就是沒有。
       simple: 空盒子再多，裡面也沒有東西。
       hint: 有沒有一個因數是 $0$？

@@ -43,19 +43,19 @@ rules:
     example: Differentiate x^3 - 4x + 7
     en:
       title: Use the power rule
-      body: 'Multiply by the power, then lower the power by $1$: <working>.'
+      body: 'Multiply by the power, then lower the power by $1$, so <working>.'
       why: The derivative of $x^{n}$ is $nx^{n - 1}$ for any constant $n$. A constant factor stays as it is.
       simple: Bring the power down to the front, and take one off it.
       hint: What is the power of the variable?
     zh-Hans:
       title: 用幂函数的求导公式
-      body: 把指数乘到前面，再把指数减 $1$：<working>。
+      body: 把指数乘到前面，再把指数减 $1$，所以 <working>。
       why: 对任意常数 $n$，$x^{n}$ 的导数是 $nx^{n - 1}$，常数倍保持不变。
       simple: 指数移到前面，原来的指数减一。
       hint: 变量的指数是多少？
     zh-Hant:
       title: 用冪函數的微分公式
-      body: 把指數乘到前面，再把指數減 $1$：<working>。
+      body: 把指數乘到前面，再把指數減 $1$，所以 <working>。
       why: 對任意常數 $n$，$x^{n}$ 的導數是 $nx^{n - 1}$，常數倍保持不變。
       simple: 指數移到前面，原來的指數減一。
       hint: 變數的指數是多少？
@@ -69,13 +69,13 @@ rules:
       hint: What is the derivative of each term in the bracket?
     zh-Hans:
       title: 对括号内的式子求导
-      body: 逐项使用幂函数的求导公式，常数项得 $0$：<working>。
+      body: 逐项使用幂函数的求导公式，常数项得 $0$，所以 <working>。
       why: 和可以逐项求导，而 $x^{n}$ 的导数是 $nx^{n - 1}$。
       simple: 每一项的指数移到前面再减一，常数项消失。
       hint: 括号里每一项的导数是什么？
     zh-Hant:
       title: 對括號內的式子微分
-      body: 逐項使用冪函數的微分公式，常數項得 $0$：<working>。
+      body: 逐項使用冪函數的微分公式，常數項得 $0$，所以 <working>。
       why: 和可以逐項微分，而 $x^{n}$ 的導數是 $nx^{n - 1}$。
       simple: 每一項的指數移到前面再減一，常數項消失。
       hint: 括號裡每一項的導數是什麼？
@@ -203,19 +203,19 @@ rules:
     example: Differentiate 3e^x
     en:
       title: Differentiate the exponential
-      body: 'Keep the power and multiply by the natural logarithm of its base, where $\ln e = 1$: <working>.'
+      body: 'Keep the power and multiply by the natural logarithm of its base, where $\ln e = 1$, so <working>.'
       why: $e^{x}$ is its own derivative. Any other base can be written as $a^{x} = e^{x\ln a}$, which gives the factor $\ln a$.
       simple: An exponential stays the same, apart from a constant factor.
       hint: Is the variable in the base or in the exponent?
     zh-Hans:
       title: 求指数函数的导数
-      body: 指数函数本身不变，再乘底数的自然对数，其中 $\ln e = 1$：<working>。
+      body: 指数函数本身不变，再乘底数的自然对数，其中 $\ln e = 1$，所以 <working>。
       why: $e^{x}$ 的导数是它本身。其他底数可以写成 $a^{x} = e^{x\ln a}$，所以多出 $\ln a$。
       simple: 指数函数求导后，只相差一个常数倍。
       hint: 变量在底数上，还是在指数上？
     zh-Hant:
       title: 求指數函數的導數
-      body: 指數函數本身不變，再乘以底數的自然對數，其中 $\ln e = 1$：<working>。
+      body: 指數函數本身不變，再乘以底數的自然對數，其中 $\ln e = 1$，所以 <working>。
       why: $e^{x}$ 的導數是它本身。其他底數可以寫成 $a^{x} = e^{x\ln a}$，所以多出 $\ln a$。
       simple: 指數函數微分後，只相差一個常數倍。
       hint: 變數在底數上，還是在指數上？

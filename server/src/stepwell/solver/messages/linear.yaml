@@ -334,6 +334,6 @@ phrases:
     zh-Hans: 方程变简单了，解没有变。
     zh-Hant: 方程式變簡單了，解沒有變。
   working:
-    en: ': <equalities>'
-    zh-Hans: '：<equalities>'
-    zh-Hant: '：<equalities>'
+    en: ', using <equalities>'
+    zh-Hans: '，其中 <equalities>'
+    zh-Hant: '，其中 <equalities>'

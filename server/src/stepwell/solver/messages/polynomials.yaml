@@ -398,6 +398,27 @@ rules:
       simple: 把每個字母換成它的值，負數和分數要加括號。
       hint: 數字和字母寫在一起表示相乘。
 
+  apply_inner_function:
+    example: f(x) = 2x + 1, g(x) = x^2. Find f(g(3)).
+    en:
+      title: Start with the inner function
+      body: Work out <inner> first. Its value is the input of the outer function.
+      why: The output of the inner function becomes the input of the outer one, so the order matters.
+      simple: Work from the inside out, as with any brackets.
+      hint: Which function is closest to the number?
+    zh-Hans:
+      title: 先算内层函数
+      body: 先求 <inner>，再把它的值代入外层函数。
+      why: 内层函数的值是外层函数的自变量，所以顺序不能颠倒。
+      simple: 和去括号一样，从里往外算。
+      hint: 哪个函数离这个数最近？
+    zh-Hant:
+      title: 先算內層函數
+      body: 先求 <inner>，再把它的值代入外層函數。
+      why: 內層函數的值是外層函數的自變數，所以順序不能顛倒。
+      simple: 和去括號一樣，由內往外算。
+      hint: 哪個函數離這個數最近？
+
   already_simple:
     example: Simplify 3x + 2y
     en:

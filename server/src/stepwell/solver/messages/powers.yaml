@@ -24,19 +24,19 @@ rules:
     example: 13^0
     en:
       title: A power of zero
-      body: 'Anything except $0$ to the power $0$ is $1$: <working>.'
+      body: 'Anything except $0$ to the power $0$ is $1$, so <working>.'
       why: $a^{n} \div a^{n}$ is $1$, and subtracting the indices gives $a^{0}$.
       simple: 'Each time the index drops by 1 you divide by the base: 8, 4, 2 and then 1.'
       hint: What exactly is the index $0$ attached to?
     zh-Hans:
       title: 零次方
-      body: 任何不为 $0$ 的数的 $0$ 次方都等于 $1$：<working>。
+      body: 任何不为 $0$ 的数的 $0$ 次方都等于 $1$，所以 <working>。
       why: $a^{n} \div a^{n}$ 等于 $1$，而指数相减得到 $a^{0}$。
       simple: 指数每减少 1，就除以一次底数：8、4、2，接着就是 1。
       hint: 指数 $0$ 的底数到底是哪一部分？
     zh-Hant:
       title: 零次方
-      body: 任何不為 $0$ 的數的 $0$ 次方都等於 $1$：<working>。
+      body: 任何不為 $0$ 的數的 $0$ 次方都等於 $1$，所以 <working>。
       why: $a^{n} \div a^{n}$ 等於 $1$，而指數相減得到 $a^{0}$。
       simple: 指數每減少 1，就除以一次底數：8、4、2，接著就是 1。
       hint: 指數 $0$ 的底數到底是哪一部分？

@@ -24,19 +24,19 @@ rules:
     example: (2i)(3i)
     en:
       title: Use $i^{2} = -1$
-      body: 'Each pair of factors $i$ becomes $-1$: <working>.'
+      body: 'Each pair of factors $i$ becomes $-1$, so <working>.'
       why: 'The imaginary unit $i$ is defined by $i^{2} = -1$, so its powers repeat: $i$, $-1$, $-i$, $1$.'
       simple: Treat $i$ like a letter, but swap every $i^{2}$ for $-1$.
       hint: What is $i^{2}$?
     zh-Hans:
       title: 利用 $i^{2} = -1$
-      body: 每两个 $i$ 相乘得 $-1$：<working>。
+      body: 每两个 $i$ 相乘得 $-1$，所以 <working>。
       why: 虚数单位 $i$ 满足 $i^{2} = -1$，所以它的各次方按 $i$、$-1$、$-i$、$1$ 循环。
       simple: 把 $i$ 当作字母来算，遇到 $i^{2}$ 就换成 $-1$。
       hint: $i^{2}$ 等于多少？
     zh-Hant:
       title: 利用 $i^{2} = -1$
-      body: 每兩個 $i$ 相乘得 $-1$：<working>。
+      body: 每兩個 $i$ 相乘得 $-1$，所以 <working>。
       why: 虛數單位 $i$ 滿足 $i^{2} = -1$，所以它的各次方依 $i$、$-1$、$-i$、$1$ 循環。
       simple: 把 $i$ 當作字母來算，遇到 $i^{2}$ 就換成 $-1$。
       hint: $i^{2}$ 等於多少？

@@ -55,7 +55,7 @@ AMBIGUOUS_TEXTS = {
         ),
         "range or two terms, as in sum 1 to 100": r"(?i:\bsum) \S+ to ",
         "reference or amount, as in 3 and 5 for question 4": (
-            r"(?i:question|exercise|problem|method) \d+(?: [a-z]{2}|[,.?]?(?:$|\s[A-Z]))"
+            r"(?i:question|exercise|problem|method) \d+(?: [\w(]|[,.?]?(?:$|\s[A-Z]))"
         ),
         "statement to verify or to solve": r"^(?i:verify|check)\b",
         "unit or variable, as in 12 V / 4 A": r"^(?!.*=).*\d ?(?:[JNV]|m/s)\b",

@@ -82,7 +82,7 @@ LEIBNIZ_NOTATIONS = [
 APPLIED_NAME = re.compile(
     r"""(?<![A-Za-z])(?:
         [A-Za-z]'+(?=\ ?\()                        # g'(z)
-        | ([fgFG])(?=\((?:(?!\1)[^()])*[()])       # f(x + 1), but not the product g(g + 3)
+        | ([fgFG])(?=\((?:(?!\1[^(])[^()])*[()])   # f(x + 1), but not the product g(g + 3)
         | [A-Za-z](?=\((?:-?[\d.]+|[a-zα-ω])\))    # p(2), s(t)
     )""",
     re.VERBOSE,

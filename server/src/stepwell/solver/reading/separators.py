@@ -34,6 +34,10 @@ MISSING_SEPARATORS = [
         (r"(\b(?:solve for|wrt|respect to) [b-z]) (?=[\w(√|\\])", r"\1, "),
         # 2x + 3 = 7 x = ?
         (r"(=[^=]*[\w)]) (?=\d*[a-z]{1,2}(?:[-+^]\w)? ?= ?[?_.]*$)", r"\1, "),
+        # 1又1/2
+        (r"(?<=\d) ?又 ?(?=\d+/\d|\\frac)", " "),
+        # (f∘g)(2)
+        (r"\(([fg]) ?(?:∘|\\circ) ?([fg])\)(\(-?[\d./]+\))", r"\1(\2\3)"),
         # $2(x + 1)$ $= 8$
         (r"(?<=[^$\s])\$ ?\$(?==)", " "),
         # 3 in by 6 in, where "in" would be dropped as a filler
@@ -45,7 +49,7 @@ MISSING_SEPARATORS = [
 
 
 def insert_missing_separators(text: str) -> str:
-    """Separate statements that would otherwise be read as one product."""
+    """Separate what reads as one product, and join what reads as two statements."""
     for pattern, replacement in MISSING_SEPARATORS:
         text = pattern.sub(replacement, text)
     if LIST_WORD.search(text):

@@ -87,6 +87,7 @@ complex_numbers: [complex number, complex numbers, in terms of i]
 integers: [integers, whole numbers]
 substitute: [substitute, 代入]
 function: [function, functions, 函数, 函數]
+composition: [composition, compositions, composite function, 复合函数, 合成函數]
 
 logarithm_laws: [
   properties of logarithms, laws of logarithms, laws of logs, product property of logarithms,
