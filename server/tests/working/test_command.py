@@ -5,7 +5,7 @@ from typer.testing import CliRunner
 from stepwell.cli import build_app
 
 
-def test_validate_steps_writes_one_verdict_per_line():
+def test_validate_steps_writes_one_result_per_line():
     rows = [
         {"text": "2x+5=7", "stepLines": ["2x=2", "x=1"], "locale": "en"},
         {"text": "2x+5=7", "stepLines": ["2x=2", "x=4"], "locale": "zh-Hant"},

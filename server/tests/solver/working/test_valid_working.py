@@ -39,6 +39,12 @@ x/2+x/3=5 ¦ $\frac{5x}{6} = 5$ ¦ \therefore \boxed{x = 6}
 2x+5=7 ¦ 答：x 的值为 1
 x:3=4:6 ¦ 6x=12 ¦ x=2
 Solve 5a-3=12 ¦ 5a=15 ¦ a=3
+4x-7=13 ¦ Get x on its own ¦ First I add 7 to each side ¦ 4x=20 ¦ Finally x=5
+2(x-3)=10 ¦ 2x-6=10 Distributive Property ¦ x=8 (÷ by 2)
+2x+3=11 ¦ 根据等式的性质，2x=8 ¦ 从而x=4 ¦ A：x=4
+3x+1=3x+5 ¦ 3x+5=3x+1 ¦ no solution
+2(x+1)=2x+5 ¦ 2(x+1)=2x+2 ¦ 2x+2=2x+5 ¦ no solution
+3x+4=19 ¦ x = 19 - 4 / 3 ¦ x = 5
 """
 QUADRATIC_EQUATIONS = r"""
 x^2-5x+6=0 ¦ (x-2)(x-3)=0 ¦ x = 2 or x = 3
@@ -74,6 +80,9 @@ x^2+4=0 ¦ x^2=-4 ¦ No real solutions
 x^4-5x^2+4=0 ¦ Let u = x^2 ¦ u^2-5u+4=0 ¦ u=1 or u=4 ¦ x=±1, x=±2
 x^4-3x^2-4=0 ¦ 设 x²=t ¦ (t-4)(t+1)=0 ¦ t=4 或 t=-1（舍去） ¦ x=±2
 x^3-2x^2+x-2=0 ¦ (x^2+1)(x-2)=0 ¦ x-2=0 ¦ x^2+1=0 ¦ no real roots ¦ x=2
+x^2-4x+1=0 ¦ x = 4 ± √12 / 2 ¦ x = 2 ± √3
+x^2+2x+5=0 ¦ x=(-2±√(-16))/2 ¦ x=-1±2i
+x^4+5x^2+4=0 ¦ (x^2+1)(x^2+4)=0 ¦ x^2=-1 ¦ x^2=-4 ¦ no real solutions
 """
 OTHER_EQUATIONS = r"""
 sqrt(x+2)=x ¦ x+2=x^2 ¦ (x-2)(x+1)=0 ¦ x=2 or x=-1 ¦ x=2
@@ -104,6 +113,9 @@ x/(x-2)=2/(x-2)+3 ¦ x=2+3(x-2), x≠2 ¦ x=2 ¦ but x ≠ 2 ¦ no solution
 ln(x)=9 ¦ x=e^9
 (2^x+1)^2=4^x+9 ¦ 2×2^x=8 ¦ x=2
 log(x)+log(x-3)=1 ¦ log(x(x-3))=1 ¦ x^2-3x=10 ¦ x=5 or x=-2 ¦ since x>3, x=5
+log(x)+log(x+3)=1 ¦ x=2, x=-5 ¦ log(-5) is undefined ¦ x=2
+|4-x|=7 ¦ Positive case: 4-x=7, so x=-3 ¦ Negative case: 4-x=-7, i.e. x=11
+2^(x+1)=16 ¦ 2^x+1=2^4 ¦ x+1=4 ¦ x=3
 """
 INEQUALITIES = r"""
 3-2x>7 ¦ -2x>4 ¦ x<-2
@@ -120,6 +132,11 @@ x^2-5x+6>0 ¦ (x-2)(x-3)=0 ¦ critical values: x=2, 3 ¦ test x=0: 6>0 ¦ x<2 or
 x^2-5x+6>0 ¦ x-2>0 and x-3>0 ¦ x>3 ¦ x-2<0 and x-3<0 ¦ x<2
 (x-1)/(x+2)≥0 ¦ x≠-2 ¦ (x-1)(x+2)≥0 ¦ x<-2 或 x≥1
 x+3>x+5 ¦ 3>5 ¦ 无解
+3x+2>11 ¦ x is greater than 3 ¦ Interval notation: (3, ∞)
+x^2+3x-10<0 ¦ roots are -5 and 2 ¦ from the sketch, -5 < x < 2
+x+1<x+3<x+7 ¦ x+1<x+3 ¦ x+3<x+7 ¦ all real numbers
+√(x-1)<3 ¦ x≥1 ¦ x-1<9 ¦ x<10
+-x≥-8 ¦ 系数化为1（不等号方向改变），得x≤8
 """
 EXPRESSIONS = r"""
 2+3×4 ¦ = 2+12 ¦ = 14
@@ -141,6 +158,17 @@ Simplify (6x)/(4x^2) ¦ 3/2x
 Simplify (a^2 b)^3 ¦ a^(2×3) b^3 ¦ a⁶b³
 Evaluate 3x^2-1 when x=-2 ¦ x = -2 ¦ 3x^2-1 = 3(-2)^2-1 ¦ = 11
 (3-2i)(3+2i) ¦ 9-4i^2 ¦ 13
+2/3+1/4 ¦ common denominator 12 ¦ 8/12+3/12=11/12
+1/2+2/5 ¦ 1×5/2×5 + 2×2/5×2 ¦ 5+4/10 ¦ 9/10
+2/3×4/5 ¦ the denominator is 15 ¦ 8/15
+Simplify 2a*b*c*3 ¦ = 6 abc
+3/2+2/3 ¦ =13/6 ¦ =2又1/6
+Expand (x+2)(x+5) ¦ FOIL ¦ F: x² ¦ O: 5x ¦ I: 2x ¦ L: 10 ¦ x2+7x+10
+Simplify √48 ¦ root 16 × root 3 ¦ 4 root 3
+1/(x+1)+1/(x-1) ¦ 2x/(x+1)(x-1)
+Find 15% of 80 ¦ 10% = 8 ¦ 5% = 4 ¦ 15% = 12
+求80的25% ¦ 25%=0.25 ¦ 80×0.25=20
+Increase £60 by 20% ¦ 20% of 60 = 12 ¦ 60 + 12 = £72
 """
 UNFINISHED = r"""
 2x+5=7 ¦ 2x+5=7

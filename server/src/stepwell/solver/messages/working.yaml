@@ -32,6 +32,10 @@ phrases:
     en: Another value also fits the question. Have you kept every case, both positive and negative?
     zh-Hans: 还有别的值也符合题目。正、负各种情况都考虑到了吗？
     zh-Hant: 還有別的值也符合題目。正、負各種情況都考慮到了嗎？
+  extraneous_solution:
+    en: Your answer includes a value that does not fit. Put it back into the original question to find which.
+    zh-Hans: 答案中有不符合原题的值。代回原题检验，把它找出来。
+    zh-Hant: 答案中有不符合原題的值。代回原題檢驗，把它找出來。
   arithmetic:
     en: One number in this line is off. Work it out again from the line before.
     zh-Hans: 这一行有一个数不对。根据上一行再算一次。

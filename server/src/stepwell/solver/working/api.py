@@ -15,8 +15,14 @@ from stepwell.solver.preview import format_preview
 from stepwell.solver.question import read_question
 from stepwell.solver.solution import Phrase
 from stepwell.solver.working.problem import read_problem
+from stepwell.solver.working.results import (
+    CheckResult,
+    ErrorKind,
+    Mistake,
+    Progress,
+    UnsupportedLine,
+)
 from stepwell.solver.working.validation import validate_working
-from stepwell.solver.working.verdicts import ErrorKind, Mistake, Progress, UnsupportedLine, Verdict
 
 MAX_LINE_COUNT = 30
 MAX_LINE_LENGTH = 300
@@ -53,12 +59,12 @@ def check_working(text: str, lines: Sequence[str], locale: Locale) -> WorkingChe
         raise UnsupportedQuestionError(
             f"Expected 1..{MAX_LINE_COUNT} lines of at most {MAX_LINE_LENGTH} characters"
         )
-    check = render_verdict(validate_working(read_problem(read_question(text)), lines), locale)
+    check = render_result(validate_working(read_problem(read_question(text)), lines), locale)
     return check.model_copy(update={"rich_lines": list(map(format_line, lines))})
 
 
-def render_verdict(verdict: Verdict, locale: Locale) -> WorkingCheck:
-    match verdict:
+def render_result(result: CheckResult, locale: Locale) -> WorkingCheck:
+    match result:
         case UnsupportedLine(line_index):
             return WorkingCheck(status=WorkingStatus.UNSUPPORTED, unsupported_index=line_index)
         case Mistake(line_index, kind, correction):
@@ -71,7 +77,7 @@ def render_verdict(verdict: Verdict, locale: Locale) -> WorkingCheck:
             )
         case Progress.FINISHED:
             return WorkingCheck(status=WorkingStatus.CORRECT, is_finished=True)
-    hint = render_text(Phrase(f"working.{verdict}"), locale)
+    hint = render_text(Phrase(f"working.{result}"), locale)
     return WorkingCheck(status=WorkingStatus.CORRECT, hint=hint)
 
 

@@ -2,13 +2,14 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Literal
 
 from stepwell.solver import tree
 from stepwell.solver.reading.parser import parse_statement
 from stepwell.solver.tree import Node
 from stepwell.solver.working import wording
+from stepwell.solver.working.prose import AND, OR, THEN
 
 NO_SOLUTION = tree.Compound((tree.build_equation(tree.ZERO, tree.ONE),), "or")
 ALL_REALS = tree.Compound((tree.build_equation(tree.ZERO, tree.ZERO),), "or")
@@ -29,15 +30,19 @@ class Clause:
     leading_operator: Literal["=", "≈"] | None = None
     is_aside: bool = False
     """True for a check, a condition or a definition, which need not follow from the last line."""
+    is_declared_answer: bool = False
 
 
 def read_clauses(line: str, line_index: int, unknown_name: str) -> list[Clause]:
     """Return no clauses for a remark, or raise UnsupportedQuestionError."""
-    texts = (
-        text.strip(" ,:") for text in wording.mark_wording(line, unknown_name).split(wording.THEN)
-    )
+    texts = (text.strip(" ,:") for text in wording.mark_wording(line, unknown_name).split(THEN))
     clauses = (read_clause(text, line_index, unknown_name) for text in texts)
-    return [clause for clause in clauses if clause.statement or clause.rejected]
+    is_declared_answer = bool(wording.ANSWER_WORDS.search(line))
+    return [
+        replace(clause, is_declared_answer=is_declared_answer)
+        for clause in clauses
+        if clause.statement or clause.rejected
+    ]
 
 
 def read_clause(text: str, line_index: int, unknown_name: str) -> Clause:
@@ -46,13 +51,13 @@ def read_clause(text: str, line_index: int, unknown_name: str) -> Clause:
     source = QUADRATIC_DENOMINATOR.sub(r"/(\1)", UNSEPARATED_ASSIGNMENT.sub(r"\1,", source))
     alternatives: list[Node | None] = []
     rejected: list[Node] = []
-    for alternative in source.split(wording.OR):
+    for alternative in source.split(OR):
         items: list[Node | None] = []
-        for item in re.split(f"[,{wording.AND}]", alternative):
+        for item in re.split(f"[,{AND}]", alternative):
             if maths := item.replace(wording.REJECTED, "").strip():
                 statement = CONCLUSIONS.get(maths) or parse_statement(maths)
                 (rejected if wording.REJECTED in item else items).append(statement)
-        alternatives.append(join_items(items, "and" if wording.AND in alternative else "list"))
+        alternatives.append(join_items(items, "and" if AND in alternative else "list"))
     return Clause(
         line_index,
         join_items(alternatives, "or"),

@@ -11,8 +11,8 @@ from stepwell.solver.rules.shapes import attach_sign, split_sign
 from stepwell.solver.tree import Node, Relation
 from stepwell.solver.variants import list_variants
 from stepwell.solver.working.clauses import list_comparisons
+from stepwell.solver.working.results import ErrorKind
 from stepwell.solver.working.values import are_equivalent, list_shared_samples, subtract_sides
-from stepwell.solver.working.verdicts import ErrorKind
 
 
 def square_each_term(node: Node) -> Iterator[Node]:
@@ -89,6 +89,26 @@ def is_same_claim(first: Node, second: Node) -> bool:
         is_same_shape = len(comparisons[0]) == len(comparisons[1])
         return is_same_shape and all(map(are_proportional, *comparisons))
     return False
+
+
+def is_unbalanced(previous: Node, written: Node) -> bool:
+    """True if `written` adds a different constant to each side of `previous`."""
+    match list_comparisons(previous), list_comparisons(written):
+        case [before], [after] if before.operators == after.operators and tree.get_variables(after):
+            changes = list(map(tree.build_difference, after.sides, before.sides))
+            if not all(map(is_constant, changes)) or are_equivalent(*changes):
+                return False
+            is_swapped = are_equivalent(
+                subtract_sides(before), tree.Negation(subtract_sides(after))
+            )
+            is_side_calculation = len(set(after.sides)) > 1 and are_equivalent(*after.sides)
+            return not (is_swapped or is_side_calculation)
+    return False
+
+
+def is_constant(node: Node) -> bool:
+    values = [evaluate_numerically(node, sample) for sample in list_shared_samples(node)]
+    return None not in values and all(are_values_equal(values[0], value) for value in values)
 
 
 def are_proportional(first: Relation, second: Relation) -> bool:

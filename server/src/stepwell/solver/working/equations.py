@@ -6,7 +6,7 @@ from dataclasses import replace
 import sympy
 
 from stepwell.solver import tree
-from stepwell.solver.equations.structure import get_degree
+from stepwell.solver.equations.structure import get_degree, has_decimals
 from stepwell.solver.numeric import evaluate_numerically
 from stepwell.solver.symbolic import convert_to_sympy
 from stepwell.solver.tree import Node, Relation, Variable
@@ -20,21 +20,21 @@ from stepwell.solver.working.clauses import (
     list_items,
 )
 from stepwell.solver.working.corrections import find_answer
-from stepwell.solver.working.diagnosis import are_proportional
+from stepwell.solver.working.diagnosis import are_proportional, is_same_claim, is_unbalanced
 from stepwell.solver.working.extraneous import may_gain_root
-from stepwell.solver.working.forms import is_solved
+from stepwell.solver.working.forms import is_isolated, is_solved
 from stepwell.solver.working.problem import Problem
 from stepwell.solver.working.relations import RelationChecker
-from stepwell.solver.working.solution_sets import PointSet, is_equation
-from stepwell.solver.working.values import subtract_sides
-from stepwell.solver.working.verdicts import (
+from stepwell.solver.working.results import (
+    CheckResult,
     ErrorKind,
     Failure,
     Mistake,
     Progress,
     UnsupportedLine,
-    Verdict,
 )
+from stepwell.solver.working.solution_sets import PointSet, is_equation
+from stepwell.solver.working.values import subtract_sides
 
 
 def complete_equation(item: Node, unknown: Variable) -> Node:
@@ -56,6 +56,11 @@ def list_zero_factors(statement: Node) -> list[Node]:
         if isinstance(side, tree.Product) and tree.ZERO in get_sides(statement)
         for factor in filter(tree.get_variables, side.factors)
     ]
+
+
+def is_complex_root(equation: Relation, unknown: Variable, value: Node) -> bool:
+    difference = tree.substitute_nodes(subtract_sides(equation), {unknown: value})
+    return evaluate_numerically(difference, {}) == 0
 
 
 class EquationChecker(RelationChecker):
@@ -108,7 +113,9 @@ class EquationChecker(RelationChecker):
             self.stated_roots = truth
         self.close_tested_case()
         # A false equality is how a student shows that a case or a candidate fails.
-        is_empty_case = not self.sets.compute_set(self.accepted_lines[-1])
+        previous = self.accepted_lines[-1]
+        has_discriminant = any(map(self.is_quadratic, list_comparisons(previous)))
+        is_empty_case = not self.sets.compute_set(previous) and not has_discriminant
         is_testing = self.candidates != self.solutions and self.stated_roots is not None
         if is_empty_case or is_testing:
             return None
@@ -135,9 +142,15 @@ class EquationChecker(RelationChecker):
             if roots & self.solutions:
                 answer = find_answer(self.problem)
                 return Mistake(clause.line_index, ErrorKind.SOLUTION_MISSING, answer)
+            if clause.statement and not (clause.is_aside or self.may_be_false_roots(roots)):
+                return Mistake(clause.line_index, None, find_answer(self.problem))
             self.stated_roots = (self.stated_roots or frozenset()) - roots
             self.close_tested_case()
         return None
+
+    def may_be_false_roots(self, roots: PointSet) -> bool:
+        sources = [item for line in self.accepted_lines for item in list_comparisons(line)]
+        return self.may_gain_roots(sources, roots, may_square=False)
 
     def close_tested_case(self) -> None:
         """A root that is repeated after the answer and then tested does not replace the answer."""
@@ -149,6 +162,8 @@ class EquationChecker(RelationChecker):
         if has_unknown and (mistake := self.find_false_calculation(statement, clause.line_index)):
             return mistake
         roots = self.sets.compute_set(statement)
+        if not clause.is_aside and self.has_hidden_error(statement):
+            return self.explain_line(statement, clause.line_index, self.accepted_lines[-1])
         # An identity, such as 3(x + 2) = 3x + 6, is a side calculation.
         if roots == self.sets.all_points != self.solutions and statement != ALL_REALS:
             return None
@@ -160,6 +175,20 @@ class EquationChecker(RelationChecker):
         if self.solutions <= roots or not clause.is_aside:
             self.record_step(statement, roots, clause.line_index)
         return None
+
+    def has_hidden_error(self, statement: Node) -> bool:
+        """Without real solutions, a wrong line usually has the same solution set as a right one."""
+        question, previous = self.problem.statement, self.accepted_lines[-1]
+        if self.solutions or not tree.get_variables(statement):
+            return False
+        is_exact_value = is_isolated(statement, self.unknown) and not has_decimals(statement)
+        if is_exact_value and isinstance(question, Relation) and self.is_quadratic(question):
+            return any(
+                not is_complex_root(question, self.unknown, item.sides[1])
+                for item in list_comparisons(statement)
+                if item.sides[0] == self.unknown
+            )
+        return is_same_claim(question, previous) and is_unbalanced(previous, statement)
 
     def find_source_line(self) -> Node:
         """After a finished case, the next line comes from the line that was split into cases."""
@@ -175,6 +204,9 @@ class EquationChecker(RelationChecker):
             return are_proportional(*comparisons)
         sources = [*list_comparisons(self.accepted_lines[-1]), *list_comparisons(self.whole_line)]
         may_square = tree.contains_type(statement, tree.Power) and self.solutions <= roots
+        return self.may_gain_roots(sources, roots, may_square=may_square)
+
+    def may_gain_roots(self, sources: list[Relation], roots: PointSet, *, may_square: bool) -> bool:
         return all(
             any(may_gain_root(x, {self.unknown: root}, may_square=may_square) for x in sources)
             for root in roots - self.candidates
@@ -210,15 +242,19 @@ class EquationChecker(RelationChecker):
         if solved_roots:
             self.stated_roots = solved_roots | stated_roots
 
-    def conclude_working(self) -> Verdict:
+    def conclude_working(self) -> CheckResult:
         if self.first_case and (missing := self.solutions - self.case_roots):
             return self.explain_missing_roots(*self.first_case, missing)
         if self.stated_roots is None or not self.solutions <= self.stated_roots:
             return Progress.UNSOLVED
-        is_exact = self.stated_roots == self.solutions
-        return Progress.FINISHED if is_exact else Progress.ROOTS_UNCHECKED
+        if self.stated_roots == self.solutions:
+            return Progress.FINISHED
+        if self.last_clause.is_declared_answer:
+            answer = find_answer(self.problem)
+            return Mistake(self.last_clause.line_index, ErrorKind.EXTRANEOUS_SOLUTION, answer)
+        return Progress.ROOTS_UNCHECKED
 
-    def explain_missing_roots(self, line_index: int, case: Node, missing: PointSet) -> Verdict:
+    def explain_missing_roots(self, line_index: int, case: Node, missing: PointSet) -> CheckResult:
         has_alternatives = len(list_comparisons(self.whole_line)) > 1
         has_cases = has_alternatives or self.has_absolute_value()
         is_split = has_cases or case in list_zero_factors(self.whole_line)

@@ -1,7 +1,7 @@
 """Checks the working of a calculation or an expression: every line must keep its value."""
 
 from collections.abc import Iterator, Sequence
-from itertools import combinations
+from itertools import combinations, product
 
 from stepwell.solver import tree
 from stepwell.solver.equations.structure import has_decimals
@@ -18,9 +18,11 @@ from stepwell.solver.working.forms import (
     is_simplest,
 )
 from stepwell.solver.working.problem import Problem
+from stepwell.solver.working.results import CheckResult, Failure, Mistake, Progress, UnsupportedLine
 from stepwell.solver.working.solution_sets import is_equation
 from stepwell.solver.working.values import Precision, list_shared_samples
-from stepwell.solver.working.verdicts import Failure, Mistake, Progress, UnsupportedLine, Verdict
+
+MIN_GRID_CELL_COUNT = 3
 
 
 def list_parts(expression: Node) -> Iterator[Node]:
@@ -29,6 +31,8 @@ def list_parts(expression: Node) -> Iterator[Node]:
         yield node
         yield from map(tree.Sum, combinations(tree.get_terms(node), 2))
         yield from map(tree.Product, combinations(tree.get_factors(node), 2))
+        for first, second in combinations(tree.get_factors(node), 2):
+            yield from map(tree.Product, product(tree.get_terms(first), tree.get_terms(second)))
 
 
 def restates_part(expression: Node, part: Node) -> bool:
@@ -57,9 +61,19 @@ class ExpressionChecker:
         if any(map(self.excludes_valid_value, list_items(clause.statement))):
             return UnsupportedLine(clause.line_index)
         # Inequalities are notes on the domain, such as x ≠ 1.
-        items = list(filter(is_equation, list_items(clause.statement)))
+        items = list(map(self.add_percent_base, filter(is_equation, list_items(clause.statement))))
         failures = (self.check_item(item, clause, is_listed=len(items) > 1) for item in items)
         return next(filter(None, failures), None)
+
+    def add_percent_base(self, item: Node) -> Node:
+        """10% = 8  ->  10% × 80 = 8, in a question about a percentage of 80."""
+        base = self.problem.percent_base
+        match item:
+            case Relation((tree.Percent() as rate, *values), operators) if base:
+                if not is_same_claim(rate, values[0]):
+                    part = tree.Product((rate, base), is_explicit=True)
+                    return Relation((part, *values), operators)
+        return item
 
     def excludes_valid_value(self, note: Node) -> bool:
         match note:
@@ -101,7 +115,8 @@ class ExpressionChecker:
             return self.explain_step(previous, first, clause)
         is_calculation = isinstance(item, Relation) or self.is_worked_out(first)
         parts = self.find_equal_parts(first)
-        is_jotting = self.ends_on_target and any(restates_part(first, part) for part in parts)
+        is_part = any(restates_part(first, part) for part in parts)
+        is_jotting = is_part and (self.ends_on_target or self.has_grid())
         if is_jotting or (is_calculation and parts):
             return None
         is_faulty = not self.ends_on_target and find_faulty_rule(self.main_line, first)
@@ -109,6 +124,12 @@ class ExpressionChecker:
             return self.explain_step(self.main_line, first, clause)
         self.unrelated_step = self.unrelated_step or (first, clause)
         return None
+
+    def has_grid(self) -> bool:
+        """True if several parts stand alone, as x², 5x, 2x and 10 do for (x + 2)(x + 5)."""
+        cells = (item for item in set(self.results) if not is_same_claim(item, self.target))
+        cell_count = sum(bool(self.find_equal_parts(cell)) for cell in cells)
+        return isinstance(self.target, tree.Product) and cell_count >= MIN_GRID_CELL_COUNT
 
     def is_worked_out(self, expression: Node) -> bool:
         """True for a "12 × 3" that a later line evaluates on the way to 1.2 × 0.3."""
@@ -149,7 +170,7 @@ class ExpressionChecker:
         is_complete = 1 < len(self.calculations) == numbers.total() - 1
         return is_complete and numbers <= count_leaves(tree.build_sum(self.calculations))
 
-    def conclude_working(self) -> Verdict:
+    def conclude_working(self) -> CheckResult:
         if is_final_expression(self.problem, self.main_line):
             return Progress.FINISHED
         if self.unrelated_step and self.has_used_every_number():

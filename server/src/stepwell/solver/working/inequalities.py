@@ -8,11 +8,20 @@ from stepwell.solver.equations.structure import get_degree
 from stepwell.solver.equations.truth import compare_sides
 from stepwell.solver.tree import Node, Relation, Variable
 from stepwell.solver.working.clauses import CONCLUSIONS, Clause, list_comparisons, list_items
+from stepwell.solver.working.corrections import find_answer
+from stepwell.solver.working.diagnosis import is_unbalanced
 from stepwell.solver.working.forms import is_isolated, is_solved
 from stepwell.solver.working.problem import Problem
 from stepwell.solver.working.relations import RelationChecker
+from stepwell.solver.working.results import (
+    CheckResult,
+    ErrorKind,
+    Failure,
+    Mistake,
+    Progress,
+    UnsupportedLine,
+)
 from stepwell.solver.working.solution_sets import PointSet, is_equation
-from stepwell.solver.working.verdicts import Failure, Progress, UnsupportedLine, Verdict
 
 
 class InequalityChecker(RelationChecker):
@@ -33,6 +42,9 @@ class InequalityChecker(RelationChecker):
         self.answer_sets: list[PointSet] = []
         # After "if x > 0", a line need hold only under that condition.
         self.has_conditions = False
+        # The last line that is right except for values outside the domain of the question.
+        self.undefined_line_index: int | None = None
+        self.last_line_index = clauses[-1].line_index
 
     def check_clause(self, clause: Clause) -> Failure | None:
         statement = clause.statement
@@ -42,7 +54,8 @@ class InequalityChecker(RelationChecker):
             self.has_conditions |= not self.is_linear and not is_equation(statement)
             return None
         if not all(isinstance(item, Relation) for item in list_items(statement)):
-            return UnsupportedLine(clause.line_index)
+            is_list = all(map(self.is_critical_value, list_items(statement)))
+            return None if is_list else UnsupportedLine(clause.line_index)
         if statement in CONCLUSIONS.values():
             return self.check_step(statement, clause.line_index)
         if mistake := self.find_false_calculation(statement, clause.line_index):
@@ -63,6 +76,12 @@ class InequalityChecker(RelationChecker):
             ):
                 return union
         return statement
+
+    def is_critical_value(self, item: Node) -> bool:
+        if isinstance(item, Relation) or tree.get_variables(item):
+            return False
+        roots = self.sets.compute_set(tree.build_equation(self.unknown, item))
+        return bool(roots) and roots <= self.sets.question_landmarks
 
     def check_critical_values(self, equation: Node, line_index: int) -> Failure | None:
         roots = self.sets.compute_set(equation)
@@ -86,10 +105,16 @@ class InequalityChecker(RelationChecker):
         halves = set(map(self.sets.compute_set, list_comparisons(statement)))
         # Until the answer, a line may leave the domain of the question unstated.
         ignored = frozenset() if is_isolated(statement, self.unknown) else self.undefined_points
+        is_single = self.is_linear and len(list_comparisons(self.problem.statement)) == 1
+        if is_single and not self.sets.question_landmarks and is_unbalanced(previous, statement):
+            return self.explain_line(statement, line_index, previous)
+        if points != self.solutions == points - self.undefined_points:
+            self.undefined_line_index = line_index
         if points - ignored == self.solutions:
             self.half_sets |= halves
             self.first_case = None
         elif points | self.undefined_points == self.sets.all_points and self.undefined_points:
+            self.answer_sets += [points] if is_solved(statement, self.unknown) else []
             return None
         elif points not in self.half_sets:
             if not self.is_case(statement, points):
@@ -107,8 +132,16 @@ class InequalityChecker(RelationChecker):
         has_bare_condition = self.first_case and is_isolated(self.first_case[0], self.unknown)
         if self.has_conditions or (has_bare_condition and not is_isolated(statement, self.unknown)):
             return UnsupportedLine(line_index)
-        previous = next(line for line in reversed(self.accepted_lines) if not is_equation(line))
-        return self.explain_line(statement, line_index, previous)
+        return self.explain_line(statement, line_index, self.find_source_line())
+
+    def find_source_line(self) -> Node:
+        """After a finished half, the next line comes from a half that has no answer yet."""
+        lines = [line for line in reversed(self.accepted_lines) if not is_equation(line)]
+        if is_solved(lines[0], self.unknown) and self.solutions not in self.answer_sets:
+            halves = (half for line in lines for half in list_comparisons(line))
+            open_halves = (x for x in halves if self.sets.compute_set(x) not in self.answer_sets)
+            return next(open_halves, self.problem.statement)
+        return lines[0]
 
     def is_case(self, statement: Node, points: PointSet) -> bool:
         """True for a subset or a superset of the solutions that ends at critical values."""
@@ -126,10 +159,13 @@ class InequalityChecker(RelationChecker):
             bool(supersets) and self.sets.all_points.intersection(*supersets) == self.solutions
         )
 
-    def conclude_working(self) -> Verdict:
+    def conclude_working(self) -> CheckResult:
         if self.adds_up(self.answer_sets):
             return Progress.FINISHED
         is_answered = is_solved(self.accepted_lines[-1], self.unknown) and not self.has_conditions
+        if is_answered and self.undefined_line_index == self.last_line_index:
+            answer = find_answer(self.problem)
+            return Mistake(self.last_line_index, ErrorKind.EXTRANEOUS_SOLUTION, answer)
         if self.first_case and is_answered and not self.adds_up(self.case_sets):
             return self.explain_line(*self.first_case)
         return Progress.UNSOLVED

@@ -4,6 +4,8 @@ from contextlib import suppress
 from dataclasses import dataclass, field
 
 from stepwell.solver import tree
+from stepwell.solver.applied import percent_family as percentages
+from stepwell.solver.applied.units import PERCENT
 from stepwell.solver.dispatch import dispatch_question
 from stepwell.solver.equations.family import EQUATION_FAMILY
 from stepwell.solver.equations.reading import asks_for_solutions, list_equations
@@ -17,6 +19,7 @@ from stepwell.solver.inequalities import family as inequalities
 from stepwell.solver.question import Question
 from stepwell.solver.reading.operations import read_expression
 from stepwell.solver.rounding import extract_rounding
+from stepwell.solver.rules.shapes import attach_sign
 from stepwell.solver.solution import Solution
 from stepwell.solver.tree import Node, Variable
 from stepwell.solver.working.clauses import join_items
@@ -24,6 +27,7 @@ from stepwell.solver.working.clauses import join_items
 EXPRESSION_CONCEPTS = (
     EXPRESSION_FAMILY.concepts | INDEX_FORM_FAMILY.concepts | LOGARITHM_FAMILY.concepts
 )
+PERCENT_OF_AMOUNT = "(what( number)? is )?(% of #|# of %)( is( what( number)?)?)?"
 
 
 @dataclass(frozen=True)
@@ -34,6 +38,8 @@ class Problem:
     """None if `statement` is an expression."""
     given_values: dict[Variable, Node] = field(default_factory=dict)
     asks_for_factors: bool = False
+    percent_base: Node | None = None
+    """The amount that is 100%."""
 
 
 def read_problem(question: Question) -> Problem:
@@ -51,7 +57,21 @@ def read_problem(question: Question) -> Problem:
         for read_substitution in (evaluation.read_function_value, evaluation.read_assignments):
             if substitution := read_substitution(task.statements):
                 return Problem(question, substitution[0], given_values=substitution[1])
+    if task.concepts <= percentages.PERCENT_FAMILY.concepts and (terms := read_percentage(task)):
+        return Problem(question, terms[0], percent_base=terms[1])
     raise UnsupportedQuestionError("The working of this kind of question cannot be checked")
+
+
+def read_percentage(task: Question) -> tuple[Node, Node] | None:
+    """Return the calculation and the base of "15% of 80" or "increase 80 by 15%"."""
+    phrasing = percentages.read_percent_phrasing(task)
+    is_change = phrasing.matches(percentages.APPLIED_CHANGE)
+    if not (is_change or phrasing.matches(PERCENT_OF_AMOUNT)):
+        return None
+    base, rate = (x.amount for x in sorted(phrasing.quantities, key=lambda x: x.unit == PERCENT))
+    part = tree.Product((tree.Percent(rate), base), is_explicit=True)
+    change = attach_sign("decrease" in phrasing.tokens, part)
+    return (tree.Sum((base, change)) if is_change else part), base
 
 
 def read_relation(task: Question) -> Node | None:

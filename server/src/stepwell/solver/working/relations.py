@@ -9,9 +9,9 @@ from stepwell.solver.working.clauses import Clause, list_comparisons
 from stepwell.solver.working.corrections import WrongStep, explain_mistake
 from stepwell.solver.working.diagnosis import is_same_claim
 from stepwell.solver.working.problem import Problem
+from stepwell.solver.working.results import Mistake
 from stepwell.solver.working.solution_sets import SolutionSets, is_equation
 from stepwell.solver.working.values import Precision
-from stepwell.solver.working.verdicts import Mistake
 
 MAX_REPAIR_SAMPLE_COUNT = 4
 
@@ -21,10 +21,13 @@ class RelationChecker:
         self.problem = problem
         self.unknown = unknown
         statements = [x for clause in clauses for x in (clause.statement, *clause.rejected) if x]
-        precision = Precision(problem, clauses)
-        self.sets = SolutionSets(problem.statement, statements, unknown, precision)
+        self.precision = Precision(problem, clauses)
+        self.sets = self.create_sets(statements)
         self.solutions = self.sets.compute_set(problem.statement)
         self.accepted_lines = [problem.statement]
+
+    def create_sets(self, statements: Sequence[Node]) -> SolutionSets:
+        return SolutionSets(self.problem.statement, statements, self.unknown, self.precision)
 
     def has_absolute_value(self) -> bool:
         return any(tree.contains_type(line, tree.Absolute) for line in self.accepted_lines)
@@ -39,11 +42,17 @@ class RelationChecker:
         return None
 
     def explain_line(self, statement: Node, line_index: int, previous: Node) -> Mistake:
-        targets = (self.sets.compute_set(previous), self.solutions)
-        step = WrongStep(
-            previous,
-            statement,
-            lambda line: self.sets.compute_set(line) in targets,
-            [{self.unknown: point} for point in self.sets.landmarks[:MAX_REPAIR_SAMPLE_COUNT]],
-        )
+        def has_expected_set(line: Node, sets: SolutionSets) -> bool:
+            sources = (previous, self.problem.statement)
+            return sets.compute_set(line) in map(sets.compute_set, sources)
+
+        def is_valid(line: Node) -> bool:
+            # `self.sets` lacks the roots of `line`, so it can only rule a line out.
+            return has_expected_set(line, self.sets) and has_expected_set(
+                line, self.create_sets([previous, line])
+            )
+
+        is_trivial = self.sets.compute_set(previous) in (frozenset(), self.sets.all_points)
+        points = [] if is_trivial else self.sets.landmarks[:MAX_REPAIR_SAMPLE_COUNT]
+        step = WrongStep(previous, statement, is_valid, [{self.unknown: x} for x in points])
         return explain_mistake(self.problem, line_index, step)

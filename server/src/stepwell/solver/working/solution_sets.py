@@ -7,6 +7,7 @@ them. Two sets differ only if a number shows it, so a root that is missed never 
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import suppress
 from fractions import Fraction
+from functools import partial
 from itertools import pairwise
 
 from stepwell.solver import tree
@@ -23,10 +24,13 @@ from stepwell.solver.working.values import Precision, evaluate_fraction, subtrac
 PointSet = frozenset[Numeric]
 MAX_ROOT_DEGREE = 8
 ROOT_ITERATION_COUNT = 200
+BISECTION_COUNT = 24
 SECANT_STEP = CONTEXT.mpf(10) ** -40
 SAME_POINT_TOLERANCE = CONTEXT.mpf(10) ** -20
 # Further out, an exponential dwarfs the other terms, and unequal sides would compare as equal.
 MAX_EXPONENTIAL_SAMPLE_DISTANCE = 10
+# Separates close roots, such as ln 3 and ln 4. The irrational offset keeps it off every usual root.
+EXPONENTIAL_GRID = [(index + CONTEXT.euler) / 8 for index in range(-32, 48)]
 
 
 def is_equation(statement: Node) -> bool:
@@ -59,11 +63,15 @@ def find_crossings(
     def compute_gap(point: Numeric) -> Numeric:
         return measure_gap(comparison, unknown, point)
 
-    gaps = {point: compute_gap(point) for point in list_sample_points(landmarks)}
+    find_root = partial(CONTEXT.findroot, compute_gap, verify=False)
+    grid = EXPONENTIAL_GRID if len(list_variable_exponents(comparison)) > 1 else []
+    gaps = {point: compute_gap(point) for point in sorted([*list_sample_points(landmarks), *grid])}
     for low, high in pairwise(gaps):
         if gaps[low] * gaps[high] < 0 and not any(low < point < high for point in landmarks):
             with suppress(ZeroDivisionError):
-                root = CONTEXT.findroot(compute_gap, (low, high), solver="ridder", verify=False)
+                # mpmath's faster bracketing solvers stop short of the root on curved functions.
+                estimate = find_root((low, high), solver="bisect", maxsteps=BISECTION_COUNT)
+                root = find_root((estimate, estimate + SAME_POINT_TOLERANCE), solver="secant")
                 # The gap is rounded to 0 near the root, so a secant supplies the last digits.
                 step = SECANT_STEP * max(abs(root), 1)
                 before, after = compute_gap(root - step), compute_gap(root + step)

@@ -1,6 +1,5 @@
 """Reads each line of working and passes it to the checker for the kind of question."""
 
-import re
 from collections.abc import Sequence
 
 from stepwell.solver.errors import UnsupportedQuestionError
@@ -11,49 +10,41 @@ from stepwell.solver.working.expressions import ExpressionChecker
 from stepwell.solver.working.inequalities import InequalityChecker
 from stepwell.solver.working.letters import LetterResolver
 from stepwell.solver.working.problem import Problem
+from stepwell.solver.working.readings import list_second_readings
+from stepwell.solver.working.results import CheckResult, Mistake, Progress, UnsupportedLine
 from stepwell.solver.working.solution_sets import is_equation
-from stepwell.solver.working.verdicts import Progress, UnsupportedLine, Verdict
 
 Checker = ExpressionChecker | EquationChecker | InequalityChecker
 
-# Notation with a second meaning, which is tried before a line is failed.
-SECOND_READINGS = [
-    (re.compile(pattern), replacement)
-    for pattern, replacement in (
-        # A note of the operation: "2x = 8 (-3)", "2x = 8 | ÷2", or "-3 -3" under the two sides.
-        (r" (?:[(\[][-+×÷*/x] ?-?[\w.]+[)\]]|\| ?[-+×÷*/:] ?\(?-?[\w.]+\)?)$", ""),
-        (r"^([-+×÷*/] ?-?[\w.]+) \1$|^\(?[×÷*/] ?-?[\w.]+\)?$", ""),
-        # A denominator without its brackets: "3/2x" and "(4 ± 2)/2×3".
-        (r"/ ?(\d+(?:[a-z](?:\^\{?\d+\}?)?)+|2 ?[×*·] ?\d+)", r"/(\1)"),
-        # A coefficient without its brackets: "x/2y" for (x/2)y.
-        (r"(\w+/\d+)(?=[a-z(√])", r"(\1)"),
-        # A typed plus-or-minus sign.
-        (r"\+ ?-", "±"),
-        # Two equations with only a space or "=" between them.
-        (r"(= ?-?[\d./]+) (?=[\w(][^=]*=)", r"\1, "),
-        (r"^(?!.*(?:[,;或]|or|and))([^=]+=[^=]+)=([^=]*[a-z][^=]*=[^=]+)$", r"\1⇒\2"),
-        # A list that looks like a thousands separator, and a decimal comma.
-        (r"(?<=\d),(?=\d{3})", ", "),
-        (r"(?<=\d),(?=\d)", "."),
-    )
-]
 
-
-def validate_working(problem: Problem, lines: Sequence[str]) -> Verdict:
+def validate_working(problem: Problem, lines: Sequence[str]) -> CheckResult:
     lines = list(map(normalize_text, lines))
-    verdict = check_lines(problem, lines)
-    for pattern, replacement in SECOND_READINGS:
-        if isinstance(verdict, Progress) or not pattern.search(lines[verdict.line_index]):
-            continue
-        index = verdict.line_index
-        reread_lines = [*lines[:index], *(pattern.sub(replacement, x) for x in lines[index:])]
-        second_verdict = check_lines(problem, reread_lines)
-        if isinstance(second_verdict, Progress) or second_verdict.line_index > index:
-            lines, verdict = reread_lines, second_verdict
-    return verdict
+    return retry_failed_line(problem, lines, check_lines(problem, lines))
 
 
-def check_lines(problem: Problem, lines: Sequence[str]) -> Verdict:
+def retry_failed_line(problem: Problem, lines: Sequence[str], result: CheckResult) -> CheckResult:
+    """Return `result`, unless a second reading of the line that it fails passes."""
+    if isinstance(result, Progress):
+        return result
+    failures = []
+    for reread_lines, last_index in list_second_readings(lines, result.line_index):
+        second_result = check_lines(problem, reread_lines)
+        if passes_line(second_result, result.line_index):
+            second_result = retry_failed_line(problem, reread_lines, second_result)
+            if passes_line(second_result, last_index):
+                return second_result
+        failures.append(second_result)
+    # The parser declines ambiguous notation, but a line that is wrong in both readings is wrong.
+    is_wrong = all(isinstance(x, Mistake) and x.line_index == result.line_index for x in failures)
+    is_ambiguous = isinstance(result, UnsupportedLine) and len(failures) > 1
+    return failures[0] if is_ambiguous and is_wrong else result
+
+
+def passes_line(result: CheckResult, line_index: int) -> bool:
+    return isinstance(result, Progress) or result.line_index > line_index
+
+
+def check_lines(problem: Problem, lines: Sequence[str]) -> CheckResult:
     clauses, unreadable_line = read_lines(problem, lines)
     if not clauses:
         return unreadable_line or UnsupportedLine(0)

@@ -1,20 +1,16 @@
 """Reduces the words, arrows and LaTeX layout in a line of working to a few marker characters."""
 
 import re
+from collections.abc import Iterable
 
 from stepwell.solver.reading.labels import QUESTION_NUMBER
 from stepwell.solver.reading.normalization import CIRCLED_LABELS, normalize_text
 from stepwell.solver.reading.segments import LATEX_LAYOUT, LATEX_TEXT
 from stepwell.solver.reading.separators import remove_thousands_separators
+from stepwell.solver.working.prose import AND, OR, RELATION, THEN, match_words, remove_prose
 
-THEN, OR, AND, ASIDE, REJECTED, NO_SOLUTION, ALL_REALS, UNKNOWN = "⇒∨∧§✗∅ℝ□"
-RELATION = "[=<>≤≥≠≈]"
+ASIDE, REJECTED, NO_SOLUTION, ALL_REALS, UNKNOWN = "§✗∅ℝ□"
 NO_RELATION = "[^=<>≤≥≠≈:,;⇒]"
-
-
-def match_words(english: str, other: str) -> str:
-    return rf"(?i:(?<![a-z\\+])(?:{english})(?![a-z+^]))|{other}"
-
 
 PRECISION_WORDS = match_words(
     r"(?:(?:correct )?to |(?<=[ (]))\d ?(?:d\.?p|s\.?f|decimal places?|sig\w*\.? fig\w*)\.?",
@@ -32,9 +28,10 @@ ALL_REALS_WORDS = match_words(
 )
 REJECTION_WORDS = match_words(
     r"rej(?:ect(?:ed)?|\.)?|discard(?:ed)?|extraneous|invalid|impossible|false|fails|n/a|no"
+    r"|undefined|ignore|(?:makes the denominator|gives division by) (?:zero|0)"
     r"|(?:(?:does )?not|isn't|doesn't) "
-    r"(?:an? )?(?:valid|possible|allowed|solution|root|work|satisfy|fit)",
-    "[舍捨][去弃棄]?|不符?合|不符|不成立|增根|不是|[✗✘❌]",
+    r"(?:an? )?(?:valid|possible|allowed|defined|solution|root|work|satisfy|fit|in the domain)",
+    "[舍捨][去弃棄]?|不符?合|不符|不成立|不[满滿]足|增根|不是|[无無]意[义義]|[✗✘❌]",
 )
 OPERATION_WORDS = match_words(
     "(?:add|subtract|multiply|cancel)(?:ing)?|(?:divid|mov|tak)(?:e|ing)|factor out"
@@ -52,7 +49,7 @@ FILLER_WORDS = match_words(
     "|(?:expand|simplify|collect|group|factor|clear)(?:ing)?|(?:factori[sz]|solv|us)(?:e|ing)"
     "|(?:combin|rearrang|squar|complet|isolat|remov)(?:e|ing)|like|terms|brackets|parentheses"
     "|both|sides|quadratic|formula|fractions|denominators?|common|distribute|cross-?|critical"
-    "|values?|points?|flip|reverse|sign|true|ok|valid|works|correct|accept(?:ed)?|yes",
+    "|values?|points?|flip|reverse|sign|true|ok|valid|works|correct|accept(?:ed)?|yes|given",
     "原?(?:分式)?(?:方程式?|不等式)|原式|所以|因此|[于於]是|答案?|解集?|去括[号號]|去分母|合[并併]"
     "|同[类類][项項]|[系係][数數]化[为為成] ?1|化[简簡]|整理|展[开開]|因式|分解|配方|通分|[约約]分"
     "|[开開]?平方|十字[相交]乘法?|(?:求根)?公式法?|符?合|[题題]意|成立|[则則即故由的根是为為有时時但均都]"
@@ -64,7 +61,16 @@ ROOT_COUNT_WORDS = match_words(
     "[两兩][个個]?(?:不?相[等异異同])?的?[实實][数數]?[根解]|重根",
 )
 SIDE_NAMES = match_words(r"[lr]\.?h\.?s\.?", "[左右][边邊式]")
-NAMED_NUMBERS = match_words("lc[dm]|hcf|gc[fd]|sum|product", "最[小简簡]公(?:分母|倍[数數])")
+NAMED_NUMBERS = match_words(
+    "lc[dm]|hcf|gc[fd]|sum|product|common (?:denominator|factor)|factors of|multiplier|cvs?|^ac"
+    r"|(?:denominator|numerator)s?(?= ?(?:is|=|:)? ?\d+$)",
+    r"公(?:分母|[倍因][数數式])|分[母子](?=[是为為]\d+$)",
+)
+
+NUMBER_LIST = rf"(?:, ?-?\d+)*(?=$|[,;{THEN}])"
+ANSWER_WORDS = re.compile(
+    match_words("ans(?:wer)?s?|solutions? (?:is|are)", "答|[解根]集?[是为為]")
+)
 
 # x₁ = 2 and x2 = 3 name roots of the same unknown.
 ROOT_NAME = re.compile(
@@ -88,8 +94,21 @@ LATEX_REWRITES = (
     (r"\\(?:cap|land|wedge)|∩|&", AND),
     (r"\\([{}])", r"\1"),
 )
+SYMBOL_REWRITES = (
+    ("[£€¥]|(?<=\\d) ?元", ""),
+    (r"(?<=\d)又(?=\d)", " "),
+    (r"^(=? ?\d+) and (?=\d+/\d+$)", r"\1 "),
+    (r"(?<=[\d%]) of (?=\d)|(?<=\d) ?的 ?(?=[\d.]+[%/])", "×"),
+    (r"(?<![a-z] )(?<![a-z])root ?(?=[\d(])", "√"),
+    (r"(?:is )?(?:greater|more) than or equal to|大[于於]或?等[于於]", "≥"),
+    (r"(?:is )?less than or equal to|小[于於]或?等[于於]", "≤"),
+    (r"(?:is )?(?:greater|more) than|(?<!不)大[于於]", ">"),
+    (r"(?:is )?less than|(?<!不)小[于於]", "<"),
+    (r"(?<=\d),? not (?=-?\d)|不等[于於]|(?:cannot|can't) (?:be|equal) (?=-?\d)", "≠"),
+)
 WORD_REWRITES = (
     (rf"(?i:^(?:step|case|line) ?\d+ ?[:.)]?)|[{CIRCLED_LABELS}]|\.{{2,}} ?\(\d\)$|^[·>] ", ""),
+    (r"^[AFOIL] ?:|[(\[][×÷*/] ?(?:by )?-?[\w.]+[)\]]$", ""),
     (rf"^([^=<>≤≥]*[a-z\d)] ?)=>(?!.*{RELATION})(?<![\d)] =>)(?<![\d)]=>)", r"\1≥"),
     ("<?=+>|-+>", THEN),
     (r"(?<==) ?\+ ?-|(?:\+|plus) or (?:-|minus)", "±"),
@@ -113,16 +132,20 @@ WORD_REWRITES = (
     (rf"\(([a-z] ?=[^()]*{REJECTED})[^()]*\)|\(({REJECTED} ?[a-z] ?=[^()]*)\)", r",\1\2"),
     (rf"\([^()]*[{REJECTED}{NO_SOLUTION}][^()]*\)", REJECTED),
     (rf"[(\[][^()]*(?:{OPERATION_WORDS}|both sides)(?:[^()]|\([^()]*\))*[)\]]", THEN),
-    (match_words("to get|to give", "可?得到?"), THEN),
+    (match_words(r"to get|to give|gives|i\.e\.", "可?得到?"), THEN),
     (rf"(?:{OPERATION_WORDS}){NO_RELATION}*?(?:[:,;{THEN}]|$|sides?\b(?! by))", THEN),
     (r"^[-+×÷*/] ?\S+ (?:\w+ )?(?:both|each) sides?", THEN),
-    (rf"(?:{NAMED_NUMBERS})[^=:]*?(?:[=:是为為]|is) ?[^,;{THEN}]+", THEN),
+    (rf"(?:{NAMED_NUMBERS})(?:[^=:,]*?(?:[=:是为為]|is) ?[^,;=]+?|[\d ]+){NUMBER_LIST}", THEN),
     (rf"[=≠] ?(?:{SIDE_NAMES})", ""),
     (rf"(?:{SIDE_NAMES}) ?=?|{ASIDE_WORDS}", THEN + ASIDE),
     (match_words("or", "或者?"), OR),
     (match_words("and", "[并並]?且|[和与與及]"), AND),
     (r"(?<![a-z])([a-z]) ?(?:is|equals|(?:的值)?(?:[为為是]|等[于於])) ?(?=-?\d)", r"\1="),
     (f"{ROOT_COUNT_WORDS}|{FILLER_WORDS}", THEN),
+)
+PUNCTUATION_REWRITES = (
+    # The letter that a remark such as "get x on its own" leaves.
+    (rf"(?:^|(?<={THEN})) ?[a-zI] ?(?={THEN})", ""),
     (rf"\([ {THEN}{ASIDE}{AND}]*\)|。|\.(?!\d)", THEN),
     (rf"\(([^()]*{RELATION}[^()]*)\)$", rf"{THEN}{ASIDE}\1"),
     # In "x = 2: 4 + 1 = 5", the text before the colon is a condition and not a ratio.
@@ -131,16 +154,25 @@ WORD_REWRITES = (
     (rf"{ASIDE}[ ,:{THEN}{ASIDE}]*", ASIDE),
     ("[;、]", ","),
 )
-REWRITES = [
+Rewrite = tuple[re.Pattern[str] | str, str]
+MARKING_REWRITES: list[Rewrite] = [
     *LATEX_LAYOUT,
     (LATEX_TEXT, r" \1 "),
-    *((re.compile(pattern), text) for pattern, text in (*LATEX_REWRITES, *WORD_REWRITES)),
+    *LATEX_REWRITES,
+    *SYMBOL_REWRITES,
+    *WORD_REWRITES,
 ]
 
 
+def apply_rewrites(text: str, rewrites: Iterable[Rewrite]) -> str:
+    for pattern, replacement in rewrites:
+        text = " ".join(re.sub(pattern, replacement, text).split())
+    return text
+
+
 def mark_wording(line: str, unknown_name: str) -> str:
-    """Unknown words stay, so the line then fails to parse or has letters that nothing defines."""
+    """Words that `remove_prose` keeps make the line fail to parse, or read as undefined letters."""
     text = remove_thousands_separators(QUESTION_NUMBER.sub("", normalize_text(line)))
-    for pattern, replacement in REWRITES:
-        text = " ".join(pattern.sub(replacement, text).split())
+    text = remove_prose(apply_rewrites(text, MARKING_REWRITES), line)
+    text = apply_rewrites(text, PUNCTUATION_REWRITES)
     return ROOT_NAME.sub(r"\1", text).replace(UNKNOWN, unknown_name) if unknown_name else text

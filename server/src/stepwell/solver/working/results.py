@@ -14,6 +14,7 @@ class ErrorKind(StrEnum):
     DENOMINATORS_ADDED = "denominators_added"
     ROOT_LOST_BY_DIVISION = "root_lost_by_division"
     SOLUTION_MISSING = "solution_missing"
+    EXTRANEOUS_SOLUTION = "extraneous_solution"
     ARITHMETIC = "arithmetic"
 
 
@@ -40,4 +41,4 @@ class UnsupportedLine:
 
 
 Failure = Mistake | UnsupportedLine
-Verdict = Progress | Failure
+CheckResult = Progress | Failure
