@@ -1,3 +1,6 @@
+import re
+from fractions import Fraction
+
 import pytest
 
 from stepwell.locales import Locale
@@ -38,6 +41,20 @@ def test_whole_number_answer_stays_whole(seed):
     item = create_similar_item("Solve 4x + 5 = 17", Locale.EN, seed)
 
     assert item.answer_key.removeprefix("x = ").removeprefix("-").isdigit()
+
+
+@pytest.mark.parametrize("seed", range(5))
+def test_fraction_sum_keeps_a_small_denominator(seed):
+    item = create_similar_item("Work out 2/3 + 3/4", Locale.EN, seed)
+
+    assert Fraction(item.answer_key).denominator <= 51
+
+
+@pytest.mark.parametrize("seed", range(5))
+def test_decimals_gain_no_trailing_zero(seed):
+    item = create_similar_item("Calculate 3.6 × 0.25", Locale.EN, seed)
+
+    assert re.findall(r"\.\d*0\b", item.prompt) == []
 
 
 def test_requested_precision_is_kept():

@@ -3,9 +3,11 @@
 import math
 import re
 import time
+from collections import Counter
 from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import dataclass
+from itertools import product
 from random import Random
 
 from stepwell.locales import Locale
@@ -24,7 +26,11 @@ from stepwell.solver.similar.variation import NUMBER_VARIATIONS, SHAPE_VARIATION
 from stepwell.solver.solution import Solution
 from stepwell.solver.tree import Node
 
-VARIATION_SCHEDULE = NUMBER_VARIATIONS * 6 + (SHAPE_VARIATIONS + NUMBER_VARIATIONS) * 80
+# Each variation, with the number size that is tidy whatever the original. Small numbers come first.
+VARIATION_SCHEDULE = [
+    *product(NUMBER_VARIATIONS * 8, [20]),
+    *product((SHAPE_VARIATIONS + NUMBER_VARIATIONS) * 80, [150]),
+]
 # Below the pool's limit, so that a fruitless search does not cost a worker.
 SEARCH_TIMEOUT_SECONDS = 1.5
 UNTIDY_NOTATION = re.compile(r"\\frac|\\sqrt|\\overline|\\approx|\.(?=\d)")
@@ -32,7 +38,6 @@ NUMERAL = re.compile(r"\d+(?:\.\d+)?")
 # Rules such as a⁰ = 1 give the same answer whatever the numbers.
 FIXED_ANSWER = re.compile(r"\$(?:.*' ?\(\w\) = )?-?[01]\$")
 MAX_ADDED_NUMERAL_COUNT = 3
-ALWAYS_TIDY_VALUE = 150
 MAX_GROWTH_FACTOR = 3
 
 
@@ -55,18 +60,19 @@ def find_similar(text: str, random: Random) -> SolvedQuestion:
     original = solve_text(text)
     segments = split_segments(original.question.text)
     statements = [parse_statement(segment.text) for segment in segments if segment.is_maths]
-    tried_texts = {write_question(segments, statements)}
-    for vary_statements in VARIATION_SCHEDULE:
+    attempts: set[tuple[str, int]] = set()
+    for vary_statements, tidy_value in VARIATION_SCHEDULE:
         if time.monotonic() > deadline:
             break
         with suppress(UnsupportedQuestionError):
             new_statements = vary_statements(statements, random)
             new_text = write_question(segments, new_statements)
-            if new_text in tried_texts or not is_as_short(new_text, original.question.text):
+            is_tidy = is_as_short(new_text, original.question.text, tidy_value)
+            if (new_text, tidy_value) in attempts or not is_tidy:
                 continue
-            tried_texts.add(new_text)
-            if has_same_structure(new_statements, statements) and is_similar(
-                candidate := solve_text(new_text), original
+            attempts.add((new_text, tidy_value))
+            if is_valid_variation(new_statements, statements) and is_similar(
+                candidate := solve_text(new_text), original, tidy_value
             ):
                 return candidate
     raise UnsupportedQuestionError("No variation has the same rules and a tidy answer")
@@ -87,9 +93,18 @@ def write_statement(statement: Node) -> str:
     return rf"\({format_latex(statement)}\)"
 
 
-def has_same_structure(statements: Sequence[Node], originals: Sequence[Node]) -> bool:
-    is_reduced = count_unreduced(statements) <= count_unreduced(originals)
-    return is_reduced and count_brackets(statements) == count_brackets(originals)
+def is_valid_variation(statements: Sequence[Node], originals: Sequence[Node]) -> bool:
+    return (
+        count_leaves(statements) != count_leaves(originals)
+        and count_unreduced(statements) <= count_unreduced(originals)
+        and count_brackets(statements) == count_brackets(originals)
+    )
+
+
+def count_leaves(statements: Sequence[Node]) -> Counter[Node]:
+    """Count the numbers and letters, which are the same in 3 : 5 and 5 : 3."""
+    nodes = (node for item in statements for node in tree.walk_tree(item))
+    return Counter(node for node in nodes if not tree.get_children(node))
 
 
 def count_brackets(statements: Sequence[Node]) -> list[int]:
@@ -103,33 +118,43 @@ def count_brackets(statements: Sequence[Node]) -> list[int]:
 
 
 def count_unreduced(statements: Sequence[Node]) -> int:
-    """Count the fractions such as 4/6 and 3/1, and the coefficients of 1."""
+    """Count the forms that a textbook avoids: 4/6, 6 : 10, 3/1, 1x, 2.0 and √40 + √40."""
 
     def is_unreduced(node: Node) -> bool:
         match node:
             case tree.Quotient(_, tree.ONE) | tree.Product((tree.ONE, *_)):
                 return True
-            case tree.Quotient(tree.Number(top), tree.Number(bottom)):
-                return math.gcd(top.numerator, bottom.numerator) > 1
+            case tree.Quotient() | tree.Ratio():
+                parts = tree.get_children(node)
+                return (
+                    math.gcd(
+                        *(x.value.numerator if isinstance(x, tree.Number) else 1 for x in parts)
+                    )
+                    > 1
+                )
+            case tree.Number(value, min_decimal_places):
+                return min_decimal_places > (tree.count_decimal_places(value) or 0)
+            case tree.Sum(terms):
+                return len(set(terms)) < len(terms)
         return False
 
     return sum(is_unreduced(node) for item in statements for node in tree.walk_tree(item))
 
 
-def is_as_short(text: str, original_text: str) -> bool:
+def is_as_short(text: str, original_text: str, tidy_value: int) -> bool:
     """Compare the longest numerals, ignoring decimal points."""
     largest, original_largest = (
         max((int(numeral.replace(".", "")) for numeral in NUMERAL.findall(item)), default=0)
         for item in (text, original_text)
     )
-    return largest <= max(ALWAYS_TIDY_VALUE, MAX_GROWTH_FACTOR * original_largest)
+    return largest <= max(tidy_value, MAX_GROWTH_FACTOR * original_largest)
 
 
 def list_rule_keys(solution: Solution) -> set[str]:
     return {step.message_key for step in solution.steps}
 
 
-def is_similar(candidate: SolvedQuestion, original: SolvedQuestion) -> bool:
+def is_similar(candidate: SolvedQuestion, original: SolvedQuestion, tidy_value: int) -> bool:
     numeral_count = len(NUMERAL.findall(original.answer))
     added_count = len(NUMERAL.findall(candidate.answer)) - numeral_count
     may_repeat_answer = numeral_count == 0 or FIXED_ANSWER.fullmatch(original.answer) is not None
@@ -138,6 +163,6 @@ def is_similar(candidate: SolvedQuestion, original: SolvedQuestion) -> bool:
         and extract_rounding(candidate.question)[1] == extract_rounding(original.question)[1]
         and (may_repeat_answer or candidate.answer != original.answer)
         and 0 <= added_count <= MAX_ADDED_NUMERAL_COUNT
-        and is_as_short(candidate.answer, original.answer)
+        and is_as_short(candidate.answer, original.answer, tidy_value)
         and all(item in original.answer for item in UNTIDY_NOTATION.findall(candidate.answer))
     )

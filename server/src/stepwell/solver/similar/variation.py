@@ -48,7 +48,7 @@ def choose_nearby(value: Fraction, random: Random) -> Fraction:
     count = int(value / unit)
     root, is_square = integer_nthroot(count, 2)
     if is_square and count > 1 and random.getrandbits(1):
-        return unit * random.randint(max(2, root - 4), root + 3) ** 2
+        return unit * random.randint(max(2, root - 4), root + 2) ** 2
     return unit * random.randint(max(2, count // 2), count + count // 3 + 4)
 
 
