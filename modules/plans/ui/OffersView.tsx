@@ -11,6 +11,7 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { useIsOnline } from '@/lib/api/connectivity';
 import type { SubscriptionPlan } from '@/lib/api/generated';
+import { useIsCompactHeight } from '@/lib/useIsCompactHeight';
 import { useLocale } from '@/state/preferences';
 
 import type { PlanNotice } from '../logic/notices';
@@ -28,10 +29,11 @@ interface OfferListProps {
 
 function OfferList({ offers, selectedOffer, onSelect }: OfferListProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactHeight();
   if (offers.length === 0) {
     return (
       <EmptyState
-        illustration="steps"
+        illustration={isCompact ? undefined : 'steps'}
         title={t('plans.unavailable.title')}
         message={t('plans.unavailable.message')}
       />
