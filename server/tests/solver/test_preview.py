@@ -35,3 +35,15 @@ def test_any_text_gives_balanced_maths_delimiters(text):
     without_escapes = re.sub(r"\\.", "", format_question(text))
 
     assert without_escapes.count("$") % 2 == 0
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("解方程组2x+y=7，x-y=2？", "解方程组$2x + y = 7$，$x - y = 2$？"),
+        ("ｘ＋ｙ＝３，ｘ－ｙ＝１", "$x + y = 3$, $x - y = 1$"),
+        ("Bus 4 leaves at 9:15", "Bus 4 leaves at 9:15"),
+    ],
+)
+def test_punctuation_between_formulas_suits_the_prose(text, expected):
+    assert format_question(text) == expected

@@ -24,10 +24,10 @@ MARKDOWN_SYNTAX = re.compile(
 )
 CHINESE_CHARACTER = re.compile(r"[\u4e00-\u9fff]")
 FULL_WIDTH_PUNCTUATION = str.maketrans(",:;?!", "，：；？！")
-# Maths that reads better as typed: "20%", "9.8 m/s²", "vitamin C", "H₂O" and "1914-1918".
+# Maths that reads better as typed: "20%", "9.8 m/s²", "vitamin C", "H₂O", "9:15" and "1914-1918".
 PLAIN_TEXT = re.compile(
     r"[\d.]+(?:%|°[CF]| [A-Za-z](?:/[a-z]+)?(?:\^\{?-?\d\}?)?)?|[A-Z]|(1\d|20)\d\d-(1\d|20)\d\d"
-    r"|.*[A-Z][a-z]?_\{.*"
+    r"|.*[A-Z][a-z]?_\{.*|[0-2]?\d:[0-5]\d"
 )
 MATHS_LINE = re.compile(r"^ ?\$([^$\n]+)\$[ .。]*$", re.MULTILINE)
 SCRIPT_CHARACTERS = {
@@ -47,8 +47,9 @@ def format_preview(text: str) -> str:
     formulas = [format_maths(segment.text) if segment.is_maths else None for segment in segments]
     if not any(formulas):
         return escape_markdown("\n".join(map(normalize_spacing, text.splitlines())).strip())
-    rich_text = format_prose(label) + "".join(
-        formula or format_prose(segment.text)
+    is_chinese = CHINESE_CHARACTER.search(normalized) is not None
+    rich_text = format_prose(label, is_chinese) + "".join(
+        formula or format_prose(segment.text, is_chinese and not segment.is_maths)
         for segment, formula in zip(segments, formulas, strict=True)
     )
     return MATHS_LINE.sub(r"$$\1$$", re.sub(r"(?<!\\)\$\$", "$ $", rich_text)).strip()
@@ -66,10 +67,12 @@ def format_maths(source: str) -> str | None:
     return f"${latex}${escape_markdown(source.removeprefix(statement))}"
 
 
-def format_prose(text: str) -> str:
+def format_prose(text: str, is_chinese: bool) -> str:
     """Undo the parts of normalisation that suit only maths."""
-    if CHINESE_CHARACTER.search(text):
+    if is_chinese:
         text = text.translate(FULL_WIDTH_PUNCTUATION)
+    elif text in (",", ";"):
+        text += " "
     return escape_markdown(
         re.sub(
             r"([\^_])\{([-+\d]+)\}", lambda run: run[2].translate(SCRIPT_CHARACTERS[run[1]]), text

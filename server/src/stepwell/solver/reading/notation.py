@@ -55,7 +55,8 @@ AMBIGUOUS_NOTATIONS = {
         rf"(?:e|(?<![\^\d])\d+)\^-?(?:\d+|[a-z](?!{FUNCTION_PATTERN}|d[a-z]))[a-z]"
     ),
     "argument without brackets, as in sin x/2": re.compile(
-        rf"(?:{FUNCTION_PATTERN})(?:_\w+ | ?)([\w.]+)/(?!\1|{FUNCTION_PATTERN})[\w.]"
+        rf"(?:{FUNCTION_PATTERN})(?:_\w+ |_(?:\([^()]*\)|\{{[^{{}}]*\}}) ?| ?)"
+        rf"([\w.]+)/(?!\1|{FUNCTION_PATTERN})[\w.]"
     ),
     "root of a fraction without brackets, as in √16/25": re.compile(
         rf"√(?: \d+|{SQUARE_NUMBER_PATTERN})/\d"

@@ -30,6 +30,8 @@ MISSING_SEPARATORS = [
     for pattern, replacement in (
         # Evaluate 2x + 1 x = 3
         (r"(\bevaluate\b[^=]*[\d)]) (?=[a-z] ?=)", r"\1, "),
+        # Evaluate when y = 3:2y + 1
+        (r"((?<![-+*/:)a-z\d])[a-z] ?= ?-?[\d./]+):(?=[-\d(|√]*[a-z])", r"\1, "),
         # Solve for x (x + 1)(x + 2) = 0
         (r"(\b(?:solve for|wrt|respect to) [b-z]) (?=[\w(√|\\])", r"\1, "),
         # 2x + 3 = 7 x = ?

@@ -1,5 +1,6 @@
 # Percentages
 percentage: [percentage, percentages, percents, 百分数, 百分數, 百分比, 百分率]
+what: [what amount]
 what_percent: [百分之几, 百分之幾, 百分之多少]
 out_of: [out of]
 increase: [increase, increases, increased, 增加, 增加了, 增长, 增长了, 增長, 提高, 提高了, 上涨, 上漲, 多]
