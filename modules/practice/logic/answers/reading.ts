@@ -5,7 +5,7 @@ import type { MarkableItem } from './types';
 import { parseUnit } from './unitNames';
 import { convertWording } from './wording';
 
-export interface AnswerKey extends Statement {
+interface AnswerKey extends Statement {
   /** The letters that are variables, and therefore not units, in an answer to this key. */
   variables: string;
   /** The item's `unit` in normalised notation, or "". */
