@@ -1,5 +1,6 @@
 """Runs the dev entry on `port`, and its mail sink on `port + 1`."""
 
+import logging
 from pathlib import Path
 
 import uvicorn
@@ -21,7 +22,8 @@ def serve_dev_app(host: str, port: int, media_directory: Path) -> None:
     apply_default_environment(media_directory, smtp_port)
     apply_defaults(build_provider_settings(oidc_provider.issuer))
     apply_defaults({"APP_REDIRECT_PATTERN": APP_REDIRECT_PATTERN})
-    configure_logging()
+    # A line per request would scroll the QR code and the sign-in codes out of view.
+    configure_logging(logging.WARNING)
     with run_mail_sink(smtp_port, prints_codes=True) as mail_sink:
         app = create_dev_app(mail_sink)
         app.mount(OIDC_PROVIDER_PATH, oidc_provider.app)

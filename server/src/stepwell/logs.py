@@ -33,7 +33,7 @@ def redact_library_record(record: logging.LogRecord) -> bool:
     return '"WebSocket ' not in record.msg
 
 
-def configure_logging() -> None:
+def configure_logging(min_level: int = logging.INFO) -> None:
     processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
@@ -43,6 +43,7 @@ def configure_logging() -> None:
     ]
     structlog.configure(
         processors,
+        wrapper_class=structlog.make_filtering_bound_logger(min_level),
         logger_factory=structlog.WriteLoggerFactory(sys.stderr),
     )
 
