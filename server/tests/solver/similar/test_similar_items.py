@@ -57,6 +57,12 @@ def test_decimals_gain_no_trailing_zero(seed):
     assert re.findall(r"\.\d*0\b", item.prompt) == []
 
 
+def test_chinese_prompt_keeps_full_width_punctuation():
+    item = create_similar_item("80的25%是多少？", Locale.ZH_HANS, seed=1)
+
+    assert item.prompt.endswith("是多少？")
+
+
 def test_requested_precision_is_kept():
     item = create_similar_item("Solve 3^x = 20 to 2 decimal places", Locale.EN, seed=1)
 

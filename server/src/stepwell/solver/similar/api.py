@@ -18,7 +18,7 @@ def create_similar_item(text: str, locale: Locale, seed: int) -> ItemContent:
     answer, steps = similar.solution.final_answer, similar.solution.steps
     is_number = isinstance(answer, tree.Node) and tree.get_number_value(answer) is not None
     return ItemContent(
-        prompt=format_question(similar.question.text),
+        prompt=format_question(similar.text),
         answer_type=AnswerType.NUMBER if is_number else AnswerType.EXPRESSION,
         answer_key=format_answer_key(answer, locale),
         display_answer=render_text(answer, locale),

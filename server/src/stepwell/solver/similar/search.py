@@ -17,6 +17,7 @@ from stepwell.solver.dispatch import dispatch_question
 from stepwell.solver.errors import UnsupportedQuestionError
 from stepwell.solver.linear_text import format_text
 from stepwell.solver.polynomials import find_irreducible_factors, is_polynomial, multiply_forms
+from stepwell.solver.preview import CHINESE_CHARACTER, FULL_WIDTH_PUNCTUATION
 from stepwell.solver.printing import format_latex
 from stepwell.solver.question import Question, read_question
 from stepwell.solver.reading.parser import parse_statement
@@ -43,6 +44,8 @@ MAX_GROWTH_FACTOR = 3
 
 @dataclass(frozen=True)
 class SolvedQuestion:
+    text: str
+    """Unlike `question.text`, not normalised."""
     question: Question
     solution: Solution
     answer: str
@@ -51,7 +54,7 @@ class SolvedQuestion:
 def solve_text(text: str) -> SolvedQuestion:
     question = read_question(text)
     solution = dispatch_question(question)
-    return SolvedQuestion(question, solution, render_text(solution.final_answer, Locale.EN))
+    return SolvedQuestion(text, question, solution, render_text(solution.final_answer, Locale.EN))
 
 
 def find_similar(text: str, random: Random) -> SolvedQuestion:
@@ -80,10 +83,12 @@ def find_similar(text: str, random: Random) -> SolvedQuestion:
 
 def write_question(segments: Sequence[Segment], statements: Sequence[Node]) -> str:
     texts = map(write_statement, statements)
-    return "".join(
-        next(texts) if segment.is_maths else re.sub("^,$", ", ", segment.text)
-        for segment in segments
-    )
+    is_chinese = any(CHINESE_CHARACTER.search(segment.text) for segment in segments)
+
+    def restore_punctuation(prose: str) -> str:
+        return prose.translate(FULL_WIDTH_PUNCTUATION) if is_chinese else re.sub("^,$", ", ", prose)
+
+    return "".join(next(texts) if x.is_maths else restore_punctuation(x.text) for x in segments)
 
 
 def write_statement(statement: Node) -> str:
