@@ -1,5 +1,9 @@
+import asyncio
+from unittest.mock import patch
+
 import pytest
 
+from stepwell.bank import service
 from stepwell.bank.schemas import VerificationMethod
 from stepwell.curriculum import TopicId
 from stepwell.locales import Locale
@@ -114,3 +118,13 @@ async def test_retired_item_leaves_the_cached_body(client, db_session, headers):
     response = await client.get("/bank", headers=headers)
 
     assert get_item_ids(response) == [str(kept.id)]
+
+
+@pytest.mark.commits
+async def test_parallel_first_requests_compress_the_bank_once(client, db_session, headers):
+    await insert_bank_item(db_session)
+
+    with patch.object(service, "compress_bank", wraps=service.compress_bank) as compress_bank:
+        await asyncio.gather(*(client.get("/bank", headers=headers) for _ in range(5)))
+
+    assert compress_bank.call_count == 1

@@ -3,12 +3,14 @@
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stepwell.schemas import ApiModel
 
 NOTIFICATION_CHANNEL = "stepwell_events"
+NOTIFY = select(func.pg_notify(NOTIFICATION_CHANNEL, bindparam("payload")))
 
 
 class LiveEventKind(StrEnum):
@@ -37,4 +39,4 @@ async def publish_event(
     """Queue an event that PostgreSQL delivers to every API process when `db_session` commits."""
     event = LiveEvent(kind=kind, question_id=question_id)
     payload = EventNotification(user_id=user_id, event=event).model_dump_json()
-    await db_session.exec(select(func.pg_notify(NOTIFICATION_CHANNEL, payload)))
+    await db_session.exec(NOTIFY, params={"payload": payload})

@@ -2,7 +2,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, true
+from pydantic import TypeAdapter
+from sqlalchemy import Text, bindparam, cast, func, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,17 +20,21 @@ LATEST_ATTEMPT = (
     .limit(1)
     .lateral()
 )
-SELECT_ITEM_STATES = (
+ITEM_STATES = (
     select(
         col(BankItem.id),
-        ITEM_VERSION,
+        ITEM_VERSION.label("version"),
         col(BankItem.pattern),
         col(BankItem.difficulty),
         LATEST_ATTEMPT,
     )
     .outerjoin_from(BankItem, LATEST_ATTEMPT, true())
     .where(IS_PUBLISHED, col(BankItem.topic_id) == bindparam("topic_id"))
-    .order_by(col(BankItem.id))
+    .subquery()
+)
+# One JSON array is parsed several times faster than a row per item.
+SELECT_ITEM_STATES = select(
+    cast(func.json_agg(aggregate_order_by(ITEM_STATES.table_valued(), ITEM_STATES.c.id)), Text)
 )
 
 
@@ -44,9 +50,12 @@ class ItemState:
     answered_at: datetime | None
 
 
+ITEM_STATE_LIST = TypeAdapter(list[ItemState])
+
+
 async def list_item_states(
     db_session: AsyncSession, user_id: UUID, topic_id: TopicId
 ) -> list[ItemState]:
-    connection = await db_session.connection()
-    rows = await connection.execute(SELECT_ITEM_STATES, {"user_id": user_id, "topic_id": topic_id})
-    return [ItemState(*row) for row in rows.all()]
+    params = {"user_id": user_id, "topic_id": topic_id}
+    states_json = await db_session.scalar(SELECT_ITEM_STATES, params)
+    return ITEM_STATE_LIST.validate_json(states_json) if states_json else []

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,6 +25,12 @@ from stepwell.sync.models import Collection
 ATTEMPT_LIFETIME = timedelta(seconds=MODEL_TIMEOUT_SECONDS + 5)
 # Failed attempts are free, so the daily quota alone does not bound model calls.
 ATTEMPT_RATE_LIMIT = RateLimit("solve_attempts", 200, timedelta(hours=1))
+SELECT_EXPIRED_ATTEMPTS = (
+    select(Question, Solution)
+    .join(Solution)
+    .where(Solution.user_id == bindparam("user_id"), col(Solution.expires_at) <= bindparam("now"))
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -75,12 +82,7 @@ async def finish_attempt(
 async def fail_expired_attempts(db_session: AsyncSession, user_id: UUID, now: datetime) -> None:
     """Lock the user, then fail and refund each attempt that a crash left pending."""
     await lock_user(db_session, user_id)
-    rows = await db_session.exec(
-        select(Question, Solution)
-        .join(Solution)
-        .where(Solution.user_id == user_id, col(Solution.expires_at) <= now)
-        .execution_options(populate_existing=True)
-    )
+    rows = await db_session.exec(SELECT_EXPIRED_ATTEMPTS, params={"user_id": user_id, "now": now})
     for question, solution in rows.all():
         await finish_attempt(db_session, question, solution, FailureReason.TIMEOUT)
 

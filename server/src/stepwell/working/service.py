@@ -44,7 +44,7 @@ async def run_check(
 async def check_question_working(
     db_session: AsyncSession, pool: SolverPool, user: User, body: QuestionWorking, now: datetime
 ) -> WorkingCheck:
-    """The first check that gives a verdict uses the question's scan. The caller must commit."""
+    """The first check that is supported uses the question's scan. The caller must commit."""
     check = await run_check(db_session, pool, user, body.final_text, body.step_lines, now)
     if check.status is WorkingStatus.UNSUPPORTED:
         return check
