@@ -35,9 +35,9 @@ class ApiCall:
             operation["method"], url, params=query, json=self.body, **self.options
         )
 
-    async def send(self, client: AsyncClient) -> Response:
+    async def send_request(self, client: AsyncClient) -> Response:
         return await client.send(self.build_request(client))
 
     async def fetch_json(self, client: AsyncClient) -> JsonObject:
-        body: JsonObject = (await self.send(client)).raise_for_status().json()
+        body: JsonObject = (await self.send_request(client)).raise_for_status().json()
         return body

@@ -36,7 +36,7 @@ async def create_resources(client: AsyncClient) -> Resources:
         builders.build_card_action(question_id), builders.build_grade_action(question_id)
     ).fetch_json(client)
     paper = await builders.build_paper_call().fetch_json(client)
-    await builders.build_plan_call().send(client)
+    await builders.build_plan_call().send_request(client)
     home = await ApiCall("getHome").fetch_json(client)
     return Resources(
         scan_id=scan["id"],

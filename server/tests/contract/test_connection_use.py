@@ -26,7 +26,7 @@ async def test_no_operation_holds_a_connection_during_slow_work(
     observe_method(providers.solver_pool, "run")
 
     for call in [*build_read_calls(resources), *build_write_calls(resources)]:
-        (await call.send(client)).raise_for_status()
+        (await call.send_request(client)).raise_for_status()
 
     assert connection_counts == {
         ("complete_chat", 0),

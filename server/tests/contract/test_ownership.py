@@ -75,7 +75,7 @@ def build_call_with_id(resources, field, resource_id):
 
 async def fetch_outcome(client, call):
     """Return the error code of `call` or of its outbox entry, or else "applied"."""
-    response = await call.send(client)
+    response = await call.send_request(client)
     if response.is_error:
         return response.json()["code"]
     if call.operation_id != "syncEntries":

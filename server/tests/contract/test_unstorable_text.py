@@ -30,7 +30,7 @@ async def test_no_unstorable_character_causes_a_server_error(create_student, db_
                 call, body=None, options={"content": content, "headers": JSON_HEADERS}
             )
             async with undo_changes(db_session):
-                if (await variant.send(client)).is_server_error:
+                if (await variant.send_request(client)).is_server_error:
                     failed_bodies.append(content)
 
     assert failed_bodies == []

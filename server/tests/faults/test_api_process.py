@@ -68,7 +68,9 @@ async def test_kill_during_model_calls_charges_their_retries_once(
     calls = [builders.build_solve_call(WORD_PROBLEM), builders.build_tutor_call(question_id)]
     async with run_model() as model:
         model.pause_responses()
-        requests = asyncio.gather(*(call.send(client) for call in calls), return_exceptions=True)
+        requests = asyncio.gather(
+            *(call.send_request(client) for call in calls), return_exceptions=True
+        )
         await model.wait_for_requests(2)
         kill_main_process(api)
         assert all(isinstance(result, TransportError) for result in await requests)
@@ -89,7 +91,7 @@ async def test_kill_during_a_sync_stores_every_entry_once(api, client, engine, s
     acknowledged_call = builders.build_sync_call(builders.build_card_action(builders.create_id()))
     await acknowledged_call.fetch_json(client)
     async with block_writes(engine, "practice_attempts"):
-        request = asyncio.create_task(sync_call.send(client))
+        request = asyncio.create_task(sync_call.send_request(client))
         await wait_until_blocked(engine)
         kill_main_process(api)
         with pytest.raises(TransportError):
@@ -112,7 +114,7 @@ async def test_dropped_idle_connections_are_replaced_unnoticed(client, user, eng
 
 async def send_and_drop_connection(client, engine, call, table_name):
     async with block_writes(engine, table_name):
-        request = asyncio.create_task(call.send(client))
+        request = asyncio.create_task(call.send_request(client))
         await wait_until_blocked(engine)
         await drop_connections(engine)
         return await request
@@ -172,7 +174,7 @@ async def test_stopped_model_is_a_free_502_outside_a_solve(client, user, questio
         builders.build_ai_set_call(),
     ]
 
-    responses = [await call.send(client) for call in calls]
+    responses = [await call.send_request(client) for call in calls]
 
     assert set(map(get_status_and_code, responses)) == {(502, "model_failed")}
     assert await fetch_used_count(client, user, "tutorMessages") == 0
@@ -182,11 +184,11 @@ async def test_stopped_model_is_a_free_502_outside_a_solve(client, user, questio
 async def test_sign_in_resumes_when_smtp_restarts(client, smtp_port):
     call = ApiCall("requestCode", {"email": EMAIL})
     with run_mail_sink(smtp_port):
-        (await call.send(client)).raise_for_status()
-    assert get_status_and_code(await call.send(client)) == (503, "mail_unavailable")
+        (await call.send_request(client)).raise_for_status()
+    assert get_status_and_code(await call.send_request(client)) == (503, "mail_unavailable")
 
     with run_mail_sink(smtp_port) as mail_sink:
-        await call.send(client)
+        await call.send_request(client)
 
     assert (await verify_code(client, mail_sink.get_code(EMAIL))).status_code == 200
 
