@@ -14,11 +14,11 @@ import type { SubscriptionPlan } from '@/lib/api/generated';
 import { useIsCompactHeight } from '@/lib/useIsCompactHeight';
 import { useLocale } from '@/state/preferences';
 
-import type { PlanNotice } from '../logic/notices';
 import { NoticeBanner } from './NoticeBanner';
 import { OfferCard, OfferSkeletons } from './OfferCard';
 import { PlansLayout } from './PlansLayout';
 import { useStorePlansQuery } from '../data/queries';
+import type { PlanNotice } from '../logic/notices';
 import { buildOffers, formatPrice, type Offer } from '../logic/offers';
 
 interface OfferListProps {
