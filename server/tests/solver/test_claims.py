@@ -3,8 +3,8 @@ import pickle
 import pytest
 
 from stepwell.solver.claims import (
+    ClaimStatus,
     NumericCheck,
-    Verdict,
     check_answer_key,
     check_numeric_answer,
     find_false_equalities,
@@ -15,7 +15,7 @@ def test_passed_check_shows_substituted_equation():
     check = check_numeric_answer(["2x+3=11"], ["x=4"], "$x = 4$")
 
     assert pickle.loads(pickle.dumps(check)) == NumericCheck(
-        Verdict.PASSED, [r"2 \times 4 + 3 = 11"]
+        ClaimStatus.PASSED, [r"2 \times 4 + 3 = 11"]
     )
 
 
@@ -47,7 +47,7 @@ def test_rounded_result_is_shown_as_approximate():
     ],
 )
 def test_sound_working_passes(equations, assignments, final_answer):
-    assert check_numeric_answer(equations, assignments, final_answer).verdict is Verdict.PASSED
+    assert check_numeric_answer(equations, assignments, final_answer).status is ClaimStatus.PASSED
 
 
 @pytest.mark.parametrize(
@@ -66,7 +66,7 @@ def test_sound_working_passes(equations, assignments, final_answer):
     ],
 )
 def test_false_working_fails(equations, assignments, final_answer):
-    assert check_numeric_answer(equations, assignments, final_answer).verdict is Verdict.FAILED
+    assert check_numeric_answer(equations, assignments, final_answer).status is ClaimStatus.FAILED
 
 
 @pytest.mark.parametrize(
@@ -92,7 +92,7 @@ def test_false_working_fails(equations, assignments, final_answer):
 def test_uninformative_working_is_not_checkable(equations, assignments, final_answer):
     check = check_numeric_answer(equations, assignments, final_answer)
 
-    assert check == NumericCheck(Verdict.NOT_CHECKABLE)
+    assert check == NumericCheck(ClaimStatus.NOT_CHECKABLE)
 
 
 @pytest.mark.parametrize(
@@ -143,21 +143,21 @@ def test_text_without_asserted_false_equality_has_no_findings(text):
 @pytest.mark.parametrize(
     ("prompt", "answer_key", "expected"),
     [
-        ("Solve 2x + 5 = 7", "1", Verdict.PASSED),
-        ("Solve 3x = 2", "x = 0.67", Verdict.PASSED),
-        ("Solve x^2 - 2x = 3", "-1, 3", Verdict.PASSED),
-        ("Solve x + y = 9, x - y = 1", "y = 4, x = 5", Verdict.PASSED),
-        ("Solve 4 - 2x >= 10", "x ≤ -3", Verdict.PASSED),
-        ("Expand (x + 1)(x - 2)", "x^2 - x - 2", Verdict.PASSED),
-        ("Solve 2x + 5 = 7", "x = 2", Verdict.FAILED),
-        ("Solve x^2 - 2x = 3", "3", Verdict.FAILED),
-        ("Solve x + y = 9, x - y = 1", "(4, 5)", Verdict.FAILED),
-        ("Solve 4 - 2x >= 10", "x < -3", Verdict.FAILED),
-        ("Solve x + 1 = x", "0", Verdict.FAILED),
-        ("Expand (x + 1)(x - 2)", "x^2 - 2", Verdict.FAILED),
-        ("Solve x^2 = 9", "±3", Verdict.NOT_CHECKABLE),
-        ("Solve 2x + 5 = 7", "B", Verdict.NOT_CHECKABLE),
-        ("Who wrote Hamlet?", "Shakespeare", Verdict.NOT_CHECKABLE),
+        ("Solve 2x + 5 = 7", "1", ClaimStatus.PASSED),
+        ("Solve 3x = 2", "x = 0.67", ClaimStatus.PASSED),
+        ("Solve x^2 - 2x = 3", "-1, 3", ClaimStatus.PASSED),
+        ("Solve x + y = 9, x - y = 1", "y = 4, x = 5", ClaimStatus.PASSED),
+        ("Solve 4 - 2x >= 10", "x ≤ -3", ClaimStatus.PASSED),
+        ("Expand (x + 1)(x - 2)", "x^2 - x - 2", ClaimStatus.PASSED),
+        ("Solve 2x + 5 = 7", "x = 2", ClaimStatus.FAILED),
+        ("Solve x^2 - 2x = 3", "3", ClaimStatus.FAILED),
+        ("Solve x + y = 9, x - y = 1", "(4, 5)", ClaimStatus.FAILED),
+        ("Solve 4 - 2x >= 10", "x < -3", ClaimStatus.FAILED),
+        ("Solve x + 1 = x", "0", ClaimStatus.FAILED),
+        ("Expand (x + 1)(x - 2)", "x^2 - 2", ClaimStatus.FAILED),
+        ("Solve x^2 = 9", "±3", ClaimStatus.NOT_CHECKABLE),
+        ("Solve 2x + 5 = 7", "B", ClaimStatus.NOT_CHECKABLE),
+        ("Who wrote Hamlet?", "Shakespeare", ClaimStatus.NOT_CHECKABLE),
     ],
 )
 def test_answer_key_is_compared_with_solver_answer(prompt, answer_key, expected):

@@ -16,7 +16,7 @@ from stepwell.providers.language_model import ModelError
 from stepwell.providers.solver_pool import SolverPool
 from stepwell.questions.solver_calls import format_rich_text, try_solver_call
 from stepwell.schemas import ApiModel
-from stepwell.solver.claims import Verdict, check_answer_key
+from stepwell.solver.claims import ClaimStatus, check_answer_key
 from stepwell.steps import Step
 
 # The spare items replace dropped ones without a second model call.
@@ -97,9 +97,9 @@ async def check_item(solver_pool: SolverPool, item: GeneratedItem) -> ItemConten
     answer_key = item.answer_key.strip()
     choices = item.choices if item.answer_type is AnswerType.CHOICE else None
     answer = choices[CHOICE_LETTERS.index(answer_key)] if choices else answer_key
-    verdict = await try_solver_call(solver_pool, check_answer_key, item.prompt, answer)
-    # Without a verdict, the item exceeded the solver's limits, which no school question does.
-    if verdict in (None, Verdict.FAILED):
+    status = await try_solver_call(solver_pool, check_answer_key, item.prompt, answer)
+    # Without a status, the item exceeded the solver's limits, which no school question does.
+    if status in (None, ClaimStatus.FAILED):
         return None
     display_answer = answer if choices else await format_rich_text(solver_pool, answer)
     return ItemContent(

@@ -9,8 +9,8 @@ from stepwell.questions.model_prompt import SYSTEM_PROMPT, ModelSolution, ModelS
 from stepwell.questions.models import Question
 from stepwell.questions.solver_calls import try_solver_call
 from stepwell.solver.claims import (
+    ClaimStatus,
     NumericCheck,
-    Verdict,
     check_numeric_answer,
     find_false_equalities,
 )
@@ -42,12 +42,12 @@ async def solve_with_model(
     steps = [build_step(step, index) for index, step in enumerate(output.steps)]
     check = await check_claims(providers.solver_pool, output, steps)
 
-    has_failed_check = check.verdict is Verdict.FAILED
+    has_failed_check = check.status is ClaimStatus.FAILED
     notes = [
         FAILED_CHECK_NOTES[locale] if has_failed_check else None,
         output.uncertainty_note if output.uncertain else None,
     ]
-    is_checked = check.verdict is Verdict.PASSED and not output.uncertain
+    is_checked = check.status is ClaimStatus.PASSED and not output.uncertain
     passed_check = AnswerCheck(description=CHECK_DESCRIPTIONS[locale], formulas=check.formulas)
     return Explanation(
         steps=steps,
@@ -70,8 +70,8 @@ async def check_claims(pool: SolverPool, output: ModelSolution, steps: list[Step
         [step.body for step in steps] + [f"${step.formula}$" for step in steps if step.formula]
     )
     if await try_solver_call(pool, find_false_equalities, displayed_text.replace(r"\hl{", "{")):
-        return NumericCheck(Verdict.FAILED)
+        return NumericCheck(ClaimStatus.FAILED)
     check = await try_solver_call(
         pool, check_numeric_answer, output.equations, output.assignments, output.final_answer
     )
-    return check or NumericCheck(Verdict.NOT_CHECKABLE)
+    return check or NumericCheck(ClaimStatus.NOT_CHECKABLE)

@@ -28,7 +28,7 @@ from stepwell.solver.tree import Node, Relation, Variable
 UNIT_FACTORS = (-1, 10, 60, 100, 1000, 3600, 10**4, 10**6)
 
 
-class Verdict(StrEnum):
+class ClaimStatus(StrEnum):
     PASSED = "passed"
     FAILED = "failed"
     NOT_CHECKABLE = "not_checkable"
@@ -36,7 +36,7 @@ class Verdict(StrEnum):
 
 @dataclass(frozen=True)
 class NumericCheck:
-    verdict: Verdict
+    status: ClaimStatus
     formulas: list[str] = field(default_factory=list)
     """LaTeX of the equations with their values substituted; empty unless the check passed."""
 
@@ -53,16 +53,16 @@ def check_numeric_answer(
         for relation in relations:
             read_equation(working, relation)
     if any(working.has_false_equation for working in workings):
-        return NumericCheck(Verdict.FAILED)
+        return NumericCheck(ClaimStatus.FAILED)
     is_fully_read = len(relations) + len(values) == len(equations) + len(assignments)
     if not is_fully_read or any(working.has_undecided_equation for working in workings):
-        return NumericCheck(Verdict.NOT_CHECKABLE)
+        return NumericCheck(ClaimStatus.NOT_CHECKABLE)
     given_numbers = {node for relation in relations for node in tree.walk_tree(relation)}
-    verdict = judge_final_numbers(numbers, workings, given_numbers)
+    status = check_final_numbers(numbers, workings, given_numbers)
     formulas = dict.fromkeys(
         format_latex(item) for working in workings for item in working.formulas
     )
-    return NumericCheck(verdict, list(formulas) if verdict is Verdict.PASSED else [])
+    return NumericCheck(status, list(formulas) if status is ClaimStatus.PASSED else [])
 
 
 def parse_equation(text: str) -> Relation | None:
@@ -77,15 +77,15 @@ def parse_assignment(text: str) -> tuple[Variable, Node] | None:
     return None
 
 
-def judge_final_numbers(
+def check_final_numbers(
     numbers: list[Node], workings: list[Working], given_numbers: set[Node]
-) -> Verdict:
+) -> ClaimStatus:
     """Pass if `numbers` has each solution's last result and nothing that the equations lack."""
     results = [result for working in workings for result in working.results]
     if not numbers or not results:
-        return Verdict.NOT_CHECKABLE
+        return ClaimStatus.NOT_CHECKABLE
     if not any(is_related(number, result) for number in numbers for result in results):
-        return Verdict.FAILED
+        return ClaimStatus.FAILED
     has_each_result = all(
         any(states_result(number, working.final_results) for number in numbers)
         for working in workings
@@ -93,7 +93,7 @@ def judge_final_numbers(
     is_explained = all(
         number in given_numbers or states_result(number, results) for number in numbers
     )
-    return Verdict.PASSED if has_each_result and is_explained else Verdict.NOT_CHECKABLE
+    return ClaimStatus.PASSED if has_each_result and is_explained else ClaimStatus.NOT_CHECKABLE
 
 
 def states_result(number: Node, results: Sequence[Node]) -> bool:
@@ -135,13 +135,13 @@ def is_false_calculation(left: Node, right: Node) -> bool:
     return working.has_false_equation
 
 
-def check_answer_key(prompt: str, answer_key: str) -> Verdict:
+def check_answer_key(prompt: str, answer_key: str) -> ClaimStatus:
     """Return whether the solver's answer to `prompt` agrees with or contradicts `answer_key`."""
     try:
         solution = dispatch_question(read_question(prompt))
         is_match = match_answer(solution.final_answer, read_question(answer_key))
     except UnsupportedQuestionError:
-        return Verdict.NOT_CHECKABLE
+        return ClaimStatus.NOT_CHECKABLE
     if is_match is None:
-        return Verdict.NOT_CHECKABLE
-    return Verdict.PASSED if is_match else Verdict.FAILED
+        return ClaimStatus.NOT_CHECKABLE
+    return ClaimStatus.PASSED if is_match else ClaimStatus.FAILED

@@ -40,7 +40,7 @@ class Derivation:
     steps: list[SolverStep]
     result: Node
 
-    def embed(self, wrap: Callable[[Node], Node]) -> list[SolverStep]:
+    def embed_steps(self, wrap: Callable[[Node], Node]) -> list[SolverStep]:
         """Return the steps with each formula placed in a larger statement by `wrap`."""
         return [
             replace(step, formula=wrap(step.formula)) if isinstance(step.formula, Node) else step

@@ -71,7 +71,7 @@ def build_rules(positive_variables: Collection[Node] = ()) -> list[Rule]:
         ((Negation, Product), brackets.distribute_term),
         ((Sum, Negation), brackets.remove_brackets),
         (Quotient, denominators.cancel_common_factor),
-        (Product, monomials.tidy_product),
+        (Product, monomials.normalize_product),
         (Sum, arithmetic.add_numbers),
         (Sum, fractions.add_algebraic_fractions),
         (Sum, like_terms.collect_like_terms),

@@ -38,12 +38,12 @@ class Term:
         return self * other**-1
 
     def __neg__(self) -> "Term":
-        return self.scale(-1)
+        return self.scale_coefficient(-1)
 
     def __abs__(self) -> "Term":
         return -self if self.coefficient < 0 else self
 
-    def scale(self, factor: Fraction | int) -> "Term":
+    def scale_coefficient(self, factor: Fraction | int) -> "Term":
         return replace(self, coefficient=self.coefficient * factor)
 
     @property

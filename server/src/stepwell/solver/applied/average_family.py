@@ -41,7 +41,7 @@ def solve_average_question(question: Question) -> Solution | None:
         return None
     question, rounding = extract_rounding(question)
     phrasing = read_phrasing(question, IGNORED_WORDS)
-    if not phrasing.matches(REQUEST):
+    if not phrasing.matches_pattern(REQUEST):
         return None
     solutions = {name: find_measure(name, phrasing.quantities, rounding) for name in names}
     if len(names) == 1:

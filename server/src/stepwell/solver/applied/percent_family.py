@@ -74,7 +74,7 @@ def solve_percent_question(question: Question) -> Solution | None:
         return None
     question, rounding = extract_rounding(question)
     phrasing = read_percent_phrasing(question)
-    if phrasing.matches(MEASURED_CHANGE):
+    if phrasing.matches_pattern(MEASURED_CHANGE):
         return solve_measured_change(phrasing, rounding)
     fact_working = solve_fact(phrasing, uses_proportion="proportion" in question.concepts)
     if working := fact_working or solve_applied_change(phrasing):
@@ -99,7 +99,7 @@ def read_percent_phrasing(question: Question) -> Phrasing:
 
 def solve_fact(phrasing: Phrasing, *, uses_proportion: bool) -> Working | None:
     for pattern, complete_fact in FACT_PHRASINGS.items():
-        if phrasing.matches(pattern):
+        if phrasing.matches_pattern(pattern):
             require_positive(phrasing.quantities)
             return explain_fact(
                 complete_fact(*phrasing.quantities), uses_proportion=uses_proportion
@@ -108,7 +108,7 @@ def solve_fact(phrasing: Phrasing, *, uses_proportion: bool) -> Working | None:
 
 
 def solve_applied_change(phrasing: Phrasing) -> Working | None:
-    if not phrasing.matches(APPLIED_CHANGE):
+    if not phrasing.matches_pattern(APPLIED_CHANGE):
         return None
     require_positive(phrasing.quantities)
     original, rate = sorted(phrasing.quantities, key=lambda quantity: quantity.unit == PERCENT)

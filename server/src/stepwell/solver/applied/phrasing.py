@@ -42,7 +42,7 @@ class Phrasing:
             for token in self.tokens
         )
 
-    def matches(self, pattern: str) -> bool:
+    def matches_pattern(self, pattern: str) -> bool:
         return re.fullmatch(pattern, self.outline) is not None
 
 

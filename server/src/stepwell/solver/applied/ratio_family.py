@@ -54,24 +54,24 @@ def solve_ratio_question(question: Question) -> Solution | None:
     if any(tree.get_number_value(quantity.amount) is None for quantity in phrasing.quantities):
         return None
     require_positive(quantities := phrasing.quantities)
-    if phrasing.matches("unit_rate( for)? #( per| for)? #|#( per| for)? # unit_rate"):
+    if phrasing.matches_pattern("unit_rate( for)? #( per| for)? #|#( per| for)? # unit_rate"):
         return find_unit_rate(quantities, rounding)
     if rounding is not None:
         return None
-    if phrasing.matches("rate fraction #( per| for)? #"):
+    if phrasing.matches_pattern("rate fraction #( per| for)? #"):
         return write_rate_as_fraction(quantities)
-    if phrasing.matches(
+    if phrasing.matches_pattern(
         f"(ratio( to)? fraction|ratio_value) {PAIR}|(ratio )?{PAIR}( to)? (fraction|ratio_value)"
     ):
         return write_as_fraction(*unify_units(quantities))
-    if phrasing.matches(
+    if phrasing.matches_pattern(
         "(share|divide) #( to)?( ratio)? #( : #)+|# ratio #( : #)+( ratio| proportion)? share"
     ):
         return share_total(quantities[0], quantities[1:])
     # In "calculate 12 : 4", the colon may be a division sign.
     if question.concepts == {"calculate"}:
         return None
-    if phrasing.matches(f"(ratio )?(to )?{PARTS}( to)?( ratio)?|# and # ratio"):
+    if phrasing.matches_pattern(f"(ratio )?(to )?{PARTS}( to)?( ratio)?|# and # ratio"):
         return simplify_ratio(*unify_units(quantities))
     return None
 

@@ -9,7 +9,7 @@ from stepwell.solver.calculus.definitions import SHARED_CONCEPTS
 from stepwell.solver.calculus.derivative_request import ORDERS, DerivativeRequest, read_request
 from stepwell.solver.calculus.derivative_rules import DERIVATIVE_RULES, split_sum
 from stepwell.solver.calculus.graphs import VERTICAL_AXIS, draw_tangent
-from stepwell.solver.calculus.notation import match_decimals, tidy_expression, write_expression
+from stepwell.solver.calculus.notation import match_decimals, shorten_expression, write_expression
 from stepwell.solver.drawing.builders import draw_within_limits
 from stepwell.solver.limits import check_magnitude
 from stepwell.solver.named_methods import check_named_methods
@@ -38,7 +38,7 @@ def solve_derivative_question(question: Question) -> Solution | None:
         function, derivation = result, differentiate_expression(result, request.variable)
         result = derivation.result
         checks.check_derivative(function, result, request.variable)
-        steps += derivation.embed(partial(state_result, request.name_derivative(order)))
+        steps += derivation.embed_steps(partial(state_result, request.name_derivative(order)))
     if request.point is not None:
         evaluation = evaluate_slope(request, function, result, request.point)
         steps, result = steps + evaluation.steps, evaluation.result
@@ -74,11 +74,13 @@ def expand_numerator(node: Node) -> Derivation:
         return Derivation([], node)
     expansion = apply_rules(node.numerator, [(tree.Sum, simplify_polynomial)])
     restore_denominator = partial(tree.Quotient, denominator=node.denominator)
-    return Derivation(expansion.embed(restore_denominator), restore_denominator(expansion.result))
+    return Derivation(
+        expansion.embed_steps(restore_denominator), restore_denominator(expansion.result)
+    )
 
 
 def simplify_result(node: Node) -> Node:
-    return match_decimals(write_expression(tidy_expression(convert_to_sympy(node))), node)
+    return match_decimals(write_expression(shorten_expression(convert_to_sympy(node))), node)
 
 
 def evaluate_slope(

@@ -42,7 +42,7 @@ class Problem:
         """The integrand without its constant factor."""
         return self.integrand.as_independent(self.variable, as_Add=False)[1]
 
-    def derive(self, integrand: Expr, variable: Symbol | None = None) -> "Problem":
+    def create_subproblem(self, integrand: Expr, variable: Symbol | None = None) -> "Problem":
         if self.depth == MAX_DEPTH:
             raise UnsupportedQuestionError(f"Integration depth exceeds {MAX_DEPTH}")
         return Problem(integrand, variable or self.variable, (*self.outer_variables, self.variable))

@@ -52,7 +52,10 @@ def integrate_terms(problem: Problem) -> Integration | None:
     """∫(f + g)  ->  ∫f + ∫g"""
     if not problem.core.is_Add:
         return None
-    terms = [problem.derive(problem.coefficient * term) for term in problem.core.as_ordered_terms()]
+    terms = [
+        problem.create_subproblem(problem.coefficient * term)
+        for term in problem.core.as_ordered_terms()
+    ]
     integrations = [integrate_problem(term) for term in terms]
     split = state_equality(
         problem.write_integral(), tree.build_sum(term.write_factored() for term in terms)
@@ -121,7 +124,7 @@ def integrate_rewritten(
 ) -> Integration | None:
     if (core := rewrite(problem.core, problem.variable)) in (None, problem.core):
         return None
-    rewritten = problem.derive(
+    rewritten = problem.create_subproblem(
         sympy.Add(*(problem.coefficient * term for term in sympy.Add.make_args(core)))
     )
     formula = state_equality(problem.write_integral(), rewritten.write_integral())
@@ -143,7 +146,9 @@ def integrate_by_substitution(
 
 
 def apply_substitution(problem: Problem, substitution: Substitution) -> Integration:
-    inner = problem.derive(problem.coefficient * substitution.integrand, substitution.variable)
+    inner = problem.create_subproblem(
+        problem.coefficient * substitution.integrand, substitution.variable
+    )
     integration = integrate_problem(inner)
     result = substitution.restore(integration.antiderivative)
     subject = tree.Variable(substitution.subject.name)

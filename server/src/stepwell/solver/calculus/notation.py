@@ -54,7 +54,7 @@ def build_logarithm(argument: Expr) -> Expr:
     return sympy.log(sympy.Abs(argument, evaluate=False), evaluate=False)
 
 
-def tidy_expression(expression: Expr) -> Expr:
+def shorten_expression(expression: Expr) -> Expr:
     """Return the shortest of a few equal forms. None of them expands a power of a bracket."""
     expression = sympy.powsimp(expression, combine="exp")
     factors = sympy.Mul.make_args(sympy.factor_terms(sympy.together(expression)))

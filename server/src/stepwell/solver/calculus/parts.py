@@ -72,8 +72,11 @@ def apply_parts(
 ) -> Parts:
     """∫uv'  ->  uv - ∫u'v, where u is `factor` times the coefficient of `problem`."""
     u, v_prime = problem.coefficient * factor, problem.core / factor
-    u_prime, v = u.diff(problem.variable), integrate(problem.derive(v_prime)).antiderivative
-    remainder = problem.derive(sympy.powsimp(-u_prime * v, combine="exp"))
+    u_prime, v = (
+        u.diff(problem.variable),
+        integrate(problem.create_subproblem(v_prime)).antiderivative,
+    )
+    remainder = problem.create_subproblem(sympy.powsimp(-u_prime * v, combine="exp"))
     used_letters = {symbol.name for symbol in problem.integrand.free_symbols}
     first, second = ("f", "g") if used_letters & {"u", "v"} else ("u", "v")
     choice = {"first": name_part(first, 0, u), "second": name_part(second, 1, v_prime)}

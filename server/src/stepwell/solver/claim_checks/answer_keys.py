@@ -104,10 +104,10 @@ def match_inequalities(statements: Sequence[Node], key: Question) -> bool | None
     if len(letters) != 1 or len(expected) + len(stated) < len(statements) + len(key.statements):
         return None
     bounds = (try_evaluate(side, {}) for item in (*expected, *stated) for side in item.sides)
-    landmarks = [bound for bound in bounds if bound is not None]
+    critical_points = [bound for bound in bounds if bound is not None]
     combine = all if "and" in key.parts else any
     return all(
         any(is_satisfied(item, {letters[0]: point}) for item in expected)
         == combine(is_satisfied(item, {letters[0]: point}) for item in stated)
-        for point in (*landmarks, *list_sample_points(landmarks))
+        for point in (*critical_points, *list_sample_points(critical_points))
     )

@@ -26,12 +26,12 @@ BISECTION_COUNT = 50
 ROOT_DECAY_RATIO = 1e-4
 
 
-def list_sample_points(landmarks: Sequence[Numeric]) -> list[Numeric]:
-    """Return points across the real line and on both sides of each landmark, in order."""
+def list_sample_points(critical_points: Sequence[Numeric]) -> list[Numeric]:
+    """Return points across the real line and on both sides of each critical point, in order."""
     spread = (CONTEXT.convert(sign * size) for size in SAMPLE_MAGNITUDES for sign in (1, -1))
     neighbours = (
         value + sign * NEIGHBOUR_DISTANCE * (abs(value) or 1)
-        for value in landmarks
+        for value in critical_points
         for sign in (1, -1)
     )
     return sorted([*spread, *neighbours])

@@ -85,8 +85,8 @@ def show_intersections(
         graphs.mark_point(root, terms.build_value(height, as_decimal=context.as_decimal))
         for root, height in zip(roots, heights, strict=True)
     ]
-    landmarks = [value for values in breaks for value in values or ()]
-    x_range = graphs.build_range([0, *landmarks, *(point.position[0] for point in points)])
+    critical_points = [value for values in breaks for value in values or ()]
+    x_range = graphs.build_range([0, *critical_points, *(point.position[0] for point in points)])
     curves = {
         side: plot_side(side, x_range, side_breaks or [], tone, context)
         for side, side_breaks, tone in zip(equation.sides, breaks, graphs.CURVE_TONES, strict=True)

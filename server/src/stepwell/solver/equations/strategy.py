@@ -23,7 +23,7 @@ from stepwell.solver.equations.rules import (
     polynomial,
     quadratic,
     rational,
-    tidying,
+    side_simplification,
 )
 from stepwell.solver.equations.rules.quadratic_form import find_substitution
 from stepwell.solver.equations.structure import (
@@ -49,8 +49,8 @@ def advance_equation(equation: Relation, context: Context) -> Rewrite | None:
     if equation is ALWAYS_TRUE:
         return None
     if left == context.variable and not has_variable(right, context.variable):
-        tidied = tidying.simplify_terms(equation, context)
-        return tidied or tidying.collect_like_terms(equation, context)
+        tidied = side_simplification.simplify_terms(equation, context)
+        return tidied or side_simplification.collect_like_terms(equation, context)
     return apply_first_rule(select_rules(equation, context), equation, context)
 
 
@@ -59,7 +59,7 @@ def select_rules(equation: Relation, context: Context) -> Sequence[Rule]:
         case None:
             return NON_POLYNOMIAL_RULES
         case 0:
-            return [tidying.decide_numeric_statement]
+            return [side_simplification.decide_numeric_statement]
         case 1:
             return select_linear_rules(equation)
         case 2:
@@ -87,7 +87,9 @@ def undo_operations(formula: Relation, context: Context) -> Rewrite | None:
     """P = 2(l + w)  ->  P/2 = l + w, unless a term without the unknown needs expanding first"""
     others = (term for term in list_terms(formula) if not has_variable(term, context.variable))
     products = (term for term in others if isinstance(term, tree.Product))
-    if any(tree.get_variables(term) and tidying.has_brackets(term) for term in products):
+    if any(
+        tree.get_variables(term) and side_simplification.has_brackets(term) for term in products
+    ):
         return None
     return isolate_single_kernel(formula, context)
 
@@ -123,23 +125,23 @@ def substitute_new_variable(equation: Relation, context: Context) -> Rewrite | N
     return Rewrite([*forward.steps, *solving.steps, *(back.steps if cases else ())], back.cases)
 
 
-TIDYING_RULES: list[Rule] = [
-    tidying.simplify_terms,
-    tidying.clear_fractions,
-    tidying.expand_brackets,
-    tidying.collect_like_terms,
-    tidying.clear_decimals,
+SIMPLIFICATION_RULES: list[Rule] = [
+    side_simplification.simplify_terms,
+    side_simplification.clear_fractions,
+    side_simplification.expand_brackets,
+    side_simplification.collect_like_terms,
+    side_simplification.clear_decimals,
 ]
-LINEAR_RULES: list[Rule] = [*TIDYING_RULES, balancing.isolate_variable]
-FORMULA_RULES: list[Rule] = [tidying.simplify_terms, undo_operations, *LINEAR_RULES]
+LINEAR_RULES: list[Rule] = [*SIMPLIFICATION_RULES, balancing.isolate_variable]
+FORMULA_RULES: list[Rule] = [side_simplification.simplify_terms, undo_operations, *LINEAR_RULES]
 ROOT_RULES: list[Rule] = [
-    tidying.simplify_terms,
-    tidying.collect_like_terms,
+    side_simplification.simplify_terms,
+    side_simplification.collect_like_terms,
     inversion.take_root,
     isolate_single_kernel,
 ]
 STANDARD_FORM_RULES: list[Rule] = [
-    *TIDYING_RULES,
+    *SIMPLIFICATION_RULES,
     put_highest_power_left,
     polynomial.make_side_zero,
     polynomial.divide_by_common_factor,
@@ -152,7 +154,7 @@ FACTORING_RULES: list[Rule] = [
 ]
 SQUARE_RULES: list[Rule] = [
     *ROOT_RULES,
-    tidying.expand_brackets,
+    side_simplification.expand_brackets,
     put_highest_power_left,
     quadratic.write_as_square,
     quadratic.separate_constant,
@@ -179,8 +181,8 @@ NON_POLYNOMIAL_RULES: list[Rule] = [
     polynomial.split_zero_product,
     logarithmic.equate_arguments,
     logarithmic.combine_logarithms,
-    tidying.simplify_terms,
-    tidying.collect_like_terms,
+    side_simplification.simplify_terms,
+    side_simplification.collect_like_terms,
     logarithmic.convert_to_exponential,
     logarithmic.gather_logarithms,
     exponential.take_logarithms,

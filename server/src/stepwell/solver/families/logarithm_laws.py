@@ -20,7 +20,7 @@ EXPANSION_RULES: list[Rule] = [
     ((tree.Negation, tree.Product), brackets.distribute_term),
     ((tree.Sum, tree.Negation), arithmetic.simplify_signs),
     ((tree.Sum, tree.Negation), brackets.remove_brackets),
-    (tree.Product, monomials.tidy_product),
+    (tree.Product, monomials.normalize_product),
     (tree.Sum, collect_like_terms),
 ]
 COMBINATION_RULES: list[Rule] = [

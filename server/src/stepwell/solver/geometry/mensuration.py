@@ -92,7 +92,7 @@ def apply_formula(figure: Figure) -> Working | None:
     )
     steps = [
         state_formula(figure, formula, tree.build_equation(subject, expression)),
-        *derivation.embed(lambda node: tree.build_equation(subject, node)),
+        *derivation.embed_steps(lambda node: tree.build_equation(subject, node)),
     ]
     unit = figure.unit and get_answer_unit(figure.target, figure.unit)
     return Working(

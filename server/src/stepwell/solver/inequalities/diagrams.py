@@ -77,7 +77,7 @@ def build_table(headers: list[str], rows: list[TableRow], translate: Translator)
     outcomes = tuple(f"{row.cells[0]} ({row.cells[-1]})" for row in rows)
     return TableSpec(
         alt=translate(Phrase("inequalities.table_alt", {"outcomes": outcomes})),
-        headers=[*headers, translate(Phrase("inequalities.verdict_header"))],
+        headers=[*headers, translate(Phrase("inequalities.result_header"))],
         rows=rows,
     )
 

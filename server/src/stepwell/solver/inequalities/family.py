@@ -142,9 +142,9 @@ def check_solution_set(
     cases = intervals.convert_to_cases(solution_set, context)
     poles = (pole for item in inequalities for pole in domain.find_excluded_values(item, context))
     bounds = {*intervals.list_bounds(solution_set), *poles}
-    landmarks = [evaluate_constant(intervals.build_bound(bound, context)) for bound in bounds]
+    critical_points = [evaluate_constant(intervals.build_bound(bound, context)) for bound in bounds]
     combine = all if connective == "and" else any
-    for point in (*landmarks, *checks.list_sample_points(landmarks)):
+    for point in (*critical_points, *checks.list_sample_points(critical_points)):
         is_solution = combine(is_satisfied(item, {variable: point}) for item in inequalities)
         is_in_answer = any(is_satisfied(case, {variable: point}) for case in cases)
         require_check(is_solution == is_in_answer, "solution set")

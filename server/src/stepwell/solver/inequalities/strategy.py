@@ -18,7 +18,7 @@ from stepwell.solver.equations.engine import (
     reduce_cases,
     rewrite_as_cases,
 )
-from stepwell.solver.equations.rules import balancing, tidying
+from stepwell.solver.equations.rules import balancing, side_simplification
 from stepwell.solver.equations.structure import get_degree, has_variable
 from stepwell.solver.inequalities import intervals, sign_analysis
 from stepwell.solver.solution import MessageArgument, Phrase, SolverStep
@@ -34,14 +34,14 @@ def advance_inequality(inequality: Relation, context: Context) -> Rewrite | None
         return apply_first_rule(select_rules(inequality, context), inequality, context)
     if len(inequality.operators) > 1 and inequality.operators[0] in ">≥":
         return balancing.swap_sides(inequality, context.variable)
-    tidied = tidying.simplify_terms(inequality, context)
-    return tidied or tidying.collect_like_terms(inequality, context)
+    tidied = side_simplification.simplify_terms(inequality, context)
+    return tidied or side_simplification.collect_like_terms(inequality, context)
 
 
 def select_rules(inequality: Relation, context: Context) -> Sequence[Rule]:
     degrees = [get_degree(side, context.variable) for side in inequality.sides]
     if all(degree == 0 for degree in degrees):
-        return [tidying.decide_numeric_statement]
+        return [side_simplification.decide_numeric_statement]
     if len(degrees) > 2:
         return strategy.select_linear_rules(inequality) if degrees == [0, 1, 0] else [split_chain]
     match get_degree(inequality, context.variable):
@@ -116,8 +116,8 @@ POLYNOMIAL_RULES: list[Rule] = [
 ]
 NON_POLYNOMIAL_RULES: list[Rule] = [
     sign_analysis.analyse_fraction,
-    tidying.simplify_terms,
-    tidying.collect_like_terms,
+    side_simplification.simplify_terms,
+    side_simplification.collect_like_terms,
     remove_absolute_value,
     strategy.isolate_function,
 ]

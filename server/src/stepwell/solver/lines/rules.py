@@ -6,7 +6,7 @@ from dataclasses import replace
 from stepwell.solver import tree
 from stepwell.solver.equations import terms
 from stepwell.solver.equations.engine import Context, substitute_sides
-from stepwell.solver.equations.rules.tidying import expand_brackets
+from stepwell.solver.equations.rules.side_simplification import expand_brackets
 from stepwell.solver.equations.strategy import reduce_equation
 from stepwell.solver.lines.reading import SLOPE, X, Y, get_coefficients
 from stepwell.solver.solution import MessageArgument, Phrase, SolverStep

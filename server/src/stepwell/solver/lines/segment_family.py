@@ -65,7 +65,7 @@ def find_midpoint(start: Point, end: Point) -> Solution:
         tree.build_equation(MIDPOINT, tree.Highlight(means)),
         draw_within_limits(draw_segment, start, midpoint, end),
     )
-    steps = [step, *derivation.embed(lambda node: tree.build_equation(MIDPOINT, node))]
+    steps = [step, *derivation.embed_steps(lambda node: tree.build_equation(MIDPOINT, node))]
     return Solution(steps, midpoint, check, TopicId.LINES)
 
 
@@ -82,7 +82,7 @@ def find_distance(start: Point, end: Point) -> Working:
         tree.build_equation(DISTANCE, tree.Highlight(root)),
         draw_within_limits(draw_segment, start, end),
     )
-    steps = [step, *derivation.embed(lambda node: tree.build_equation(DISTANCE, node))]
+    steps = [step, *derivation.embed_steps(lambda node: tree.build_equation(DISTANCE, node))]
     check = PassedCheck(Phrase("checks.recalculated"), [])
     return Working(steps, Quantity(derivation.result), check)
 

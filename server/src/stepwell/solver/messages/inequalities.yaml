@@ -429,7 +429,7 @@ phrases:
     en: Result
     zh-Hans: 结果
     zh-Hant: 結果
-  verdict_header:
+  result_header:
     en: Works?
     zh-Hans: 满足？
     zh-Hant: 滿足？

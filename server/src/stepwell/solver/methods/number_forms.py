@@ -49,7 +49,9 @@ def convert_decimal_part(value: Fraction, mixed_number: Node) -> Derivation:
     """2.75  ->  2 + 75/100  ->  2 + 3/4  ->  2 3/4"""
     whole, part = build_decimal(abs(value) // 1), build_decimal(abs(value) % 1)
     conversion = convert_to_fraction(part)
-    steps = conversion.embed(lambda fraction: attach_sign(value < 0, tree.Sum((whole, fraction))))
+    steps = conversion.embed_steps(
+        lambda fraction: attach_sign(value < 0, tree.Sum((whole, fraction)))
+    )
     arguments = {"whole": whole, "fraction": conversion.result}
     step = SolverStep("numbers.attach_whole_part", arguments, tree.Highlight(mixed_number))
     return Derivation([*steps, step], mixed_number)

@@ -62,7 +62,9 @@ def list_restrictions(divisors: list[Node]) -> list[Node]:
             for term in terms
         )
         if first.degree == 1:
-            value = build_term_sum(term.scale(-1 / first.coefficient) for term in others)
+            value = build_term_sum(
+                term.scale_coefficient(-1 / first.coefficient) for term in others
+            )
             sides.append((first.powers[0][0], value))
         elif not is_always_positive:
             sides.append((bracket, tree.ZERO))

@@ -154,7 +154,7 @@ def expand_binomial(first: Term, second: Term, exponent: int) -> list[Move]:
         leading = [] if coefficient == 1 else [tree.build_number(coefficient)]
         pattern_terms.append(build_multiplication(*leading, *factors))
         product = first ** (exponent - index) * second**index
-        result_terms.append([product.scale(coefficient)])
+        result_terms.append([product.scale_coefficient(coefficient)])
     pattern = tree.build_sum(pattern_terms)
     if exponent == 2:
         letters = {"a": build_term(first), "b": build_term(second)}

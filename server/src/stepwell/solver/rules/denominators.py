@@ -59,7 +59,9 @@ def cancel_common_factor(node: tree.Quotient) -> Moves:
     if terms is None or divisor is None or not divisor.coefficient:
         return None
     has_fractions = any(split_fraction(term)[1] != UNIT_TERM for term in (*terms, divisor))
-    common = find_common_factor([*terms, divisor]).scale(1 if divisor.coefficient > 0 else -1)
+    common = find_common_factor([*terms, divisor]).scale_coefficient(
+        1 if divisor.coefficient > 0 else -1
+    )
     if common == divisor or has_fractions:
         return split_numerator(node)
     if common == UNIT_TERM:

@@ -60,12 +60,12 @@ def extract_fractional_factor(terms: list[Term]) -> Moves:
     denominator = math.lcm(*(term.coefficient.denominator for term in terms))
     if denominator == 1 or max(term.degree for term in terms) < 2:
         return None
-    common = find_signed_common_factor([term.scale(denominator) for term in terms])
-    return extract_factor(terms, common.scale(Fraction(1, denominator)))
+    common = find_signed_common_factor([term.scale_coefficient(denominator) for term in terms])
+    return extract_factor(terms, common.scale_coefficient(Fraction(1, denominator)))
 
 
 def find_signed_common_factor(terms: list[Term]) -> Term:
-    return find_common_factor(terms).scale(-1 if terms[0].coefficient < 0 else 1)
+    return find_common_factor(terms).scale_coefficient(-1 if terms[0].coefficient < 0 else 1)
 
 
 def extract_factor(terms: list[Term], common: Term) -> list[Move]:

@@ -28,7 +28,7 @@ from stepwell.solver.tree import Node
 @include_leading_sign
 def multiply_terms(node: Node) -> Moves:
     """ax^m × bx^n  ->  ab x^(m + n), and a√m × b√n  ->  ab√(mn)"""
-    if not isinstance(node, tree.Product) or is_tidy_product(node):
+    if not isinstance(node, tree.Product) or is_normalized_product(node):
         return None
     product, factors = read_term(node), read_terms(flatten_factors(node))
     if product is None or factors is None:
@@ -52,7 +52,7 @@ def multiply_terms(node: Node) -> Moves:
     return [Move("polynomials.multiply_coefficients", result, {"working": working})]
 
 
-def is_tidy_product(node: tree.Product) -> bool:
+def is_normalized_product(node: tree.Product) -> bool:
     """Return whether `node` is an optional coefficient followed by powers that cannot merge."""
     has_coefficient = (value := tree.get_number_value(node.factors[0])) and 0 < value != 1
     powers = [read_power(factor) for factor in node.factors[bool(has_coefficient) :]]
@@ -62,9 +62,9 @@ def is_tidy_product(node: tree.Product) -> bool:
     return not node.is_explicit and len(bases) == len(powers)
 
 
-def tidy_product(node: tree.Product) -> Moves:
+def normalize_product(node: tree.Product) -> Moves:
     """x × 3  ->  3x"""
-    if is_tidy_product(node) or (term := read_term(node)) is None:
+    if is_normalized_product(node) or (term := read_term(node)) is None:
         return None
     result = build_term(term)
     return [Move("polynomials.tidy_term", result)] if node.is_explicit or result != node else None

@@ -46,7 +46,7 @@ def list_factor_pairs(term: Term) -> list[tuple[Term, Term]]:
     if letters is None or abs(term.coefficient) > MAX_COEFFICIENT:
         return []
     sizes = divisors(int(term.coefficient))
-    factors = (letters.scale(sign * size) for size in sizes for sign in (1, -1))
+    factors = (letters.scale_coefficient(sign * size) for size in sizes for sign in (1, -1))
     return [(factor, term / factor) for factor in factors]
 
 

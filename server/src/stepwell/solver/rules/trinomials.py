@@ -29,7 +29,7 @@ def find_square_root(terms: list[Term]) -> list[Term] | None:
     """Return the binomial whose square is the trinomial `terms`."""
     if not is_quadratic_trinomial(terms) or (first := find_exact_root(terms[0], 2)) is None:
         return None
-    second = terms[1] / first.scale(2)
+    second = terms[1] / first.scale_coefficient(2)
     return [first, second] if second.coefficient**2 == terms[2].coefficient else None
 
 

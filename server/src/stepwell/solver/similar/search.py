@@ -64,18 +64,18 @@ def find_similar(text: str, random: Random) -> SolvedQuestion:
     segments = split_segments(original.question.text)
     statements = [parse_statement(segment.text) for segment in segments if segment.is_maths]
     attempts: set[tuple[str, int]] = set()
-    for vary_statements, tidy_value in VARIATION_SCHEDULE:
+    for vary_statements, allowed_magnitude in VARIATION_SCHEDULE:
         if time.monotonic() > deadline:
             break
         with suppress(UnsupportedQuestionError):
             new_statements = vary_statements(statements, random)
             new_text = write_question(segments, new_statements)
-            is_tidy = is_as_short(new_text, original.question.text, tidy_value)
-            if (new_text, tidy_value) in attempts or not is_tidy:
+            is_short = is_as_short(new_text, original.question.text, allowed_magnitude)
+            if (new_text, allowed_magnitude) in attempts or not is_short:
                 continue
-            attempts.add((new_text, tidy_value))
+            attempts.add((new_text, allowed_magnitude))
             if is_valid_variation(new_statements, statements) and is_similar(
-                candidate := solve_text(new_text), original, tidy_value
+                candidate := solve_text(new_text), original, allowed_magnitude
             ):
                 return candidate
     raise UnsupportedQuestionError("No variation has the same rules and a tidy answer")
@@ -146,20 +146,20 @@ def count_unreduced(statements: Sequence[Node]) -> int:
     return sum(is_unreduced(node) for item in statements for node in tree.walk_tree(item))
 
 
-def is_as_short(text: str, original_text: str, tidy_value: int) -> bool:
+def is_as_short(text: str, original_text: str, allowed_magnitude: int) -> bool:
     """Compare the longest numerals, ignoring decimal points."""
     largest, original_largest = (
         max((int(numeral.replace(".", "")) for numeral in NUMERAL.findall(item)), default=0)
         for item in (text, original_text)
     )
-    return largest <= max(tidy_value, MAX_GROWTH_FACTOR * original_largest)
+    return largest <= max(allowed_magnitude, MAX_GROWTH_FACTOR * original_largest)
 
 
 def list_rule_keys(solution: Solution) -> set[str]:
     return {step.message_key for step in solution.steps}
 
 
-def is_similar(candidate: SolvedQuestion, original: SolvedQuestion, tidy_value: int) -> bool:
+def is_similar(candidate: SolvedQuestion, original: SolvedQuestion, allowed_magnitude: int) -> bool:
     numeral_count = len(NUMERAL.findall(original.answer))
     added_count = len(NUMERAL.findall(candidate.answer)) - numeral_count
     may_repeat_answer = numeral_count == 0 or FIXED_ANSWER.fullmatch(original.answer) is not None
@@ -168,6 +168,6 @@ def is_similar(candidate: SolvedQuestion, original: SolvedQuestion, tidy_value: 
         and extract_rounding(candidate.question)[1] == extract_rounding(original.question)[1]
         and (may_repeat_answer or candidate.answer != original.answer)
         and 0 <= added_count <= MAX_ADDED_NUMERAL_COUNT
-        and is_as_short(candidate.answer, original.answer, tidy_value)
+        and is_as_short(candidate.answer, original.answer, allowed_magnitude)
         and all(item in original.answer for item in UNTIDY_NOTATION.findall(candidate.answer))
     )

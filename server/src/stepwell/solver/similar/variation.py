@@ -22,15 +22,17 @@ SHIFT_OFFSETS = (-3, -2, -1, 1, 2, 3)
 MAX_ROOT = 9
 
 
-def map_numbers(node: Node, convert: ValueMap, *, includes_exponents: bool = False) -> Node:
+def map_numbers(node: Node, convert_value: ValueMap, *, includes_exponents: bool = False) -> Node:
     def map_child(child: Node) -> Node:
-        return map_numbers(child, convert, includes_exponents=includes_exponents)
+        return map_numbers(child, convert_value, includes_exponents=includes_exponents)
 
     match node:
         case tree.Number(value):
-            return tree.Number(convert(value), node.min_decimal_places)
+            return tree.Number(convert_value(value), node.min_decimal_places)
         case tree.MixedNumber(whole, numerator, denominator):
-            return tree.MixedNumber(math.ceil(convert(Fraction(whole))), numerator, denominator)
+            return tree.MixedNumber(
+                math.ceil(convert_value(Fraction(whole))), numerator, denominator
+            )
         case tree.Power(base, exponent):
             is_varied = includes_exponents or tree.get_variables(exponent)
             new_base = base if base == tree.TEN else map_child(base)
@@ -57,34 +59,36 @@ def build_nearby_map(random: Random) -> ValueMap:
     probability = random.choice(CHANGE_PROBABILITIES)
 
     @cache
-    def convert(value: Fraction) -> Fraction:
+    def convert_value(value: Fraction) -> Fraction:
         return choose_nearby(value, random) if value and random.random() < probability else value
 
-    return convert
+    return convert_value
 
 
 def vary_numbers(statements: Sequence[Node], random: Random) -> list[Node]:
-    convert = build_nearby_map(random)
-    return [map_numbers(statement, convert) for statement in statements]
+    convert_value = build_nearby_map(random)
+    return [map_numbers(statement, convert_value) for statement in statements]
 
 
 def vary_exponents(statements: Sequence[Node], random: Random) -> list[Node]:
-    convert = build_nearby_map(random)
-    return [map_numbers(statement, convert, includes_exponents=True) for statement in statements]
+    convert_value = build_nearby_map(random)
+    return [
+        map_numbers(statement, convert_value, includes_exponents=True) for statement in statements
+    ]
 
 
 def vary_factors(statements: Sequence[Node], random: Random) -> list[Node]:
     """Change the numbers in the factors of each polynomial, so that it still factorises."""
-    convert = build_nearby_map(random)
+    convert_value = build_nearby_map(random)
 
     def vary_node(node: Node) -> Node:
         if not tree.contains_type(node, tree.Sum):
-            return map_numbers(node, convert)
+            return map_numbers(node, convert_value)
         if isinstance(node, tree.Power):
             return tree.Power(vary_node(node.base), node.exponent)
         if not is_expanded_polynomial(node):
             return tree.map_children(node, vary_node)
-        factors = map_numbers(find_irreducible_factors(node).build_node(), convert)
+        factors = map_numbers(find_irreducible_factors(node).build_node(), convert_value)
         return build_term_sum(expand_polynomial(factors))
 
     return list(map(vary_node, statements))
@@ -100,24 +104,24 @@ def swap_primes(statements: Sequence[Node], random: Random) -> list[Node]:
     """Exchange two primes in every number, which keeps common factors and perfect powers."""
     first, second = random.sample(SMALL_PRIMES, 2)
 
-    def convert(value: Fraction) -> Fraction:
+    def convert_value(value: Fraction) -> Fraction:
         if value.denominator != 1 or not value:
             return value
         exponent = int(multiplicity(first, int(value)) - multiplicity(second, int(value)))
         return value * Fraction(second, first) ** exponent
 
-    return [map_numbers(statement, convert) for statement in statements]
+    return [map_numbers(statement, convert_value) for statement in statements]
 
 
 def scale_numbers(statements: Sequence[Node], random: Random) -> list[Node]:
     """Multiply some numbers by one factor, which keeps exact quotients, means and triangles."""
     factor, probability = random.choice(SCALE_FACTORS), random.choice(CHANGE_PROBABILITIES)
 
-    def convert(value: Fraction) -> Fraction:
-        is_tidy = value.denominator % (value * factor).denominator == 0
-        return value * factor if is_tidy and random.random() < probability else value
+    def convert_value(value: Fraction) -> Fraction:
+        is_simple = value.denominator % (value * factor).denominator == 0
+        return value * factor if is_simple and random.random() < probability else value
 
-    return [map_numbers(statement, convert) for statement in statements]
+    return [map_numbers(statement, convert_value) for statement in statements]
 
 
 def vary_solution(statements: Sequence[Node], random: Random) -> list[Node]:

@@ -46,6 +46,8 @@ def solve_pivot(
         "systems.substitute_back", arguments, tree.highlight_substitution(pivot, used)
     )
     solving = reduce_equation(substitute_sides(pivot, used), system.get_context(variable))
-    tidying = simplify_expression(solving.cases[0].sides[1])
+    derivation = simplify_expression(solving.cases[0].sides[1])
     state_value = partial(tree.build_equation, variable)
-    return [step, *solving.steps, *tidying.embed(state_value)], state_value(tidying.result)
+    return [step, *solving.steps, *derivation.embed_steps(state_value)], state_value(
+        derivation.result
+    )

@@ -48,8 +48,8 @@ def reduce_by_substitution(system: System) -> Reduction | None:
         system, equations=[map_sides(item, tree.remove_highlights) for item in shown]
     )
     if len(system.variables) > 2:
-        tidying_steps, remaining = write_in_standard_form(remaining)
-        steps += tidying_steps
+        simplification_steps, remaining = write_in_standard_form(remaining)
+        steps += simplification_steps
     return Reduction(steps, remaining.equations, pivot, variable)
 
 

@@ -126,7 +126,7 @@ class EquationChecker(RelationChecker):
         allowed = self.sets.compute_set(note)
         is_exclusion = isinstance(note, Relation) and note.operators == ("≠",)
         unexplained = (
-            self.sets.all_points - allowed - self.sets.question_landmarks - self.candidates
+            self.sets.all_points - allowed - self.sets.question_critical_points - self.candidates
         )
         if allowed and self.solutions <= allowed and not (is_exclusion and unexplained):
             self.stated_roots = self.stated_roots and self.stated_roots & allowed
@@ -167,7 +167,7 @@ class EquationChecker(RelationChecker):
         # An identity, such as 3(x + 2) = 3x + 6, is a side calculation.
         if roots == self.sets.all_points != self.solutions and statement != ALL_REALS:
             return None
-        if not self.follows(statement, roots):
+        if not self.follows_previous_line(statement, roots):
             if clause.is_aside:
                 return UnsupportedLine(clause.line_index)
             return self.explain_line(statement, clause.line_index, self.find_source_line())
@@ -195,7 +195,7 @@ class EquationChecker(RelationChecker):
         previous = self.accepted_lines[-1]
         return self.whole_line if is_solved(previous, self.unknown) else previous
 
-    def follows(self, statement: Node, roots: PointSet) -> bool:
+    def follows_previous_line(self, statement: Node, roots: PointSet) -> bool:
         if self.solutions and not roots:
             return self.has_empty_case()
         # All quadratics without real roots have the same solution set.
@@ -266,7 +266,7 @@ class EquationChecker(RelationChecker):
         is_divided &= missing == {0} or tree.ZERO not in get_sides(self.whole_line)
         if is_split and not is_divided and not is_solved(self.accepted_lines[-1], self.unknown):
             return Progress.UNSOLVED
-        if not missing <= set(self.sets.landmarks):
+        if not missing <= set(self.sets.critical_points):
             return self.explain_line(case, line_index, self.whole_line)
         kind = ErrorKind.ROOT_LOST_BY_DIVISION if is_divided else ErrorKind.SOLUTION_MISSING
         return Mistake(line_index, kind, find_answer(self.problem))

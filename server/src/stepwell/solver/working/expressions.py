@@ -85,7 +85,9 @@ class ExpressionChecker:
 
     def check_item(self, item: Node, clause: Clause, *, is_listed: bool) -> Failure | None:
         first, last = get_sides(item)[0], get_sides(item)[-1]
-        is_main = any(self.continues(x, first, clause) for x in (self.main_line, self.target))
+        is_main = any(
+            self.continues_expression(x, first, clause) for x in (self.main_line, self.target)
+        )
         if not is_main and (failure := self.check_side_start(item, clause, is_listed=is_listed)):
             return failure
         for equality in list_comparisons(item):
@@ -98,7 +100,7 @@ class ExpressionChecker:
             self.calculations.append(first)
         return None
 
-    def continues(self, previous: Node, written: Node, clause: Clause) -> bool:
+    def continues_expression(self, previous: Node, written: Node, clause: Clause) -> bool:
         equality = Relation((previous, written), (clause.leading_operator or "=",))
         return self.precision.is_equality_true(equality)
 
@@ -106,7 +108,7 @@ class ExpressionChecker:
         """`item` starts with another value than the question: a side calculation, or a mistake."""
         first = get_sides(item)[0]
         if clause.is_aside or (
-            self.side_result and self.continues(self.side_result, first, clause)
+            self.side_result and self.continues_expression(self.side_result, first, clause)
         ):
             return None
         if clause.leading_operator:
@@ -116,8 +118,8 @@ class ExpressionChecker:
         is_calculation = isinstance(item, Relation) or self.is_worked_out(first)
         parts = self.find_equal_parts(first)
         is_part = any(restates_part(first, part) for part in parts)
-        is_jotting = is_part and (self.ends_on_target or self.has_grid())
-        if is_jotting or (is_calculation and parts):
+        is_side_note = is_part and (self.ends_on_target or self.has_grid())
+        if is_side_note or (is_calculation and parts):
             return None
         is_faulty = not self.ends_on_target and find_faulty_rule(self.main_line, first)
         if is_faulty or not (is_calculation or is_listed):

@@ -81,12 +81,12 @@ class InequalityChecker(RelationChecker):
         if isinstance(item, Relation) or tree.get_variables(item):
             return False
         roots = self.sets.compute_set(tree.build_equation(self.unknown, item))
-        return bool(roots) and roots <= self.sets.question_landmarks
+        return bool(roots) and roots <= self.sets.question_critical_points
 
     def check_critical_values(self, equation: Node, line_index: int) -> Failure | None:
         roots = self.sets.compute_set(equation)
         previous = self.accepted_lines[-1]
-        if roots <= self.sets.question_landmarks or roots == self.sets.all_points:
+        if roots <= self.sets.question_critical_points or roots == self.sets.all_points:
             self.accepted_lines.append(equation)
             self.answer_sets += [roots] if roots == self.solutions else []
             return None
@@ -106,7 +106,11 @@ class InequalityChecker(RelationChecker):
         # Until the answer, a line may leave the domain of the question unstated.
         ignored = frozenset() if is_isolated(statement, self.unknown) else self.undefined_points
         is_single = self.is_linear and len(list_comparisons(self.problem.statement)) == 1
-        if is_single and not self.sets.question_landmarks and is_unbalanced(previous, statement):
+        if (
+            is_single
+            and not self.sets.question_critical_points
+            and is_unbalanced(previous, statement)
+        ):
             return self.explain_line(statement, line_index, previous)
         if points != self.solutions == points - self.undefined_points:
             self.undefined_line_index = line_index
@@ -149,7 +153,9 @@ class InequalityChecker(RelationChecker):
         return (
             not self.is_linear
             and (points <= self.solutions or points >= self.solutions)
-            and all(self.sets.compute_set(item) <= self.sets.question_landmarks for item in bounds)
+            and all(
+                self.sets.compute_set(item) <= self.sets.question_critical_points for item in bounds
+            )
         )
 
     def adds_up(self, parts: Sequence[PointSet]) -> bool:

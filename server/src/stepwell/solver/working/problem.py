@@ -65,8 +65,8 @@ def read_problem(question: Question) -> Problem:
 def read_percentage(task: Question) -> tuple[Node, Node] | None:
     """Return the calculation and the base of "15% of 80" or "increase 80 by 15%"."""
     phrasing = percentages.read_percent_phrasing(task)
-    is_change = phrasing.matches(percentages.APPLIED_CHANGE)
-    if not (is_change or phrasing.matches(PERCENT_OF_AMOUNT)):
+    is_change = phrasing.matches_pattern(percentages.APPLIED_CHANGE)
+    if not (is_change or phrasing.matches_pattern(PERCENT_OF_AMOUNT)):
         return None
     base, rate = (x.amount for x in sorted(phrasing.quantities, key=lambda x: x.unit == PERCENT))
     part = tree.Product((tree.Percent(rate), base), is_explicit=True)

@@ -53,6 +53,6 @@ class RelationChecker:
             )
 
         is_trivial = self.sets.compute_set(previous) in (frozenset(), self.sets.all_points)
-        points = [] if is_trivial else self.sets.landmarks[:MAX_REPAIR_SAMPLE_COUNT]
+        points = [] if is_trivial else self.sets.critical_points[:MAX_REPAIR_SAMPLE_COUNT]
         step = WrongStep(previous, statement, is_valid, [{self.unknown: x} for x in points])
         return explain_mistake(self.problem, line_index, step)

@@ -37,13 +37,13 @@ def is_equation(statement: Node) -> bool:
     return all(item.operators[0] in "=≈" for item in list_comparisons(statement))
 
 
-def find_rational_landmarks(node: Node) -> Iterator[Numeric]:
+def find_rational_critical_points(node: Node) -> Iterator[Numeric]:
     """Yield the real zeros and poles of each largest rational function inside `node`."""
     if not tree.get_variables(node):
         return
     if not is_rational_function(node):
         for child in tree.get_children(node):
-            yield from find_rational_landmarks(child)
+            yield from find_rational_critical_points(child)
         return
     for polynomial in read_rational_function(node, get_ring(node)):
         for factor, _ in polynomial.factor_list()[1]:
@@ -56,18 +56,20 @@ def find_rational_landmarks(node: Node) -> Iterator[Numeric]:
 
 
 def find_crossings(
-    comparison: Relation, unknown: Variable, landmarks: Sequence[Numeric]
+    comparison: Relation, unknown: Variable, critical_points: Sequence[Numeric]
 ) -> Iterator[Numeric]:
-    """Yield the points, other than `landmarks`, where the sides of `comparison` change order."""
+    """Yield the points, except `critical_points`, where the sides of `comparison` cross."""
 
     def compute_gap(point: Numeric) -> Numeric:
         return measure_gap(comparison, unknown, point)
 
     find_root = partial(CONTEXT.findroot, compute_gap, verify=False)
     grid = EXPONENTIAL_GRID if len(list_variable_exponents(comparison)) > 1 else []
-    gaps = {point: compute_gap(point) for point in sorted([*list_sample_points(landmarks), *grid])}
+    gaps = {
+        point: compute_gap(point) for point in sorted([*list_sample_points(critical_points), *grid])
+    }
     for low, high in pairwise(gaps):
-        if gaps[low] * gaps[high] < 0 and not any(low < point < high for point in landmarks):
+        if gaps[low] * gaps[high] < 0 and not any(low < point < high for point in critical_points):
             with suppress(ZeroDivisionError):
                 # mpmath's faster bracketing solvers stop short of the root on curved functions.
                 estimate = find_root((low, high), solver="bisect", maxsteps=BISECTION_COUNT)
@@ -86,36 +88,37 @@ class SolutionSets:
     ) -> None:
         self.unknown = unknown
         self.precision = precision
-        self.landmarks: list[Numeric] = []
-        self.add_landmarks(question)
-        self.question_landmarks = frozenset(self.landmarks)
+        self.critical_points: list[Numeric] = []
+        self.add_critical_points(question)
+        self.question_critical_points = frozenset(self.critical_points)
         for statement in statements:
             with suppress(UnsupportedQuestionError):
-                self.add_landmarks(statement)
-        samples = list_sample_points(self.landmarks)
+                self.add_critical_points(statement)
+        samples = list_sample_points(self.critical_points)
         if list_variable_exponents(question):
-            limit = max(map(abs, self.landmarks), default=0) + MAX_EXPONENTIAL_SAMPLE_DISTANCE
+            limit = max(map(abs, self.critical_points), default=0) + MAX_EXPONENTIAL_SAMPLE_DISTANCE
             samples = [point for point in samples if abs(point) < limit]
-        self.all_points = frozenset([*self.landmarks, *samples])
+        self.all_points = frozenset([*self.critical_points, *samples])
         self.cached_sets: dict[Relation, PointSet] = {}
 
-    def add_landmarks(self, statement: Node) -> None:
+    def add_critical_points(self, statement: Node) -> None:
         for comparison in list_comparisons(statement):
             difference = subtract_sides(comparison)
             constants = [side for side in comparison.sides if not tree.get_variables(side)]
             if self.unknown in comparison.sides and constants:
                 self.add_points([evaluate_real(constants[0], {})])
             elif tree.get_variables(difference):
-                self.add_points(find_rational_landmarks(difference))
+                self.add_points(find_rational_critical_points(difference))
                 if not is_rational_function(difference):
-                    self.add_points(find_crossings(comparison, self.unknown, self.landmarks))
+                    self.add_points(find_crossings(comparison, self.unknown, self.critical_points))
 
     def add_points(self, points: Iterable[Numeric | None]) -> None:
         for point in points:
             if point is not None and all(
-                abs(point - other) > SAME_POINT_TOLERANCE * abs(other) for other in self.landmarks
+                abs(point - other) > SAME_POINT_TOLERANCE * abs(other)
+                for other in self.critical_points
             ):
-                self.landmarks.append(point)
+                self.critical_points.append(point)
 
     def compute_set(self, statement: Node) -> PointSet:
         """Equations are alternatives whichever word joins them, as in "x = 2 and x = 3"."""
@@ -146,9 +149,11 @@ class SolutionSets:
         return is_satisfied(comparison, {})
 
     def undo_rounding(self, comparison: Relation) -> Relation:
-        """x ≈ 1.41  ->  x = 1.41 + 0.00421…, if √2 is a landmark of an earlier line."""
+        """x ≈ 1.41  ->  x = 1.41 + 0.00421…, if √2 is a critical point of an earlier line."""
         left, right = comparison.sides
-        for point in self.landmarks if self.precision.list_rounded_numbers(comparison) else ():
+        for point in (
+            self.critical_points if self.precision.list_rounded_numbers(comparison) else ()
+        ):
             values = {self.unknown: point}
             gap = evaluate_fraction(subtract_sides(comparison), values)
             if gap == 0 or self.precision.is_rounded(comparison, values, point, self.unknown):

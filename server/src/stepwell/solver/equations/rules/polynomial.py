@@ -75,7 +75,7 @@ def factorise_left_side(relation: Relation, context: Context) -> Rewrite | None:
         return replace(relation, sides=(left, tree.ZERO))
 
     derivation = factor_expression(relation.sides[0])
-    steps = derivation.embed(build_relation)
+    steps = derivation.embed_steps(build_relation)
     if steps and (
         reason := summarise_factorisation(sympy.Poly(polynomial, context.symbol), context)
     ):

@@ -166,7 +166,7 @@ def list_combinable_groups(side: Node) -> list[tuple[Node, ...]]:
 def clear_fractions(relation: Relation, context: Context) -> Rewrite | None:
     """x/2 + x/3 = 5  ->  3x + 2x = 30"""
     fractions = [term for term in list_terms(relation) if get_denominator(term) > 1]
-    if not fractions or not is_worth_clearing(fractions, relation, context):
+    if not fractions or not should_clear_fractions(fractions, relation, context):
         return None
     multiplier = math.lcm(*map(get_denominator, fractions))
     sides = (
@@ -182,7 +182,7 @@ def get_denominator(term: Node) -> int:
     return 1 if is_decimal else terms.split_coefficient(term)[0].denominator
 
 
-def is_worth_clearing(fractions: list[Node], relation: Relation, context: Context) -> bool:
+def should_clear_fractions(fractions: list[Node], relation: Relation, context: Context) -> bool:
     """A single unknown term, as in x/3 + 2 = 5, is quicker to isolate directly."""
     variable = context.variable
     if context.method is Method.CLEARING_FRACTIONS or get_degree(relation, variable) != 1:
