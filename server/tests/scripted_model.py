@@ -31,7 +31,15 @@ UNSCRIPTED_RESPONSE = ScriptedResponse(500, {"error": "No response is scripted"}
 
 
 class ChatRequestHandler(BaseHTTPRequestHandler):
+    protocol_version = "HTTP/1.1"
+    is_connection_used = False
+
     def do_POST(self):
+        # Imitates a keep-alive timeout that expires just as the next request arrives.
+        if self.is_connection_used:
+            self.close_connection = True
+            return
+        self.is_connection_used = True
         request = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
         response = self.server.dequeue_response(request)
         self.server.resumed.wait()

@@ -80,3 +80,10 @@ async def test_thread_is_purged_with_its_question(thread, db_session, task_conte
     await purge_deleted_questions(task_context)
 
     assert (await db_session.exec(select(TutorExchange))).all() == []
+
+
+async def test_model_servers_keep_alive_timeout_does_not_fail_a_message(thread, model_server):
+    model_server.enqueue_reply(build_model_reply(), count=2)
+    await thread.send_message()
+
+    assert (await thread.send_message()).status_code == 200

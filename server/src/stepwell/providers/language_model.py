@@ -89,6 +89,8 @@ class ChatCompletionsModel:
             base_url=settings.model_base_url,
             api_key=api_key.get_secret_value() if api_key else PLACEHOLDER_API_KEY,
             max_retries=0,
+            # A call fails if the server closes an idle connection just as it is reused.
+            default_headers={"Connection": "close"},
         )
 
     async def complete_chat(self, request: CompletionRequest) -> str:
