@@ -89,7 +89,7 @@ export function EssayResult({ result, onBack }: { result: EssayRead; onBack: () 
           illustration="support"
           title={t('tutor.support.title')}
           message={t('tutor.support.message')}
-          action={{ variant: 'soft', label: t('essay.editRequest'), onPress: onBack }}
+          action={{ variant: 'soft', label: t('common.close'), onPress: onBack }}
         />
       )}
       <ReportButton targetKind="essayResult" targetId={result.id} className="self-center" />

@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { InlineRichText } from '@/components/math/InlineRichText';
 import { convertToPlainText } from '@/lib/math/richText';
 import { mergeClasses } from '@/lib/theme/classNames';
+import { useHasLargeText } from '@/lib/useHasLargeText';
 
 import { MarkIcon } from './MarkIcon';
 import { getChoiceLetter } from '../logic/answers/choiceAnswer';
@@ -83,9 +84,9 @@ function AnswerOption({
 
 export function ChoiceList({ choices, ...optionProps }: ChoiceListProps) {
   const { t } = useTranslation();
-  const isGrid = choices.every(
-    (text) => convertToPlainText(text).length <= MAX_SHORT_CHOICE_LENGTH,
-  );
+  const isGrid =
+    !useHasLargeText() &&
+    choices.every((text) => convertToPlainText(text).length <= MAX_SHORT_CHOICE_LENGTH);
   return (
     <View
       role="radiogroup"

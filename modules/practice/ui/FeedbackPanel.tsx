@@ -18,6 +18,8 @@ type FeedbackPanelProps = PropsWithChildren<{
   item: Pick<PracticeItem, 'answerType' | 'answerKey' | 'displayAnswer' | 'solutionSteps'>;
   isCorrect: boolean;
   headingAction?: ReactNode;
+  /** Shown below the steps. */
+  stepsAction?: ReactNode;
 }>;
 
 /** The panel draws no diagrams, so a step that consists of one would refer to nothing. */
@@ -28,7 +30,13 @@ function omitDiagramSteps(steps: Step[]): Step[] {
 }
 
 /** The mark and the short steps. `children` are small buttons, above steps of any length. */
-export function FeedbackPanel({ item, isCorrect, headingAction, children }: FeedbackPanelProps) {
+export function FeedbackPanel({
+  item,
+  isCorrect,
+  headingAction,
+  stepsAction,
+  children,
+}: FeedbackPanelProps) {
   const { t } = useTranslation();
   const mark = isCorrect ? 'correct' : 'incorrect';
   const { icon, tone } = MARK_STYLES[mark];
@@ -54,6 +62,7 @@ export function FeedbackPanel({ item, isCorrect, headingAction, children }: Feed
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">{children}</View>
         )}
         <CompactStepList steps={omitDiagramSteps(item.solutionSteps)} />
+        {stepsAction}
       </View>
     </FadeInView>
   );

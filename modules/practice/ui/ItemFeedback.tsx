@@ -19,16 +19,23 @@ export function ItemFeedback(answeredItem: AnsweredItem) {
         item={item}
         isCorrect={correct}
         headingAction={<ReportButton isIconOnly targetKind="practiceItem" targetId={item.id} />}
+        stepsAction={
+          <Button
+            variant="outline"
+            size="small"
+            icon="list"
+            className="self-start"
+            label={t('practice.fullSteps')}
+            onPress={() => setIsExplanationOpen(true)}
+          />
+        }
       >
-        {!correct && <ItemWorkingButton item={item} />}
-        {!correct && <ItemCardButton item={item} size="small" />}
-        <Button
-          variant="outline"
-          size="small"
-          icon="list"
-          label={t('practice.fullSteps')}
-          onPress={() => setIsExplanationOpen(true)}
-        />
+        {!correct && (
+          <>
+            <ItemWorkingButton item={item} />
+            <ItemCardButton item={item} size="small" />
+          </>
+        )}
       </FeedbackPanel>
       <ItemExplanationSheet
         answeredItem={isExplanationOpen ? answeredItem : undefined}

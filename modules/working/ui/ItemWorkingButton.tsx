@@ -16,6 +16,7 @@ export function ItemWorkingButton({ item }: { item: PracticeItem }) {
 
   return (
     <Button
+      variant="soft"
       size="small"
       icon="search"
       label={t('working.title')}
