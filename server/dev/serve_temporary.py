@@ -1,5 +1,6 @@
 """`python -m dev.serve_temporary PORT`: the browser tests' server, on a temporary database."""
 
+import logging
 import os
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -15,7 +16,8 @@ def main(port: int) -> None:
     with create_temporary_database() as database_url, TemporaryDirectory() as media_directory:
         os.environ["DATABASE_URL"] = database_url
         seed_database()
-        serve_dev_app("127.0.0.1", port, Path(media_directory))
+        # The tests cause warnings, such as failed model calls, on purpose.
+        serve_dev_app("127.0.0.1", port, Path(media_directory), logging.ERROR)
 
 
 if __name__ == "__main__":
