@@ -2,6 +2,7 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+
 import waitOn from 'wait-on';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../server');

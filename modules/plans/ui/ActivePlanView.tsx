@@ -18,10 +18,10 @@ import { useUsageQuery } from '@/modules/usage/data/queries';
 import { getRemainingCount } from '@/modules/usage/logic/quota';
 import { useLocale } from '@/state/preferences';
 
-import type { PlanNotice } from '../logic/notices';
 import { NoticeBanner } from './NoticeBanner';
 import { PlansLayout } from './PlansLayout';
 import { PLUS_QUOTAS } from './plusQuotas';
+import type { PlanNotice } from '../logic/notices';
 
 function StatusBadge({ entitlement }: { entitlement: EntitlementRead }) {
   const { t } = useTranslation();
