@@ -185,8 +185,10 @@ describe('required forms', () => {
     [
       'Round 2.496 to 2 decimal places.',
       '2.50',
-      { correct: ['2.5', '≈2.50'], incorrect: ['2.496', '5/2'] },
+      { correct: ['≈2.50'], incorrect: ['2.496', '5/2', '2.5', '2.500'] },
     ],
+    ['把2.718保留一位小数。', '2.7', { correct: ['2.7'], incorrect: ['2.70'] }],
+    ['Find 9 ÷ 2 to 2 decimal places.', '4.5', { correct: ['4.5', '4.50'] }],
     [
       'Simplify √48.',
       '4sqrt(3)',

@@ -53,3 +53,55 @@ describe('casual text', () => {
     ['Solve x + 1 = x + 2.', 'no solution', { correct: ['answer: no soln', '原方程无解'] }],
   ]);
 });
+
+describe('working before the result', () => {
+  defineMarkingTests('number', [
+    [
+      'Solve 4x + 15 = 3.',
+      '-3',
+      {
+        correct: ['解得x=-3', 'negative 3'],
+        incorrect: ['4x=-12, x=3', 'x=3, x=-3', 'x<0, x=-3'],
+        invalid: ['4x=-12, x=-3', '4x=-12 => x=-3', '4x=-12 so x=-3', 'x=(3-15)/4, x=-3'],
+      },
+    ],
+    [
+      'Calculate 1 + 2 × 5.',
+      '11',
+      {
+        correct: ['1+2×5=1+10=11', '2×5=10, 10+1=11'],
+        incorrect: ['1+2×5=15=11'],
+        invalid: ['3×5=15 or 10+1=11'],
+      },
+    ],
+  ]);
+  defineMarkingTests('expression', [
+    ['Solve 3x - 1 > 5.', 'x > 2', { incorrect: ['x<9, x>2'], invalid: ['3x>6, x>2'] }],
+    ['Solve x^2 = x.', 'x = 0 or x = 1', { invalid: ['x(x-1)=0, x=0 or x=1'] }],
+  ]);
+});
+
+describe('constants of integration', () => {
+  defineMarkingTests('expression', [
+    ['Integrate 2x.', 'x^2 + C', { correct: ['x² + k'], incorrect: ['x^2 + x', 'x^2 + kx'] }],
+    ['求 2x 的不定积分。', 'x^2', { correct: ['x^2 + C'], incorrect: ['2x^2 + C'] }],
+    ['Integrate 2x from 0 to 3.', '9', { incorrect: ['9 + C'] }],
+    ['Differentiate x^2.', '2x', { incorrect: ['2x + C'] }],
+  ]);
+});
+
+describe('other wordings of a term', () => {
+  defineMarkingTests('text', [
+    ['30°的角叫做什麼角？', '銳角', { correct: ['锐角'], incorrect: ['钝角'] }],
+    ['√2是有理数还是无理数？', '无理数', { correct: ['無理數'], incorrect: ['有理數'] }],
+    ['Name the middle value.', 'median', { correct: ['It’s called the median'] }],
+    ['Solve 0x = 0.', 'infinitely many solutions', { correct: ['all real numbers'] }],
+    ['Solve x = y, 2x = 2y.', 'infinitely many solutions', { incorrect: ['all real numbers'] }],
+    ['Solve 0x = 1.', 'no solution', { correct: ['impossible'] }],
+    [
+      'How are y = x and y = x + 3 related?',
+      'parallel',
+      { correct: ['Parallel lines'], incorrect: ['perpendicular lines'] },
+    ],
+  ]);
+});

@@ -32,7 +32,11 @@ export const SIMPLEST_FORM_REQUEST =
 
 export const PRIME_FACTOR_REQUEST = /prime|[质質素]因?[数數]|標準分解/;
 
+/** Regular expression sources for the numbers from 1 upwards. */
+const DIGIT_COUNT_SOURCES = ['1|one|一', '2|two|[二两兩]', '3|three|三', '4|four|四'];
+
 const FORM_RULES: FormRule[] = [
+  ...DIGIT_COUNT_SOURCES.map((source, index) => buildRoundingRule(source, index + 1)),
   { requiredBy: ['simplified', 'fraction'], request: SIMPLEST_FORM_REQUEST, isMet: isSimplified },
   {
     requiredBy: ['expanded'],
@@ -92,6 +96,16 @@ export function listRequiredForms({ prompt, requiredForm }: Question, key: Quant
     ({ requiredBy, request }) =>
       requiredBy?.some((form) => form === requiredForm) || request.test(prompt),
   ).filter(({ isMet }) => isMet(key, key));
+}
+
+function buildRoundingRule(countSource: string, digitCount: number): FormRule {
+  const count = `(?:${countSource})`;
+  return {
+    request: new RegExp(
+      `to ${count} ?(?:decimal|d\\.?p)|(?:保留|小[数數][点點]?[后後]?第?)${count}位`,
+    ),
+    isMet: ({ text }) => /\.(\d+)/.exec(text)?.[1]?.length === digitCount,
+  };
 }
 
 function isSimplified(answer: Quantity, key: Quantity): boolean {

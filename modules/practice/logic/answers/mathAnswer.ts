@@ -1,9 +1,9 @@
 import { Add, Int, Mul, Var } from '@khanacademy/kas';
 
+import { listCurrencies } from './currency';
 import { areClose, areEquivalent, computeConstantRatio } from './equivalence';
 import { isConstant, type Expression } from './expression';
 import { SIMPLEST_FORM_REQUEST } from './forms';
-import { normalizeNotation } from './notation';
 import { parseAnswer, parseAnswerKey } from './reading';
 import {
   isValuePart,
@@ -28,11 +28,44 @@ export function markMath(item: MarkableItem, answerText: string): MarkingResult 
   const answer = parseAnswer(answerText, key);
   if (answer === undefined) return 'invalid';
   const question = {
-    prompt: normalizeNotation(item.prompt.replaceAll('\n', ';')),
+    prompt: key.prompt,
     requiredForm: item.requiredForm,
     unit: key.unit,
+    currencies: listCurrencies(item),
   };
-  return matchesStatement(key, answer, question) ? 'correct' : 'incorrect';
+  return matchesStatement(key, answer, question) ? 'correct' : markWorking(key, answer, question);
+}
+
+/**
+ * Marks working that ends in a result. A right result after steps that are not verified here, as in
+ * "2x = -8, x = -4", is invalid, so that the student types the result alone.
+ */
+function markWorking(key: Statement, answer: Statement, question: Question): MarkingResult {
+  const { parts, connective } = answer;
+  for (const [index, part] of parts.slice(0, -1).entries()) {
+    const laterParts = parts.slice(index + 1);
+    if (!isWorkingStep(part, laterParts)) break;
+    if (!matchesStatement(key, { parts: laterParts, connective }, question)) continue;
+    const isVerified = parts
+      .slice(0, index + 1)
+      .every((step) => step.kind === 'relation' && isTrueCalculation(step));
+    return isVerified && connective !== 'or' ? 'correct' : 'invalid';
+  }
+  return 'incorrect';
+}
+
+/** False for a part that is an answer of its own, such as another value or a solved inequality. */
+function isWorkingStep(part: Part, laterParts: Part[]): boolean {
+  if (part.kind === 'relation') {
+    const isSolved = [part.left, part.right].some(({ expression }) => expression instanceof Var);
+    return part.operator === '=' || !isSolved;
+  }
+  return (
+    part.kind === 'value' &&
+    laterParts
+      .filter(isValuePart)
+      .some(({ value }) => areEquivalent(value.expression, part.value.expression))
+  );
 }
 
 function matchesStatement(key: Statement, answer: Statement, question: Question): boolean {

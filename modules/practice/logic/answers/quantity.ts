@@ -15,6 +15,14 @@ export interface Quantity {
 const MIXED_NUMBER_PATTERN = /(?<![\d.^/])(\d+) (\d+) ?\/ ?(\d+)(?![\d.^])/g;
 const SUFFIX_START_PATTERN = /(?<=[\d)} ]|pi)[a-z°%ω\u4e00-\u9fff]/g;
 const NOUN_PATTERN = /^(?:[a-z]{3,}(?: [a-z]+)*|[\u4e00-\u9fff]+)$/;
+/** Abbreviations that are read only after a value. In a prompt, most are variables or words. */
+const SUFFIX_NAMES = new Map([
+  ['p', 'pence'],
+  ['t', 'tonnes'],
+  ['in', 'inches'],
+  ['wks', 'weeks'],
+  ['yrs', 'years'],
+]);
 // KAS would read "1 2", "1.2.3", "x2" and the recurring decimal "0.(3)" as products.
 const AMBIGUOUS_PATTERN = /(?<!_\d*)[\d.] [\d.]|\.\d*\.|[a-z]\d|\.\d*\(\d+\)$/;
 
@@ -27,14 +35,16 @@ export function parseQuantity(text: string, variables: string): Quantity | undef
 
   const expression = parseExpression(explicitText);
   if (expression === undefined || !hasRealValue(expression)) return undefined;
-  return { text: valueText, expression, suffix: text.slice(suffixIndex).trim() };
+  const suffix = text.slice(suffixIndex).trim();
+  return { text: valueText, expression, suffix: SUFFIX_NAMES.get(suffix) ?? suffix };
 }
 
 function findSuffixIndex(text: string, variables: string): number {
   const suffixStart = [...text.matchAll(SUFFIX_START_PATTERN)].find(({ index }) => {
     const suffix = text.slice(index).trim();
     if (/^\s*$|[-+*/÷^(]\s*$/.test(text.slice(0, index))) return false;
-    if (parseUnit(suffix) !== undefined) return !usesOnlyVariables(suffix, variables);
+    const isUnit = SUFFIX_NAMES.has(suffix) || parseUnit(suffix) !== undefined;
+    if (isUnit) return !usesOnlyVariables(suffix, variables);
     const letters = suffix.replace(FUNCTION_NAME_PATTERN, '');
     return NOUN_PATTERN.test(suffix) && !usesOnlyVariables(letters, variables);
   });

@@ -8,4 +8,5 @@ export type MarkableItem = Pick<PracticeItem, 'answerType' | 'answerKey' | 'prom
 /** What an item asks of a value. `prompt` and `unit` are in normalised notation. */
 export interface Question extends Pick<MarkableItem, 'prompt' | 'requiredForm'> {
   unit: string;
+  currencies: RegExp[];
 }

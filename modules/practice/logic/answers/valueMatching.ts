@@ -29,7 +29,7 @@ export function matchesValue(key: Quantity, answer: Quantity, question: Question
   }
   return (
     areEquivalent(key.expression, answer.expression) &&
-    (isPercentage(answer) || isSuffixAccepted(answer.suffix, key.suffix || unit, prompt)) &&
+    (isPercentage(answer) || isSuffixAccepted(answer.suffix, key.suffix || unit, question)) &&
     forms.every(({ isMet }) => isMet(answer, key)) &&
     isEvaluated(key, answer, prompt) &&
     !repeatsQuestion(key, answer, prompt)
