@@ -45,6 +45,21 @@ Solve 5a-3=12 ¦ 5a=15 ¦ a=3
 3x+1=3x+5 ¦ 3x+5=3x+1 ¦ no solution
 2(x+1)=2x+5 ¦ 2(x+1)=2x+2 ¦ 2x+2=2x+5 ¦ no solution
 3x+4=19 ¦ x = 19 - 4 / 3 ¦ x = 5
+2x+6=2x+8 ¦ 3=4 ¦ contradiction
+2x+2=2x+6 ¦ 0=2 ¦ 矛盾 ¦ 故无解
+2x+6=2x+9 ¦ 9-6=3 ¦ 0=3 ¦ no solution
+x/2+1=x/2+1/3 ¦ 6=2 ¦ no solution
+2(x+1)=2x+2 ¦ x can be anything
+x+3=0 ¦ x = negative 3
+x+8=3 ¦ x等于负5
+2x=1 ¦ x = 1 over 2
+5x=10 ¦ so x must be 2 ¦ done
+3x=15 ¦ the number before x must be 1 ¦ x=5
+3x=15 ¦ the coefficient of x is 3 ¦ x=5
+3x+4=19 ¦ 19 minus 4 is 15 ¦ 15 divided by 3 is 5 ¦ x=5
+3x+4=19 ¦ first get rid of the 4 ¦ 3x=15 ¦ now share by 3 ¦ x=5
+3x+4=19 ¦ 3x=15 (took away 4) ¦ x=5（除以3）
+3x+4=19 ¦ 3x=15 -4 from both sides ¦ x=5
 """
 QUADRATIC_EQUATIONS = r"""
 x^2-5x+6=0 ¦ (x-2)(x-3)=0 ¦ x = 2 or x = 3
@@ -65,6 +80,8 @@ x^2=3x ¦ x(x-3)=0 ¦ x=0 or x-3=0 ¦ x=3
 x^2=9 ¦ x = ±√9 ¦ x = ±3
 x^2=9 ¦ |x| = 3 ¦ x = 3 ¦ x = -3
 x^2=9 ¦ x = +-3
+x^2=9 ¦ x=正负3
+(x+2)^2=9 ¦ 所以方程式的兩根為1和-5
 x^2-6x+9=0 ¦ (x-3)²=0 ¦ x₁=x₂=3
 x^2-2x-3=0 ¦ a = 1, b = −2, c = −3 ¦ Δ = b²−4ac = 4+12 = 16 > 0 ¦ x = (2±4)/2 = 3 or −1
 x^2-2x-3=0 ¦ x = (-b ± √(b²-4ac))/(2a) ¦ x = (2 ± √(4+12))/2(1) ¦ = (2±4)/2 ¦ x=3, x=-1
@@ -101,6 +118,9 @@ sqrt(x-1)=x-7 ¦ x=5 or x=10 ¦ x=5 does not work
 sqrt(2x^2-16)=x ¦ x^2=16 ¦ x=±4（负值舍去）
 sqrt(2x^2-16)=x ¦ x^2=16 ¦ x=4 (reject the negative root)
 sqrt(x-1)=3 ¦ x=10 (not extraneous)
+sqrt(x+2)=x ¦ x=2 or x=-1 ¦ x can't be negative so x=2
+|x+1|-|x-2|=5 ¦ -x-1+x-2=5 ¦ -3=5 ¦ when x>2 ¦ 3=5 ¦ no solution
+|x-1|=|x+3| ¦ x-1=x+3 ¦ -1=3 ¦ x-1=-x-3 ¦ x=-1
 x-1=2 ¦ (x-1)^2=4 ¦ x=3 or x=-1 ¦ x=3
 2/(x-1)=1 ¦ x ≠ 1 ¦ 2=x-1 ¦ x=3
 x^2/(x-1)=1/(x-1) ¦ x^2=1 (x≠1) ¦ x=±1 ¦ x=-1
@@ -122,6 +142,8 @@ INEQUALITIES = r"""
 3-2x>7 ¦ 3-7>2x ¦ -2>x ¦ (-∞, -2)
 3-2x>=7 ¦ -2x \geq 4 ¦ x <= 4/-2 = -2 ¦ {x | x ≤ -2}
 3x>1 ¦ x>0.33
+5x≥15 ¦ x is 3 or more
+-4x>12 ¦ x<-3（同除以負數要變號）
 -3<2x+1≤7 ¦ -4<2x≤6 ¦ -2<x≤3 ¦ x ∈ (-2, 3]
 -3<2x+1≤7 ¦ -3<2x+1 ¦ x>-2 ¦ 2x+1≤7 ¦ x≤3 ¦ 3≥x>-2
 -3<2x+1≤7 ¦ 2x>-4 且 2x≤6 ¦ x>-2, x≤3
@@ -160,6 +182,8 @@ Evaluate 3x^2-1 when x=-2 ¦ x = -2 ¦ 3x^2-1 = 3(-2)^2-1 ¦ = 11
 (3-2i)(3+2i) ¦ 9-4i^2 ¦ 13
 2/3+1/4 ¦ common denominator 12 ¦ 8/12+3/12=11/12
 1/2+2/5 ¦ 1×5/2×5 + 2×2/5×2 ¦ 5+4/10 ¦ 9/10
+2/3+1/4 ¦ each denominator must become 12 ¦ 11/12
+2+3×4 ¦ 先乘除後加減 ¦ =2+12 ¦ =14
 2/3×4/5 ¦ the denominator is 15 ¦ 8/15
 Simplify 2a*b*c*3 ¦ = 6 abc
 3/2+2/3 ¦ =13/6 ¦ =2又1/6
@@ -174,6 +198,7 @@ UNFINISHED = r"""
 2x+5=7 ¦ 2x+5=7
 2x+5=7 ¦ 2x=2
 4x=6 ¦ x=6/4
+x^2-2x-3=0 ¦ x=1 (plus or minus 2)
 x^2-5x+6=0 ¦ (x-2)(x-3)=0 ¦ x-2=0
 sqrt(x+2)=x ¦ x+2=x^2 ¦ x=2 or x=-1
 -3<2x+1≤7 ¦ 2x+1≤7 ¦ x≤3

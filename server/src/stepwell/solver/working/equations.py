@@ -19,6 +19,7 @@ from stepwell.solver.working.clauses import (
     list_comparisons,
     list_items,
 )
+from stepwell.solver.working.contradictions import correct_contradiction
 from stepwell.solver.working.corrections import find_answer
 from stepwell.solver.working.diagnosis import are_proportional, is_same_claim, is_unbalanced
 from stepwell.solver.working.extraneous import may_gain_root
@@ -84,11 +85,24 @@ class EquationChecker(RelationChecker):
         notes = [item for item in items if not is_equation(item)]
         equations = [item for item in items if is_equation(item)]
         statement = join_items(equations, "or") if notes else clause.statement
+        # `check_equations` names more kinds of mistake, but adds the line to `accepted_lines`.
+        contradiction_mistake = self.check_contradiction(clause)
         return (
             (self.check_equations(statement, clause) if statement else None)
+            or contradiction_mistake
             or next(filter(None, (self.check_note(note, clause) for note in notes)), None)
             or self.check_rejections(clause)
         )
+
+    def check_contradiction(self, clause: Clause) -> Mistake | None:
+        """All false statements have the same solution set, so their constants are compared."""
+        if self.solutions or clause.is_aside or self.has_absolute_value():
+            return None
+        statements = {clause.statement, *clause.rejected} - {NO_SOLUTION, ALL_REALS}
+        for equation in (x for item in statements if item for x in list_comparisons(item)):
+            if correction := correct_contradiction(self.accepted_lines, equation):
+                return Mistake(clause.line_index, None, correction)
+        return None
 
     def check_equations(self, statement: Node, clause: Clause) -> Failure | None:
         completed = complete_equation(statement, self.unknown)

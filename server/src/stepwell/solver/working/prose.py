@@ -28,7 +28,7 @@ METHOD_WORDS = re.compile(
 SIGNIFICANT_WORDS = re.compile(
     match_words(
         r"(?:can)?not|\w+n't|never|except|wrong|negative(?! case)|opposite|plus|minus|times|over"
-        r"|squared|cubed|half|double|point|percent|remainder|recurring|than|least|most|between"
+        r"|squared|cubed|half|double|point|percent\w*|remainder|recurring|than|least|most|between"
         r"|about|approx\w*|roughly|nearest|(?:of|power)(?= ?[-\d(])|(?<=\d )[a-z]+$",
         "不(?!等[号號式])|[加减減乘除](?!法)|[非负負倍余餘约約]|[大小][于於]|相反|分之",
     )

@@ -8,13 +8,15 @@ NOTATION_READINGS = (
     # A note of the operation: "2x = 8 (-3)", "2x = 8 | ÷2", or "-3 -3" under the two sides.
     (r" (?:[(\[][-+×÷*/x] ?(?:by )?-?[\w.]+[)\]]|\| ?[-+×÷*/:] ?\(?-?[\w.]+\)?)$", ""),
     (r"^([-+×÷*/] ?-?[\w.]+) \1$|^\(?[×÷*/] ?-?[\w.]+\)?$|^\([-+][\w.]+\)$", ""),
+    (r" [-+×÷*/] ?[\w.]+ (?:\w+ )?(?:both|each) sides?$", ""),
     # A denominator without its brackets: "3/2x", "(4 ± 2)/2×3" and "1/(x + 1)(x - 1)".
     (r"/ ?(\d+(?:[a-z](?:\^\{?\d+\}?)?)+|2 ?[×*·] ?\d+)", r"/(\1)"),
     (r"/ ?((?:\w+|\([^()]+\))(?:\([^()]+\))+)", r"/(\1)"),
     # A coefficient without its brackets: "x/2y" for (x/2)y, and "1/(x + 1)(x - 1)" again.
     (r"(/\d+|/\([^()]+\))(?=[a-z(√])", r"\1×"),
-    # A typed plus-or-minus sign, and an exponent that is not raised.
+    # A typed or bracketed plus-or-minus sign, and an exponent that is not raised.
     (r"\+ ?-", "±"),
+    (r"\((?:±|plus or minus)([^()]+)\)$", r"±\1"),
     (r"(?<![a-z,])(?<!, )([a-z])([23])(?![\d.])", r"\1^\2"),
     # Two equations with only a space or "=" between them.
     (r"(= ?-?[\d./]+) (?=[\w(][^=]*=)", r"\1, "),

@@ -21,8 +21,8 @@ NO_SOLUTION_WORDS = match_words(
     r"(?:[无無]|[没沒]有)(?:[实實][数數]?)?[解根]|(?:[a-z] ?∈ ?)?∅|空集合?",
 )
 ALL_REALS_WORDS = match_words(
-    r"(?:all|any|every) (?:real )?(?:numbers?|values?(?: of [a-z])?|reals|[a-z])"
-    "|infinite(?:ly many)? solutions|always true|identity",
+    r"(?:[a-z] can be )?(?:all|any|every) (?:real )?(?:numbers?|values?(?: of [a-z])?|reals|[a-z])"
+    "|[a-z] can be anything$|infinite(?:ly many)? solutions|always true|identity",
     r"(?:[a-z] ?[为為是] ?)?(?:全[体體]|所有|任意|一切)[实實][数數]|[恒恆]成立"
     r"|[无無](?:[数數]|[穷窮限]多)[个個组組]?解|^[a-z] ?∈ ?R$",
 )
@@ -49,16 +49,17 @@ FILLER_WORDS = match_words(
     "|(?:expand|simplify|collect|group|factor|clear)(?:ing)?|(?:factori[sz]|solv|us)(?:e|ing)"
     "|(?:combin|rearrang|squar|complet|isolat|remov)(?:e|ing)|like|terms|brackets|parentheses"
     "|both|sides|quadratic|formula|fractions|denominators?|common|distribute|cross-?|critical"
-    "|values?|points?|flip|reverse|sign|true|ok|valid|works|correct|accept(?:ed)?|yes|given",
+    "|values?|points?|flip|reverse|sign|true|ok|valid|works|correct|accept(?:ed)?|yes|given"
+    "|contradiction|done",
     "原?(?:分式)?(?:方程式?|不等式)|原式|所以|因此|[于於]是|答案?|解集?|去括[号號]|去分母|合[并併]"
     "|同[类類][项項]|[系係][数數]化[为為成] ?1|化[简簡]|整理|展[开開]|因式|分解|配方|通分|[约約]分"
     "|[开開]?平方|十字[相交]乘法?|(?:求根)?公式法?|符?合|[题題]意|成立|[则則即故由的根是为為有时時但均都]"
-    "|[∴→⟹⟶⇔⟺✓✔✅]|√$",
+    "|矛盾|[∴→⟹⟶⇔⟺✓✔✅]|√$",
 )
 NEGATIVE_WORDS = match_words("(?:the )?(?:negative|-ve)(?: root| value| one)?", "[负負][值根数數]?")
 ROOT_COUNT_WORDS = match_words(
     "(?:two|one|repeated|double)(?: distinct| equal| real| repeated)* (?:root|solution)s?|twice",
-    "[两兩][个個]?(?:不?相[等异異同])?的?[实實][数數]?[根解]|重根",
+    "[两兩][个個]?(?:不?相[等异異同])?的?(?:[实實][数數]?)?[根解](?![之的和积積])|重根",
 )
 SIDE_NAMES = match_words(r"[lr]\.?h\.?s\.?", "[左右][边邊式]")
 NAMED_NUMBERS = match_words(
@@ -66,7 +67,13 @@ NAMED_NUMBERS = match_words(
     r"|(?:denominator|numerator)s?(?= ?(?:is|=|:)? ?\d+$)",
     r"公(?:分母|[倍因][数數式])|分[母子](?=[是为為]\d+$)",
 )
+EQUALITY_VERBS = "is|equals|(?:的值)?(?:[为為是]|等[于於])"
+SIGN_WORDS = "negative|minus|[负負]"
+OPERATOR_SYMBOLS = {"plus": "+", "minus": "-", "times": "×", "divided by": "÷", "over": "/"}
 
+NUMBER = r"-?\d+(?:\.\d+)?"
+# The x of "the value of x is 2", but not of "the coefficient of x is 2".
+SUBJECT = r"(?:(?<!of )|(?<=alue of ))(?<![a-z])([a-z])"
 NUMBER_LIST = rf"(?:, ?-?\d+)*(?=$|[,;{THEN}])"
 ANSWER_WORDS = re.compile(
     match_words("ans(?:wer)?s?|solutions? (?:is|are)", "答|[解根]集?[是为為]")
@@ -100,6 +107,24 @@ SYMBOL_REWRITES = (
     (r"^(=? ?\d+) and (?=\d+/\d+$)", r"\1 "),
     (r"(?<=[\d%]) of (?=\d)|(?<=\d) ?的 ?(?=[\d.]+[%/])", "×"),
     (r"(?<![a-z] )(?<![a-z])root ?(?=[\d(])", "√"),
+    # Only a single operation, because words do not show the order of several.
+    *(
+        (pattern, rf"\1{symbol}\2")
+        for word, symbol in OPERATOR_SYMBOLS.items()
+        for pattern in (
+            rf"(= ?{NUMBER}) {word} ({NUMBER})$",
+            rf"^({NUMBER}) {word} ({NUMBER})(?= ?(?:=|is|equals) ?{NUMBER}$)",
+        )
+    ),
+    (rf"^({NUMBER} ?[-+×÷*/] ?{NUMBER}) (?:is|equals) (?={NUMBER}$)", r"\1="),
+    (r"(?<==) ?正[负負](?=\d)", "±"),
+    (
+        r"(?i)^(?:(?:so|then|therefore|hence),? )?(?:the value of )?(\d*[a-z]) "
+        "(?:must|should|would|will|has to) be",
+        r"\1 is",
+    ),
+    (rf"{SUBJECT} is (?:at least ({NUMBER})|({NUMBER}) or more)$", r"\1≥\2\3"),
+    (rf"{SUBJECT} is (?:at most ({NUMBER})|({NUMBER}) or less)$", r"\1≤\2\3"),
     (r"(?:is )?(?:greater|more) than or equal to|大[于於]或?等[于於]", "≥"),
     (r"(?:is )?less than or equal to|小[于於]或?等[于於]", "≤"),
     (r"(?:is )?(?:greater|more) than|(?<!不)大[于於]", ">"),
@@ -140,7 +165,8 @@ WORD_REWRITES = (
     (rf"(?:{SIDE_NAMES}) ?=?|{ASIDE_WORDS}", THEN + ASIDE),
     (match_words("or", "或者?"), OR),
     (match_words("and", "[并並]?且|[和与與及]"), AND),
-    (r"(?<![a-z])([a-z]) ?(?:is|equals|(?:的值)?(?:[为為是]|等[于於])) ?(?=-?\d)", r"\1="),
+    (rf"{SUBJECT} ?(?:{EQUALITY_VERBS}) ?(?=(?:-|{SIGN_WORDS})? ?\d)", r"\1="),
+    (rf"(?<=[={OR}]) ?(?:{SIGN_WORDS}) ?(?=[\d./]+ ?(?:$|[,{OR}{AND}]))", "-"),
     (f"{ROOT_COUNT_WORDS}|{FILLER_WORDS}", THEN),
 )
 PUNCTUATION_REWRITES = (
