@@ -12,6 +12,8 @@ from tempfile import NamedTemporaryFile
 from typing import Any
 from uuid import UUID
 
+import typer
+
 from dev.databases import SERVER_DIRECTORY
 from stepwell.bank.checking import CheckStatus, check_item
 from stepwell.bank.generation.items import build_items
@@ -38,7 +40,8 @@ def load_starter_bank() -> StarterBank:
 
 
 def write_cache(source_hash: str) -> dict[str, Any]:
-    print("Building the starter bank. This takes about a minute, once.", flush=True)
+    # Standard error, because `dev.export_bank` writes JSON lines to standard output.
+    typer.echo("Building the starter bank. This takes about a minute, once.", err=True)
     items = build_items(list_starter_templates())
     with ProcessPoolExecutor() as executor:
         results = zip(items, executor.map(check_item, items), strict=True)
